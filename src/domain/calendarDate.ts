@@ -1,0 +1,17 @@
+import dayjs from 'dayjs';
+
+const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+
+/** Returns the calendar date of `instant` in the local time zone. */
+export function toCalendarDate(instant: number | Date): string {
+  return dayjs(instant).format(CALENDAR_DATE_FORMAT);
+}
+
+/** Returns local noon of `calendarDate`; midnight does not exist on some daylight-saving dates. */
+export function toLocalDate(calendarDate: string): Date {
+  return dayjs(calendarDate).hour(12).toDate();
+}
+
+export function addDays(calendarDate: string, dayCount: number): string {
+  return dayjs(calendarDate).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
+}

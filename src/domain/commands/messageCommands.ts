@@ -1,0 +1,3 @@
+import type { CommandDefinitions } from './commandDefinition';
+
+export const messageCommands = {} satisfies CommandDefinitions;

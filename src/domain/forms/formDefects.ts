@@ -1,0 +1,63 @@
+import { resolveForm, type ResolvedField } from './resolveForm';
+import type { FormSchema } from './schema';
+import {
+  checklistItemSchema,
+  defectRowSchema,
+  parseValue,
+  SEVERITIES,
+  type DefectRow,
+  type FormValues,
+} from './values';
+
+/** A checklist item rated Defect, or a row of a defect list. Its photos have `valueKey` as their `fieldKey`. */
+export interface FormDefect extends Omit<DefectRow, 'sortOrder'> {
+  valueKey: string;
+}
+
+function joinLocation(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function listFieldDefects(
+  { field, itemKeys }: ResolvedField,
+  values: FormValues,
+  instanceName?: string,
+): FormDefect[] {
+  return itemKeys.flatMap((valueKey, itemIndex): FormDefect[] => {
+    if (field.type === 'checklist') {
+      const item = parseValue(checklistItemSchema, values[valueKey]);
+      if (item?.rating !== 'defect') return [];
+      const location = joinLocation(instanceName ?? field.label, field.options?.[itemIndex]);
+      return [
+        {
+          valueKey,
+          location,
+          description: item.note,
+          severity: item.severity,
+          responsible: '',
+          dueDate: null,
+        },
+      ];
+    }
+    const row = parseValue(defectRowSchema, values[valueKey]);
+    if (!row) return [];
+    const { sortOrder, ...defect } = row;
+    return [{ ...defect, valueKey, location: joinLocation(instanceName, row.location) }];
+  });
+}
+
+/** Returns the defects of the visible fields in form order. */
+export function listFormDefects(schema: FormSchema, values: FormValues): FormDefect[] {
+  return resolveForm(schema, values)
+    .flatMap(({ groups }) => groups)
+    .flatMap(({ instance, fields }) =>
+      fields.flatMap((field) => listFieldDefects(field, values, instance?.name)),
+    );
+}
+
+/** Returns a copy with the most severe defects first. */
+export function sortBySeverity<Item extends Pick<DefectRow, 'severity'>>(defects: readonly Item[]): Item[] {
+  return [...defects].sort(
+    (first, second) => SEVERITIES.indexOf(first.severity) - SEVERITIES.indexOf(second.severity),
+  );
+}

@@ -1,0 +1,41 @@
+import { groupBy } from '../collections';
+import { isClosed, type Process } from './process';
+
+/** In display order. */
+export const TASK_GROUPS = ['local_copy', 'due_today', 'overdue', 'upcoming', 'submitted', 'closed'] as const;
+export type TaskGroup = (typeof TASK_GROUPS)[number];
+
+/** Submitted and closed work is never overdue. `today` is the device's calendar date. */
+export function getTaskGroup(process: Process, today: string): TaskGroup {
+  if (isClosed(process)) return 'closed';
+  if (process.status === 'submitted') return 'submitted';
+  if (process.dueDate === today) return 'due_today';
+  return process.dueDate < today ? 'overdue' : 'upcoming';
+}
+
+function compareByDueDate(first: Process, second: Process): number {
+  if (first.dueDate !== second.dueDate) return first.dueDate < second.dueDate ? -1 : 1;
+  return first.createdAt - second.createdAt;
+}
+
+const COMPARATORS: Partial<Record<TaskGroup, typeof compareByDueDate>> = {
+  submitted: (first, second) => (first.submittedAt ?? 0) - (second.submittedAt ?? 0),
+  closed: (first, second) => (second.closedAt ?? 0) - (first.closedAt ?? 0),
+};
+
+/** Returns the non-empty groups in display order, each sorted. */
+export function groupTasks(
+  processes: readonly Process[],
+  today: string,
+  localCopyIds: readonly string[] = [],
+): { group: TaskGroup; processes: Process[] }[] {
+  const processesByGroup = groupBy(processes, (process) =>
+    localCopyIds.includes(process.id) ? 'local_copy' : getTaskGroup(process, today),
+  );
+  return TASK_GROUPS.flatMap((group) => {
+    const groupProcesses = processesByGroup.get(group);
+    return groupProcesses
+      ? [{ group, processes: groupProcesses.sort(COMPARATORS[group] ?? compareByDueDate) }]
+      : [];
+  });
+}
