@@ -1,0 +1,5 @@
+import type { propertyCommands } from '@/domain/commands/propertyCommands';
+
+import type { CommandHandlers } from '../commands/commandContext';
+
+export const propertyHandlers: CommandHandlers<typeof propertyCommands> = {};

@@ -1,0 +1,5 @@
+import type { reportCommands } from '@/domain/commands/reportCommands';
+
+import type { CommandHandlers } from '../commands/commandContext';
+
+export const reportHandlers: CommandHandlers<typeof reportCommands> = {};

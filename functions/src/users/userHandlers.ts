@@ -1,0 +1,5 @@
+import type { userCommands } from '@/domain/commands/userCommands';
+
+import type { CommandHandlers } from '../commands/commandContext';
+
+export const userHandlers: CommandHandlers<typeof userCommands> = {};
