@@ -1,0 +1,6 @@
+import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
+
+// The package's type declarations describe its browser build, which lacks this export.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}
