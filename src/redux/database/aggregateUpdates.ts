@@ -1,0 +1,71 @@
+import isEqual from 'lodash.isequal';
+
+import type { SyncedRow } from '@/domain/primitives';
+import { isAssigneeChange, type EditRefusal } from '@/domain/processes/transitions';
+
+import type { Aggregate } from './aggregate';
+import { getProcessChange, isFormWrite, type LocalTable, type SyncOp } from './syncOp';
+
+/** Returns `aggregate` itself if no row differs, so that an overlapping pull causes no write or render. */
+export function storeRows(aggregate: Aggregate, table: LocalTable, rows: readonly SyncedRow[]): Aggregate {
+  const storedRows = aggregate.rows[table];
+  const changedRows = rows.filter((row) => !isEqual(row, storedRows?.[row.id]));
+  if (changedRows.length === 0) return aggregate;
+  const rowsById = { ...storedRows, ...Object.fromEntries(changedRows.map((row) => [row.id, row])) };
+  return { ...aggregate, rows: { ...aggregate.rows, [table]: rowsById } };
+}
+
+function findCoalescableOp(ops: readonly SyncOp[], newOp: SyncOp): SyncOp | undefined {
+  if (newOp.command) return undefined;
+  const candidate = ops.findLast(
+    ({ queueId, command, table, rowId }) =>
+      queueId === newOp.queueId && (command !== null || (table === newOp.table && rowId === newOp.rowId)),
+  );
+  return candidate?.command ? undefined : candidate;
+}
+
+/**
+ * A direct write replaces the previous write of its row, unless a command lies between them. The replacement
+ * has its own ID, so acknowledging an op that was in flight does not remove it.
+ */
+export function appendOp(aggregate: Aggregate, newOp: SyncOp): Aggregate {
+  const replacedOp = findCoalescableOp(aggregate.ops, newOp);
+  const remainingOps = aggregate.ops.filter((syncOp) => syncOp !== replacedOp);
+  return {
+    ...aggregate,
+    ops: [...remainingOps, { ...newOp, isFileUploaded: replacedOp?.isFileUploaded ?? false }],
+  };
+}
+
+export function updateOp(aggregate: Aggregate, opId: string, changes: Partial<SyncOp>): Aggregate {
+  return {
+    ...aggregate,
+    ops: aggregate.ops.map((syncOp) => (syncOp.id === opId ? { ...syncOp, ...changes } : syncOp)),
+  };
+}
+
+export function removeOp(aggregate: Aggregate, opId: string): Aggregate {
+  return { ...aggregate, ops: aggregate.ops.filter(({ id }) => id !== opId) };
+}
+
+/** The rules accepted the write, so the server document now equals its payload. */
+export function acknowledgeWrite(aggregate: Aggregate, syncOp: SyncOp): Aggregate {
+  const acknowledged = storeRows(removeOp(aggregate, syncOp.id), syncOp.table, [syncOp.payload as SyncedRow]);
+  return syncOp.table === 'timeEntries' ? acknowledged : { ...acknowledged, hasUnannouncedWrites: true };
+}
+
+/**
+ * Turns the unsent answers into the read-only local copy. A queued Start or Submit is removed with them, since
+ * it would otherwise submit the form without these answers.
+ */
+export function rejectFormWrites(aggregate: Aggregate, refusal: EditRefusal): Aggregate {
+  const ops = aggregate.ops
+    .filter((syncOp) => {
+      const change = getProcessChange(syncOp);
+      return !change || !isAssigneeChange(change.type);
+    })
+    .map((syncOp): SyncOp =>
+      isFormWrite(syncOp) ? { ...syncOp, state: 'rejected', lastError: refusal } : syncOp,
+    );
+  return { ...aggregate, ops };
+}

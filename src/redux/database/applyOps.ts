@@ -1,0 +1,52 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import type { SyncedRow } from '@/domain/primitives';
+import type { Process } from '@/domain/processes/process';
+import { applyChange, getStateRefusal } from '@/domain/processes/transitions';
+import type { Tables } from '@/domain/tables';
+
+import type { Aggregate, RowsById } from './aggregate';
+import type { LocalTable, SyncOp } from './syncOp';
+
+/** Memoized, so that a row keeps its reference while other rows of its aggregate change. */
+const applyOp = weakMapMemoize((syncOp: SyncOp, row: SyncedRow | undefined): SyncedRow | undefined => {
+  const { id, actorId, command, payload } = syncOp;
+  const process = syncOp.table === 'processes' ? (row as Process | undefined) : undefined;
+  // The server has applied this op, but its response was lost.
+  if (process?.history.some((event) => event.id === id)) return process;
+  if (command?.name !== 'changeProcess') return { ...row, ...payload } as SyncedRow;
+
+  const { change, deviceTime } = command.input;
+  if (!process || getStateRefusal(process, change)) return process;
+  return applyChange(process, change, { id, actorId, deviceTime, serverTime: null });
+});
+
+/** Returns the server row with the queued ops applied, also if it is deleted. */
+export function getRow<Table extends LocalTable>(
+  aggregate: Aggregate,
+  table: Table,
+  rowId: string,
+): Tables[Table] | undefined {
+  const serverRows: RowsById<Table> | undefined = aggregate.rows[table];
+  let row: SyncedRow | undefined = serverRows?.[rowId];
+  for (const syncOp of aggregate.ops) {
+    if (syncOp.rowId === rowId && syncOp.table === table) row = applyOp(syncOp, row);
+  }
+  return row as Tables[Table] | undefined;
+}
+
+const listTableRows = weakMapMemoize((aggregate: Aggregate, table: LocalTable): SyncedRow[] => {
+  const rowsById: Record<string, SyncedRow | undefined> = { ...aggregate.rows[table] };
+  for (const syncOp of aggregate.ops) {
+    if (syncOp.table === table) rowsById[syncOp.rowId] = applyOp(syncOp, rowsById[syncOp.rowId]);
+  }
+  return Object.values(rowsById).filter((row): row is SyncedRow => row?.deleted === false);
+});
+
+/** Returns the server rows with the queued ops applied, without deleted rows. */
+export function listRows<Table extends LocalTable>(
+  aggregate: Aggregate,
+  table: Table,
+): readonly Tables[Table][] {
+  return listTableRows(aggregate, table) as Tables[Table][];
+}

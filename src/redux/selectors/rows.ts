@@ -1,0 +1,81 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
+import type { Tables } from '@/domain/tables';
+
+import {
+  getAggregate,
+  getAggregateId,
+  KINDS_BY_TABLE,
+  type Aggregate,
+  type AggregateKind,
+} from '../database/aggregate';
+import { getRow, listRows } from '../database/applyOps';
+import { SHARD_COUNT, type Shard, type ShardedMap } from '../database/shardedMap';
+import type { LocalTable } from '../database/syncOp';
+import type { RootState } from '../rootReducer';
+
+/** Returns a row that is not deleted. `parentId` is required for a row of a process or property. */
+export function selectRow<Table extends LocalTable>(
+  state: RootState,
+  table: Table,
+  rowId: string | null | undefined,
+  parentId: string | null | undefined = rowId,
+): Tables[Table] | undefined {
+  if (!rowId || !parentId) return undefined;
+  const row = getRow(getAggregate(state.database, getAggregateId({ table, parentId })), table, rowId);
+  return row?.deleted ? undefined : row;
+}
+
+/**
+ * Returns the rows of one process or property. The array changes with any row of the aggregate, so compare it
+ * with `shallowEqual` where that matters.
+ */
+export function selectChildRows<Table extends LocalTable>(
+  state: RootState,
+  table: Table,
+  parentId: string,
+): readonly Tables[Table][] {
+  return listRows(getAggregate(state.database, getAggregateId({ table, parentId })), table);
+}
+
+function haveSameItems(first: readonly unknown[], second: readonly unknown[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
+/**
+ * Creates a selector that concatenates `listItems` of all aggregates of `kind`. It recomputes only changed
+ * shards, and returns the same array while the items are the same.
+ */
+export function createAggregateSelector<Item>(
+  kind: AggregateKind,
+  listItems: (aggregate: Aggregate, key: string) => readonly Item[],
+): (state: RootState) => readonly Item[] {
+  const shardSelectors = Array.from({ length: SHARD_COUNT }, () =>
+    lruMemoize(
+      (shard: Shard<Aggregate> = {}) =>
+        Object.entries(shard).flatMap(([key, aggregate]) => listItems(aggregate, key)),
+      { resultEqualityCheck: haveSameItems },
+    ),
+  );
+  const concatenateLists = lruMemoize((...lists: Item[][]) => lists.flat());
+  const listAllItems = lruMemoize((map: ShardedMap<Aggregate>) =>
+    concatenateLists(...shardSelectors.map((selectItems, shardIndex) => selectItems(map[shardIndex]))),
+  );
+  return (state) => listAllItems(state.database[kind]);
+}
+
+/** The rows are in no particular order. */
+function createTableSelector<Table extends LocalTable>(
+  table: Table,
+): (state: RootState) => readonly Tables[Table][] {
+  return createAggregateSelector(KINDS_BY_TABLE[table], (aggregate) => listRows(aggregate, table));
+}
+
+export const selectUsers = createTableSelector('users');
+export const selectTemplateVersions = createTableSelector('templates');
+export const selectProperties = createTableSelector('properties');
+export const selectUnits = createTableSelector('units');
+export const selectDefects = createTableSelector('defects');
+export const selectContacts = createTableSelector('contacts');
+export const selectSchedules = createTableSelector('schedules');
+export const selectTimeEntries = createTableSelector('timeEntries');

@@ -1,0 +1,47 @@
+import { groupBy } from '@/domain/collections';
+import { getServerRow } from '@/redux/database/aggregate';
+import type { SyncOp } from '@/redux/database/syncOp';
+import type { RootState } from '@/redux/rootReducer';
+import { selectOps } from '@/redux/selectors/syncStatus';
+
+import { getRetryDelayMs } from '../retryPolicy';
+
+/** The rules read two documents per write, and Firestore allows a batch 20 such reads. */
+const MAX_BATCH_SIZE = 10;
+
+export function getQueueKey({ parentId, queueId }: SyncOp): string {
+  return `${parentId}/${queueId}`;
+}
+
+export function selectQueues(state: RootState): SyncOp[][] {
+  return [...groupBy(selectOps(state), getQueueKey).values()];
+}
+
+/** Returns the IDs of the rows that were created on this device and have not reached the server. */
+export function selectLocalOnlyIds(state: RootState): Set<string> {
+  const creationOps = selectOps(state).filter(
+    (syncOp) => syncOp.table !== 'fieldValues' && !getServerRow(state.database, syncOp),
+  );
+  return new Set(creationOps.map(({ rowId }) => rowId));
+}
+
+/**
+ * Returns the ops of `queue` to send in the next request: a batch of writes, one attachment or one command.
+ * The writes before a command concern different rows, so their order is free. The command waits for all of them.
+ */
+export function getNextOps(
+  queue: readonly SyncOp[],
+  localOnlyIds: Set<string>,
+  deviceTime: number,
+): SyncOp[] {
+  const activeOps = queue.filter(({ state }) => state !== 'rejected');
+  const commandIndex = activeOps.findIndex(({ command }) => command !== null);
+  const leadingOps = commandIndex === -1 ? activeOps : activeOps.slice(0, Math.max(commandIndex, 1));
+  const readyOps = leadingOps.filter(
+    (syncOp) =>
+      getRetryDelayMs(syncOp, deviceTime) === 0 && !syncOp.dependsOn.some((id) => localOnlyIds.has(id)),
+  );
+  // Answers go before files, because a weak connection may carry only the former.
+  const documentOps = readyOps.filter(({ table }) => table !== 'attachments');
+  return documentOps.length > 0 ? documentOps.slice(0, MAX_BATCH_SIZE) : readyOps.slice(0, 1);
+}

@@ -1,0 +1,21 @@
+import { isRefusal } from '@/domain/refusal';
+import { opsUpdated } from '@/redux/database/actions';
+import type { SyncOp } from '@/redux/database/syncOp';
+import { SessionExpiredError } from '@/services/errors';
+
+import { getFailureChanges } from '../retryPolicy';
+import { getErrorCode, type SyncContext } from '../syncContext';
+
+/** An account error applies to every op, so it ends the cycle and uses up no retry. */
+export function throwIfAccountError(error: unknown): void {
+  if (error instanceof SessionExpiredError || isRefusal(error, 'user_inactive')) throw error;
+}
+
+export function recordFailure({ dispatch, services }: SyncContext, ops: SyncOp[], error: unknown): void {
+  throwIfAccountError(error);
+  const errorCode = getErrorCode(error);
+  const deviceTime = services.clock.getTime();
+  dispatch(
+    opsUpdated(ops.map((syncOp) => ({ syncOp, changes: getFailureChanges(syncOp, errorCode, deviceTime) }))),
+  );
+}
