@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+
+import type { PressAction } from '@/hooks/usePressAction';
+import { createStylesHook } from '@/theme';
+import type { Appearance } from '@/theme/appearances';
+
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { Column, Row } from './Layout';
+import { PillButton } from './PillButton';
+
+interface ActionDialogProps extends Partial<Appearance> {
+  title: string;
+  body?: string;
+  confirmLabel: string;
+  /** Null omits the button, for a dialog that only informs. */
+  cancelLabel?: string | null;
+  onConfirm: PressAction;
+  onCancel: () => void;
+  /** Rendered in a portal, one render later, so an input must hold its own state. A tap outside does not close it. */
+  children?: ReactNode;
+}
+
+/** Visible while it is mounted. */
+export function ActionDialog({
+  icon,
+  hue = 'primary',
+  title,
+  body,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+  children,
+}: ActionDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={children === undefined}
+        dismissableBackButton
+        onDismiss={onCancel}
+        overlayAccessibilityLabel={t('common.close')}
+        style={{ paddingBottom: keyboardHeight }}
+        contentContainerStyle={styles.dialog}
+      >
+        <ScrollView
+          role="dialog"
+          aria-label={title}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Column gap="sm" style={styles.heading}>
+            {icon && <IconTile icon={icon} hue={hue} size={64} isRound />}
+            <AppText role="heading" variant="section" isCentered>
+              {title}
+            </AppText>
+            {body ? (
+              <AppText color="secondaryText" isCentered>
+                {body}
+              </AppText>
+            ) : null}
+          </Column>
+          {children}
+          <Row isWrapping>
+            {cancelLabel !== null && (
+              <PillButton
+                isFlexible
+                variant="tinted"
+                hue="neutral"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={onCancel}
+              />
+            )}
+            <PillButton
+              isFlexible
+              hue={hue === 'danger' ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={onConfirm}
+            />
+          </Row>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
+  dialog: { maxHeight: '92%', margin: spacing.lg, borderRadius: radius.dialog, backgroundColor: colors.card },
+  content: { gap: spacing.xl, paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+  heading: { alignItems: 'center' },
+}));

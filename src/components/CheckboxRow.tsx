@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import BouncyCheckbox from 'react-native-bouncy-checkbox';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { createStylesHook, useTheme } from '@/theme';
+import type { Hue } from '@/theme/colors';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface CheckboxRowProps {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+  hue?: Hue;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function CheckboxRow({
+  label,
+  isChecked,
+  onChange,
+  hue = 'primary',
+  accessibilityLabel = label,
+  style,
+}: CheckboxRowProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <BouncyCheckbox
+      role="checkbox"
+      aria-label={accessibilityLabel}
+      aria-checked={isChecked}
+      useBuiltInState={false}
+      isChecked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      size={28}
+      bounceEffectIn={useReducedMotion() ? 1 : 0.85}
+      fillColor={colors[hue]}
+      innerIconStyle={[styles.box, { borderColor: isChecked ? colors[hue] : colors.inputBorder }]}
+      iconComponent={isChecked ? <Icon name="checkmark" size={18} color="onHue" /> : undefined}
+      textComponent={
+        <AppText variant="input" style={styles.label}>
+          {label}
+        </AppText>
+      }
+      style={[styles.row, style]}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ sizes, spacing }) => ({
+  row: { minHeight: sizes.touchTarget, gap: spacing.md },
+  box: { borderWidth: 1.5 },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { createStylesHook } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+
+export interface FieldFrameProps {
+  label: string;
+  isRequired?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Row gap="xs">
+      <Icon name="alert-circle" size={16} color="danger" />
+      <Column isFlexible>
+        <AppText role="alert" color="danger">
+          {message}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+/** The label above an input, and its hint or error below. */
+export function FieldFrame({
+  label,
+  isRequired = false,
+  hint,
+  error,
+  children,
+}: FieldFrameProps & { children?: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm">
+      <AppText variant="label">
+        {label}
+        {isRequired && (
+          <AppText variant="label" color="danger">
+            {'\u00a0*'}
+          </AppText>
+        )}
+      </AppText>
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? <AppText color="secondaryText">{hint}</AppText> : null}
+    </Column>
+  );
+}
+
+/** The outline that text inputs and pickers share. */
+export const useInputBoxStyles = createStylesHook(({ colors, radius, sizes, spacing }) => ({
+  box: {
+    minHeight: sizes.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+}));

@@ -1,0 +1,26 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+import { NO_POSITION_ANCHOR, RowSeparator } from './CardList';
+import { Column } from './Layout';
+
+/** The virtualized list of a tall `Sheet`. */
+export function SheetList<Item>({
+  hasRowGap = false,
+  ...listProps
+}: FlashListProps<Item> & { hasRowGap?: boolean }): ReactElement {
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+  return (
+    <Column isFlexible>
+      <FlashList
+        renderScrollComponent={renderScrollComponent}
+        ItemSeparatorComponent={hasRowGap ? RowSeparator : undefined}
+        maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...listProps}
+      />
+    </Column>
+  );
+}
