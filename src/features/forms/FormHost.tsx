@@ -1,0 +1,89 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  createContext,
+  use,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { NO_POSITION_ANCHOR } from '@/components/CardList';
+import { KEYBOARD_CLEARANCE } from '@/components/ScrollBody';
+import { useAppStore } from '@/hooks/useStore';
+import { SPACING } from '@/theme/spacing';
+
+import { FormContext, useSnapshot, type FormController } from './FormContext';
+import type { FormRow } from './formRows';
+import { createSnapshotSelector, type FormSource } from './formSnapshot';
+import { FormRowView } from './rows/FormRowView';
+
+const ListRefContext = createContext<Ref<FlashListRef<FormRow>>>(null);
+
+/** Provides the `FormController` to a `FormList` and to the controls around it. */
+export function FormHost({ source, children }: { source: FormSource; children: ReactNode }): ReactElement {
+  const store = useAppStore();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlashListRef<FormRow>>(null);
+  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+
+  const controller = useMemo((): FormController => {
+    const selectSnapshot = createSnapshotSelector(source);
+    const getSnapshot: FormController['getSnapshot'] = () => selectSnapshot(store.getState());
+
+    function scrollToRow(rowKey: string): void {
+      const index = getSnapshot().rows.findIndex(({ key }) => key === rowKey);
+      if (index !== -1)
+        void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced, viewPosition: 0.02 });
+    }
+
+    function revealErrors(rowKey = getSnapshot().errors.keys().next().value): void {
+      setAreErrorsVisible(true);
+      // The error texts change the row heights, so the scroll waits for their layout.
+      if (rowKey) requestAnimationFrame(() => scrollToRow(rowKey));
+    }
+
+    return { ...source, selectSnapshot, getSnapshot, areErrorsVisible, revealErrors, scrollToRow };
+  }, [source, store, areErrorsVisible, isMotionReduced]);
+
+  return (
+    <FormContext value={controller}>
+      <ListRefContext value={listRef}>{children}</ListRefContext>
+    </FormContext>
+  );
+}
+
+function FormScrollView(scrollProps: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...scrollProps} bottomOffset={KEYBOARD_CLEARANCE} />;
+}
+
+/** The key prevents recycling, which would carry a focused input's text over to another field. */
+function renderRow({ item }: { item: FormRow }): ReactElement {
+  return <FormRowView key={item.key} row={item} />;
+}
+
+export function FormList({ header, onLoad }: { header?: ReactElement; onLoad?: () => void }): ReactElement {
+  return (
+    <FlashList
+      ref={use(ListRefContext)}
+      data={useSnapshot(({ rows }) => rows)}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderRow}
+      renderScrollComponent={FormScrollView}
+      ListHeaderComponent={header}
+      onLoad={onLoad}
+      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.page } });

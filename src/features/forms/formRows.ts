@@ -1,0 +1,97 @@
+import { resolveForm, type FieldGroup, type ResolvedField } from '@/domain/forms/resolveForm';
+import type { FieldDef, FormSchema, SectionDef } from '@/domain/forms/schema';
+import type { FormValues } from '@/domain/forms/values';
+
+/** The card that a row lies in: a plain section, or one instance of a repeatable section. */
+export interface CardReference {
+  cardKey: string;
+  cardTitle: string;
+}
+
+/** A row that holds an answer. Its `key` is the value key. */
+export interface AnswerRow extends CardReference {
+  type: 'field' | 'checklistItem' | 'defect';
+  key: string;
+  label: string;
+  field: FieldDef;
+  /** Position in its checklist or defect list; 0 for a field. */
+  itemIndex: number;
+}
+
+/** The form flattened into the rows of a virtualized list. */
+export type FormRow =
+  | AnswerRow
+  | {
+      type: 'listFooter';
+      key: string;
+      field: FieldDef;
+      valueKey: string;
+      itemCount: number;
+      cardTitle: string;
+    }
+  | { type: 'cardHeader'; key: string; section: SectionDef; cardTitle: string }
+  | { type: 'cardFooter'; key: string }
+  | {
+      type: 'repeatableHeader' | 'repeatableFooter';
+      key: string;
+      section: SectionDef;
+      instanceCount: number;
+    };
+
+export function isAnswerRow(row: FormRow): row is AnswerRow {
+  return 'cardKey' in row;
+}
+
+function listFieldRows({ field, valueKey, itemKeys }: ResolvedField, card: CardReference): FormRow[] {
+  const fieldRow: AnswerRow = {
+    ...card,
+    type: 'field',
+    key: valueKey,
+    label: field.label,
+    field,
+    itemIndex: 0,
+  };
+  if (field.type !== 'checklist' && field.type !== 'defect_list') return [fieldRow];
+  const type = field.type === 'checklist' ? 'checklistItem' : 'defect';
+  return [
+    fieldRow,
+    ...itemKeys.map((key, itemIndex): AnswerRow => ({
+      ...fieldRow,
+      type,
+      key,
+      itemIndex,
+      label: field.options?.[itemIndex] ?? field.label,
+    })),
+    {
+      type: 'listFooter',
+      key: `${valueKey}/footer`,
+      field,
+      valueKey,
+      itemCount: itemKeys.length,
+      cardTitle: card.cardTitle,
+    },
+  ];
+}
+
+function listCardRows(section: SectionDef, { instance, fields }: FieldGroup): FormRow[] {
+  const areAllFieldsHidden = fields.length === 0 && section.fields.length > 0;
+  if (areAllFieldsHidden && !instance) return [];
+  const card = { cardKey: instance?.valueKey ?? section.key, cardTitle: instance?.name ?? section.title };
+  return [
+    { type: 'cardHeader', key: card.cardKey, section, cardTitle: card.cardTitle },
+    ...fields.flatMap((field) => listFieldRows(field, card)),
+    { type: 'cardFooter', key: `${card.cardKey}/footer` },
+  ];
+}
+
+export function listFormRows(schema: FormSchema, values: FormValues): FormRow[] {
+  return resolveForm(schema, values).flatMap(({ section, groups }): FormRow[] => {
+    const cardRows = groups.flatMap((group) => listCardRows(section, group));
+    if (!section.isRepeatable) return cardRows;
+    return [
+      { type: 'repeatableHeader', key: section.key, section, instanceCount: groups.length },
+      ...cardRows,
+      { type: 'repeatableFooter', key: `${section.key}/footer`, section, instanceCount: groups.length },
+    ];
+  });
+}

@@ -1,0 +1,177 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { ChipGroup, ChoiceChip } from '@/components/ChoiceChip';
+import { FieldFrame } from '@/components/FieldFrame';
+import { Column } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
+import { TextField } from '@/components/TextField';
+import {
+  findPreviousMeter,
+  isSameMeter,
+  METER_TYPES,
+  type Meter,
+  type MeterIdentity,
+} from '@/domain/entities/meter';
+import {
+  isLowerReading,
+  meterReadingSchema,
+  parseValue,
+  type FormValue,
+  type MeterReading,
+} from '@/domain/forms/values';
+import { useFormatters } from '@/hooks/useFormatters';
+import { METER_APPEARANCES } from '@/theme/appearances';
+
+import { useSnapshot } from '../FormContext';
+import type { InputProps } from './inputProps';
+import { DecimalField } from './NumberInput';
+
+interface MeterChoiceProps {
+  /** Prefix of the accessible names. */
+  context: string;
+  meters: readonly Meter[];
+  answer: MeterReading | null;
+  onSelect: (identity: MeterIdentity) => void;
+}
+
+function MeterChoice({ context, meters, answer, onSelect }: MeterChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const knownMeters = meters.filter(({ serialNumber }) => serialNumber !== '');
+  const isKnownMeter = answer !== null && knownMeters.some((meter) => isSameMeter(meter, answer));
+  const typedSerialNumber = isKnownMeter ? '' : (answer?.serialNumber ?? '');
+  return (
+    <Column>
+      {knownMeters.length > 0 && (
+        <AppText variant="caption" color="secondaryText">
+          {t('forms.meter.known')}
+        </AppText>
+      )}
+      <ChipGroup>
+        {knownMeters.map(({ id, meterType, serialNumber }) => {
+          const label = `${t(`terms.meterType.${meterType}`)} ${serialNumber}`;
+          return (
+            <ChoiceChip
+              key={id}
+              icon={METER_APPEARANCES[meterType].icon}
+              label={label}
+              accessibilityLabel={`${context}: ${label}`}
+              isSelected={answer !== null && isSameMeter({ meterType, serialNumber }, answer)}
+              onPress={() => onSelect({ meterType, serialNumber })}
+            />
+          );
+        })}
+      </ChipGroup>
+      <AppText variant="caption" color="secondaryText">
+        {t('forms.meter.type')}
+      </AppText>
+      <ChipGroup role="radiogroup">
+        {METER_TYPES.map((meterType) => {
+          const label = t(`terms.meterType.${meterType}`);
+          return (
+            <ChoiceChip
+              key={meterType}
+              label={label}
+              accessibilityLabel={`${context}: ${label}`}
+              isSelected={answer?.meterType === meterType}
+              onPress={() => onSelect({ meterType, serialNumber: typedSerialNumber })}
+            />
+          );
+        })}
+      </ChipGroup>
+    </Column>
+  );
+}
+
+export function MeterInput({ row, frame, value, onChange }: InputProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatDecimal } = useFormatters();
+  const meters = useSnapshot((snapshot) => snapshot.meters);
+  const answer = parseValue(meterReadingSchema, value);
+  const previousMeter = answer && findPreviousMeter(meters, answer);
+  const isLower =
+    answer !== null && isLowerReading({ ...answer, previousReading: previousMeter?.reading ?? null });
+  const getLabels = (label: string): { label: string; 'aria-label': string } => ({
+    label,
+    'aria-label': `${row.cardTitle}: ${label}`,
+  });
+
+  function saveAnswer(changedAnswer: Omit<MeterReading, 'previousReading'>): void {
+    onChange({
+      ...changedAnswer,
+      previousReading: findPreviousMeter(meters, changedAnswer)?.reading ?? null,
+    });
+  }
+
+  return (
+    <FieldFrame {...frame}>
+      <MeterChoice
+        context={row.cardTitle}
+        meters={meters}
+        answer={answer}
+        onSelect={(identity) => saveAnswer({ reading: null, comment: '', ...answer, ...identity })}
+      />
+      {answer && (
+        <Column gap="md">
+          <TextField
+            {...getLabels(t('forms.meter.serialNumber'))}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            value={answer.serialNumber}
+            onChangeText={(serialNumber) => saveAnswer({ ...answer, serialNumber })}
+          />
+          <DecimalField
+            {...getLabels(t('forms.meter.reading'))}
+            isRequired={frame.isRequired}
+            hint={
+              previousMeter
+                ? t('forms.meter.previous', {
+                    reading: formatDecimal(previousMeter.reading),
+                    date: formatDate(previousMeter.readAt),
+                  })
+                : undefined
+            }
+            value={answer.reading}
+            onChange={(reading) => saveAnswer({ ...answer, reading })}
+          />
+          {isLower && (
+            <Notice
+              icon="trending-down"
+              hue="warning"
+              title={t('forms.meter.lower')}
+              body={t('forms.meter.lowerBody')}
+            />
+          )}
+          {(isLower || answer.comment !== '') && (
+            <TextField
+              {...getLabels(t('forms.meter.comment'))}
+              isRequired={isLower}
+              multiline
+              value={answer.comment}
+              onChangeText={(comment) => saveAnswer({ ...answer, comment })}
+            />
+          )}
+        </Column>
+      )}
+    </FieldFrame>
+  );
+}
+
+/** The previous reading and the confirming comment, below a read-only reading. */
+export function MeterNotes({ value }: { value: FormValue | undefined }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDecimal } = useFormatters();
+  const answer = parseValue(meterReadingSchema, value);
+  if (!answer) return null;
+  return (
+    <>
+      {answer.previousReading !== null && (
+        <AppText color="secondaryText">
+          {t('forms.meter.previousOnly', { reading: formatDecimal(answer.previousReading) })}
+        </AppText>
+      )}
+      {answer.comment !== '' && <AppText color="warning">{answer.comment}</AppText>}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useConfirm } from '@/hooks/useConfirm';
+import { useSession } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import { submitProcess } from '@/redux/processThunks';
+import { selectValidationErrors } from '@/redux/selectors/processes';
+import { selectIsOffline } from '@/redux/selectors/syncStatus';
+import { captureGps } from '@/services/captureGps';
+import { useServices } from '@/services/ServicesContext';
+
+import type { LoadedProcess } from './ProcessGate';
+
+interface SubmitOptions extends LoadedProcess {
+  onInvalid: () => void;
+  onSubmitted?: () => void;
+}
+
+/** Returns the Submit action: validate, capture the location, store the change, and confirm it to the user. */
+export function useSubmitProcess({
+  process,
+  template,
+  onInvalid,
+  onSubmitted,
+}: SubmitOptions): () => Promise<void> {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { store, persistence } = useSession();
+  const { showWarning } = useToast();
+  const confirm = useConfirm();
+
+  return async () => {
+    Keyboard.dismiss();
+    const errorCount = selectValidationErrors(store.getState(), process.id).length;
+    if (errorCount > 0) {
+      services.haptics.play('error');
+      showWarning(t('forms.incomplete', { count: errorCount }));
+      onInvalid();
+      return;
+    }
+
+    const gps = await captureGps(services);
+    if (template.isGpsRequired && gps.status === 'unavailable' && gps.reason !== 'no_fix') {
+      const isConfirmed = await confirm({
+        icon: 'location-outline',
+        hue: 'warning',
+        title: t('forms.gps.requiredTitle'),
+        body: t(`forms.gps.${gps.reason}`),
+        confirmLabel: t('common.openSettings'),
+      });
+      if (isConfirmed) await services.links.openSettings();
+      return;
+    }
+
+    store.dispatch(submitProcess(process.id, gps));
+    await persistence.waitUntilStored();
+    services.haptics.play('success');
+    onSubmitted?.();
+    await confirm({
+      icon: 'checkmark',
+      hue: 'success',
+      title: t('forms.submitted.title'),
+      body: t(selectIsOffline(store.getState()) ? 'forms.submitted.offline' : 'forms.submitted.online'),
+      confirmLabel: t('common.done'),
+      cancelLabel: null,
+    });
+  };
+}

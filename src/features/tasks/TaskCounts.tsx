@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Layout';
+import { Touchable } from '@/components/Touchable';
+import type { groupTasks, TaskGroup } from '@/domain/processes/taskGroups';
+import { createStylesHook } from '@/theme';
+
+const COUNTED_GROUPS = ['due_today', 'overdue', 'upcoming'] as const;
+
+interface TaskCountsProps {
+  groups: ReturnType<typeof groupTasks>;
+  onSelect: (group: TaskGroup) => void;
+}
+
+export function TaskCounts({ groups, onSelect }: TaskCountsProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row>
+      {COUNTED_GROUPS.map((countedGroup) => {
+        const taskCount = groups.find(({ group }) => group === countedGroup)?.processes.length ?? 0;
+        const label = t(`tasks.groups.${countedGroup}`);
+        return (
+          <Touchable
+            key={countedGroup}
+            aria-label={`${label}: ${taskCount}`}
+            onPress={() => onSelect(countedGroup)}
+            style={styles.tile}
+          >
+            <AppText variant="screenTitle" color="onHeader" maxFontSizeMultiplier={1.3}>
+              {taskCount}
+            </AppText>
+            <AppText variant="caption" color="onHeader" isCentered maxFontSizeMultiplier={1.3}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.headerControl,
+  },
+}));

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { StatusTag, Tag } from '@/components/Tag';
+import { addDays } from '@/domain/calendarDate';
+import type { Process } from '@/domain/processes/process';
+import { getTaskGroup } from '@/domain/processes/taskGroups';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector } from '@/hooks/useStore';
+import { useUserName } from '@/hooks/useUserName';
+import { selectSiteLabel, selectTemplateOf } from '@/redux/selectors/processes';
+import { selectCurrentUser } from '@/redux/selectors/session';
+import { selectProcessSyncState } from '@/redux/selectors/syncStatus';
+import { KIND_APPEARANCES } from '@/theme/appearances';
+
+import { SyncTag } from '../shell/SyncTag';
+
+interface TaskRowProps {
+  process: Process;
+  today: string;
+  variant?: 'card' | 'plain';
+}
+
+export function DueDateTag({ process, today }: TaskRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatShortDay } = useFormatters();
+  const { dueDate } = process;
+  const relativeLabels = {
+    [addDays(today, -1)]: t('tasks.yesterday'),
+    [today]: t('tasks.today'),
+    [addDays(today, 1)]: t('tasks.tomorrow'),
+  };
+  const isThisYear = dueDate.slice(0, 4) === today.slice(0, 4);
+  const label = relativeLabels[dueDate] ?? (isThisYear ? formatShortDay(dueDate) : formatDate(dueDate));
+  if (getTaskGroup(process, today) === 'overdue')
+    return <Tag icon="alarm-outline" hue="danger" label={label} />;
+  return <Tag icon="calendar-outline" label={label} />;
+}
+
+export function TaskRow({ process, today, variant }: TaskRowProps): ReactElement {
+  const { t } = useTranslation();
+  const template = useAppSelector((state) => selectTemplateOf(state, process));
+  const siteLabel = useAppSelector((state) => selectSiteLabel(state, process));
+  const syncState = useAppSelector((state) => selectProcessSyncState(state, process.id));
+  const isOwnTask = useAppSelector(selectCurrentUser).id === process.assigneeId;
+  const assigneeName = useUserName(process.assigneeId);
+  return (
+    <ListRow
+      variant={variant}
+      leading={<IconTile {...KIND_APPEARANCES[template?.kind ?? 'custom']} />}
+      title={siteLabel}
+      subtitle={[template?.title, !isOwnTask && assigneeName].filter(Boolean).join(' · ')}
+      onPress={() => router.navigate(`/processes/${process.id}`)}
+    >
+      <StatusTag status={process.status} />
+      <DueDateTag process={process} today={today} />
+      {syncState === 'synced' ? (
+        <View role="img" aria-label={t('sync.rowState.synced')}>
+          <Icon name="cloud-done-outline" size={16} />
+        </View>
+      ) : (
+        <SyncTag syncState={syncState} />
+      )}
+    </ListRow>
+  );
+}

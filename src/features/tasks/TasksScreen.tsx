@@ -1,0 +1,145 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardList, ListHeading } from '@/components/CardList';
+import { EmptyState, NoMatchState } from '@/components/EmptyState';
+import { FloatingAction } from '@/components/FloatingAction';
+import { Column } from '@/components/Layout';
+import { SearchField } from '@/components/SearchField';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import type { Process } from '@/domain/processes/process';
+import type { TaskGroup } from '@/domain/processes/taskGroups';
+import { useAppSelector } from '@/hooks/useStore';
+import { useToday } from '@/hooks/useToday';
+import { selectProcesses } from '@/redux/selectors/processes';
+import { selectHasRole } from '@/redux/selectors/session';
+
+import { FirstSyncGate } from '../shell/FirstSyncGate';
+import { TabScreen } from '../shell/TabScreen';
+import { TaskCounts } from './TaskCounts';
+import { TaskFilterPanel } from './TaskFilterPanel';
+import { hasActiveFilter, NO_FILTERS, TASK_VIEWS, type TaskView } from './taskFilters';
+import { TaskRow } from './TaskRow';
+import { useTaskGroups } from './useTaskGroups';
+
+type TaskListItem =
+  { type: 'heading'; id: TaskGroup; taskCount: number } | { type: 'task'; id: string; process: Process };
+
+const selectReviewCount = createSelector(
+  [selectProcesses],
+  (processes) => processes.filter(({ status }) => status === 'submitted').length,
+);
+
+function ViewSwitcher({
+  view,
+  onChange,
+}: {
+  view: TaskView;
+  onChange: (view: TaskView) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const reviewCount = useAppSelector(selectReviewCount);
+  const segments = TASK_VIEWS.map((value) => {
+    const label = t(`tasks.views.${value}`);
+    return { value, label: value === 'review' && reviewCount > 0 ? `${label} (${reviewCount})` : label };
+  });
+  return <SegmentedControl segments={segments} value={view} onChange={onChange} />;
+}
+
+export function TasksScreen(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isManager = useAppSelector((state) => selectHasRole(state, 'manager'));
+  const listRef = useRef<FlashListRef<TaskListItem>>(null);
+  const [managerView, setManagerView] = useState<TaskView>('all');
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isFilterPanelOpen, setIsFilterPanelOpen] = useState(false);
+  const view = isManager ? managerView : 'mine';
+  const isFiltered = query !== '' || hasActiveFilter(filters);
+
+  const groups = useTaskGroups(view, filters, query);
+  const items = groups.flatMap(({ group, processes }): TaskListItem[] => [
+    { type: 'heading', id: group, taskCount: processes.length },
+    ...processes.map((process) => ({ type: 'task' as const, id: process.id, process })),
+  ]);
+
+  function scrollToGroup(group: TaskGroup): void {
+    const index = items.findIndex(({ id }) => id === group);
+    if (index !== -1) void listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.02 });
+  }
+
+  function resetFilters(): void {
+    setQuery('');
+    setFilters(NO_FILTERS);
+  }
+
+  return (
+    <TabScreen
+      title={t('common.tabs.tasks')}
+      headerContent={<TaskCounts groups={groups} onSelect={scrollToGroup} />}
+    >
+      <CardList
+        ref={listRef}
+        data={items}
+        keyExtractor={({ id }) => id}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) =>
+          item.type === 'task' ? (
+            <TaskRow process={item.process} today={today} />
+          ) : (
+            <ListHeading
+              title={t(`tasks.groups.${item.id}`)}
+              detail={String(item.taskCount)}
+              color={item.id === 'overdue' ? 'danger' : 'text'}
+            />
+          )
+        }
+        ListHeaderComponent={
+          <Column gap="md">
+            {isManager && <ViewSwitcher view={view} onChange={setManagerView} />}
+            {(items.length > 0 || isFiltered) && (
+              <SearchField
+                placeholder={t('tasks.search')}
+                query={query}
+                onChange={setQuery}
+                filter={{ isActive: hasActiveFilter(filters), onPress: () => setIsFilterPanelOpen(true) }}
+              />
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          <FirstSyncGate>
+            {isFiltered ? (
+              <NoMatchState onReset={resetFilters} />
+            ) : (
+              <EmptyState
+                icon="checkmark-done-outline"
+                title={t(`tasks.empty.${view}.title`)}
+                body={t(`tasks.empty.${view}.body`)}
+              />
+            )}
+          </FirstSyncGate>
+        }
+      />
+      {isManager && (
+        <FloatingAction
+          isAboveTabBar
+          label={t('processes.newProcess')}
+          onPress={() => router.navigate('/processes/new')}
+        />
+      )}
+      {isFilterPanelOpen && (
+        <TaskFilterPanel
+          filters={filters}
+          resultCount={items.length - groups.length}
+          onChange={setFilters}
+          onClose={() => setIsFilterPanelOpen(false)}
+        />
+      )}
+    </TabScreen>
+  );
+}
