@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.dev-data');
+export const MAIL_DIRECTORY = path.join(DATA_DIRECTORY, 'mail');

@@ -1,0 +1,3 @@
+export function startIdentityProvider(bindHost: string): Promise<string> {
+  return Promise.resolve(bindHost);
+}

@@ -1,0 +1,3 @@
+import type { CaptureServices } from '@/services/capture';
+
+export const previewCapture: CaptureServices = {};

@@ -1,0 +1,122 @@
+import path from 'node:path';
+
+import type { Browser, Page } from 'playwright-core';
+
+import type { User } from '@/domain/entities/user';
+import { createI18n } from '@/i18n/createI18n';
+import type { TFunction } from 'i18next';
+
+import type { AdminServices } from '../../functions/src/initializeAdmin';
+import { PORTS } from '../backend/addresses';
+import { ROOT_DIRECTORY } from '../backend/paths';
+import { TEST_PASSWORD } from '../testLogins';
+
+export const PREVIEW_ORIGIN = `http://localhost:${PORTS.metro}`;
+export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const ACTION_TIMEOUT_MS = 60_000;
+const BUNDLE_TIMEOUT_MS = 600_000;
+const ANIMATION_DURATION_MS = 600;
+
+export const VARIANTS = {
+  light: { colorScheme: 'light', language: 'en', locale: 'en-GB', viewport: { width: 390, height: 844 } },
+  dark: { colorScheme: 'dark', language: 'en', locale: 'en-GB', viewport: { width: 390, height: 844 } },
+  german: { colorScheme: 'light', language: 'de', locale: 'de-DE', viewport: { width: 320, height: 640 } },
+} as const;
+export type VariantName = keyof typeof VARIANTS;
+
+export interface ScenarioContext {
+  admin: AdminServices;
+  page: Page;
+  /** Translates in the language of the variant, so that one scenario drives all variants. */
+  t: TFunction;
+  /** Loads `route` as after a restart of the app. */
+  openApp: (route?: string) => Promise<void>;
+  /** Opens the app, signs in and waits for the first sync. */
+  signIn: (user: User) => Promise<void>;
+  /** Cuts off the backend. The bundle stays reachable, so `openApp` works offline. */
+  setOffline: (isOffline: boolean) => Promise<void>;
+  /** Clicks the visible control with this accessible name, the topmost if there are several. */
+  press: (name: string | RegExp, role?: Parameters<Page['getByRole']>[0]) => Promise<void>;
+  capture: (name: string) => Promise<void>;
+}
+
+/** The default export of each module in `scenarios/`. It seeds the data that it needs. */
+export type Scenario = (context: ScenarioContext) => Promise<void>;
+
+/** Makes `navigator.onLine` follow a flag that survives a reload. */
+const ONLINE_OVERRIDE_SCRIPT = `Object.defineProperty(navigator, 'onLine', { get: () => sessionStorage.isOffline !== 'true' })`;
+
+function createContext(
+  page: Page,
+  admin: AdminServices,
+  scenarioName: string,
+  variantName: VariantName,
+): ScenarioContext {
+  const { t } = createI18n(VARIANTS[variantName].language);
+  const isBackendUrl = ({ protocol, port }: URL): boolean =>
+    protocol === 'http:' && port !== String(PORTS.metro);
+  const context: ScenarioContext = {
+    admin,
+    page,
+    t,
+    async openApp(route = '/') {
+      await page.goto(PREVIEW_ORIGIN + route, { timeout: BUNDLE_TIMEOUT_MS });
+    },
+    async signIn({ email }) {
+      await context.openApp();
+      await page.getByLabel(t('auth.email'), { exact: true }).fill(email);
+      await page.getByLabel(t('auth.password'), { exact: true }).fill(TEST_PASSWORD);
+      await context.press(t('auth.signIn'));
+      await page.getByRole('button', { name: t('sync.pill.synced'), exact: true }).waitFor();
+    },
+    async setOffline(isOffline) {
+      if (isOffline) await page.route(isBackendUrl, (route) => route.abort('internetdisconnected'));
+      else await page.unroute(isBackendUrl);
+      await page.evaluate(
+        `sessionStorage.isOffline = ${String(isOffline)}; dispatchEvent(new Event('${isOffline ? 'offline' : 'online'}'))`,
+      );
+    },
+    press: (name, role = 'button') =>
+      page.getByRole(role, { name, exact: true }).filter({ visible: true }).last().click(),
+    async capture(name) {
+      await page.mouse.move(0, 0);
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, variantName, `${scenarioName}-${name}.png`),
+      });
+    },
+  };
+  return context;
+}
+
+/** Runs `scenario` in a new browser profile, and returns its failure and the page's console errors. */
+export async function runScenario(
+  browser: Browser,
+  admin: AdminServices,
+  {
+    scenario,
+    scenarioName,
+    variantName,
+  }: { scenario: Scenario; scenarioName: string; variantName: VariantName },
+): Promise<string[]> {
+  const { language, ...pageOptions } = VARIANTS[variantName];
+  const page = await browser.newPage({ ...pageOptions, permissions: ['geolocation'], deviceScaleFactor: 2 });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await page.addInitScript(ONLINE_OVERRIDE_SCRIPT);
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    // Chromium itself logs each refused or offline request, which scenarios cause on purpose.
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+      errors.push(message.text());
+  });
+  const context = createContext(page, admin, scenarioName, variantName);
+  try {
+    await scenario(context);
+  } catch (error) {
+    errors.push(error instanceof Error ? (error.stack ?? error.message) : String(error));
+    await context.capture('failure');
+  }
+  await page.close();
+  return errors;
+}

@@ -1,0 +1,26 @@
+const { configure } = require('@testing-library/react-native');
+
+// Queries wait for responses of the emulators.
+configure({ asyncUtilTimeout: Number(process.env.QUERY_TIMEOUT_MS ?? 45_000) });
+
+// Sync updates the store whenever a response arrives, which no act() scope can enclose.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// The package's CommonJS build throws under Jest.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// Jest has no app manifest from which to read the URL scheme.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `keyround://${path}`,
+  resolveScheme: () => 'keyround',
+}));
