@@ -1,6 +1,6 @@
 import type { sessionCommands } from '@/domain/commands/sessionCommands';
 
-import type { CommandHandlers } from '../commands/commandContext';
+import { runOnce, type CommandHandlers } from '../commands/commandContext';
 import { setClaims } from './setClaims';
 
 export const sessionHandlers: CommandHandlers<typeof sessionCommands> = {
@@ -16,4 +16,12 @@ export const sessionHandlers: CommandHandlers<typeof sessionCommands> = {
     }
     return { user: caller, organization, serverTime: Date.now(), hasStaleClaims };
   },
+
+  updateProfile: (context, fields) =>
+    runOnce(context, (transaction) => {
+      transaction.set(context.database.getCollection('users').doc(context.caller.id), fields, {
+        merge: true,
+      });
+      return Promise.resolve(null);
+    }),
 };

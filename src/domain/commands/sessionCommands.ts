@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { Organization } from '../entities/organization';
 import type { User } from '../entities/user';
+import { MAX_NAME_LENGTH } from '../limits';
+import { nameSchema } from '../primitives';
 import type { CommandDefinitions } from './commandDefinition';
 
 export interface Profile {
@@ -15,6 +17,18 @@ export interface ServerSession extends Profile {
   hasStaleClaims: boolean;
 }
 
+/** The fields of their own user document that a user may change. */
+export const profileFieldsSchema = z.strictObject({
+  name: nameSchema,
+  phone: z
+    .string()
+    .max(MAX_NAME_LENGTH)
+    .regex(/^[+(\s]*(\d[\s()./-]*){3,}$/)
+    .nullable(),
+});
+export type ProfileFields = z.infer<typeof profileFieldsSchema>;
+
 export const sessionCommands = {
   getSession: { minimumRole: 'worker', input: z.strictObject({}), output: z.custom<ServerSession>() },
+  updateProfile: { minimumRole: 'worker', input: profileFieldsSchema, output: z.null() },
 } satisfies CommandDefinitions;

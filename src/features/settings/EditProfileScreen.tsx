@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ControlledTextField } from '@/components/ControlledTextField';
+import { PillButton } from '@/components/PillButton';
+import { ScrollBody } from '@/components/ScrollBody';
+import { SectionCard } from '@/components/SectionCard';
+import { goBack, StackScreen } from '@/components/StackScreen';
+import { profileFieldsSchema } from '@/domain/commands/sessionCommands';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+
+import { selectProfileFields, updateProfile } from './profile';
+
+const profileFormSchema = z
+  .object({ name: z.string(), phone: z.string().transform((phone) => phone.trim() || null) })
+  .pipe(profileFieldsSchema);
+
+export function EditProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { name, phone } = useAppSelector(selectProfileFields);
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(profileFormSchema, {
+      error: ({ path }) => t(path?.[0] === 'phone' ? 'settings.profile.invalidPhone' : 'common.required'),
+    }),
+    defaultValues: { name, phone: phone ?? '' },
+  });
+  const { isDirty, isSubmitSuccessful } = formState;
+  const { allowLeaving } = useDiscardPrompt(isDirty);
+
+  const submitForm = handleSubmit((fields) => {
+    if (isDirty) dispatch(updateProfile(fields));
+    allowLeaving();
+    goBack();
+  });
+
+  return (
+    <StackScreen
+      title={t('settings.profile.edit')}
+      hasOverlap
+      footer={
+        <PillButton
+          isFlexible
+          label={t('common.save')}
+          isDisabled={isSubmitSuccessful}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScrollBody>
+        <SectionCard isRaised>
+          <ControlledTextField
+            control={control}
+            name="name"
+            label={t('settings.profile.name')}
+            hint={t('settings.profile.nameHint')}
+            isRequired
+            autoCapitalize="words"
+            autoComplete="name"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('phone')}
+          />
+          <ControlledTextField
+            control={control}
+            name="phone"
+            label={t('settings.profile.phone')}
+            keyboardType="phone-pad"
+            autoComplete="tel"
+            returnKeyType="done"
+          />
+        </SectionCard>
+      </ScrollBody>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { DetailLine } from '@/components/DetailLine';
+import { InitialsTile } from '@/components/InitialsTile';
+import { Column, Row } from '@/components/Layout';
+import { RoundIconButton } from '@/components/RoundIconButton';
+import { SectionCard } from '@/components/SectionCard';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectCurrentUser } from '@/redux/selectors/session';
+
+import { selectProfileFields } from './profile';
+
+export function ProfileCard(): ReactElement {
+  const { t } = useTranslation();
+  const { email, role } = useAppSelector(selectCurrentUser);
+  const { name, phone } = useAppSelector(selectProfileFields);
+  return (
+    <SectionCard>
+      <Row gap="md">
+        <InitialsTile name={name} size={56} />
+        <Column isFlexible>
+          <AppText role="heading" variant="cardTitle">
+            {name}
+          </AppText>
+          <AppText color="secondaryText">{t(`terms.role.${role}`)}</AppText>
+        </Column>
+        <RoundIconButton
+          icon="pencil"
+          label={t('settings.profile.edit')}
+          onPress={() => router.navigate('/profile')}
+        />
+      </Row>
+      <DetailLine icon="mail-outline" label={t('settings.profile.email')} value={email} />
+      {phone ? <DetailLine icon="call-outline" label={t('settings.profile.phone')} value={phone} /> : null}
+    </SectionCard>
+  );
+}
