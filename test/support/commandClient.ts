@@ -1,0 +1,19 @@
+import type { User } from '@/domain/entities/user';
+import type { ProcessChange } from '@/domain/processes/events';
+import type { CommandClient } from '@/services/backend';
+
+import { signInDevice } from './testClient';
+
+/** Sends commands as `user`, bypassing the checks of the app. */
+export async function connectAs(user: User): Promise<CommandClient> {
+  return (await signInDevice(user)).commands;
+}
+
+export async function sendChange(
+  user: User,
+  processId: string,
+  change: ProcessChange,
+  opId?: string,
+): Promise<void> {
+  await (await connectAs(user)).execute('changeProcess', { processId, change, deviceTime: Date.now() }, opId);
+}
