@@ -1,3 +1,7 @@
+import { useAppSelector } from '@/hooks/useStore';
+
+import { selectUnreadCount } from './threadSelectors';
+
 export function useUnreadCount(): number {
-  return 0;
+  return useAppSelector(selectUnreadCount);
 }

@@ -1,0 +1,86 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import { isUnread, type Message } from '@/domain/entities/message';
+import { sortMessages } from '@/domain/messages/timeline';
+import { isParticipant, type Process } from '@/domain/processes/process';
+import { getAggregate, type Aggregate } from '@/redux/database/aggregate';
+import { getRow, listRows } from '@/redux/database/applyOps';
+import type { RootState } from '@/redux/rootReducer';
+import { selectProcess, selectProcessAggregate, selectProcesses } from '@/redux/selectors/processes';
+import { createAggregateSelector } from '@/redux/selectors/rows';
+import { selectCurrentUser } from '@/redux/selectors/session';
+
+/** The messages of one process as the current user sees them, oldest first. */
+export interface Thread {
+  messages: Message[];
+  unreadMessages: Message[];
+  hasOwnMessage: boolean;
+}
+
+export interface ThreadSummary {
+  process: Process;
+  lastMessage: Message;
+  unreadCount: number;
+}
+
+const getThread = weakMapMemoize((aggregate: Aggregate, userId: string): Thread => {
+  const messages = sortMessages(listRows(aggregate, 'messages'));
+  const receipt = getRow(aggregate, 'readReceipts', userId);
+  return {
+    messages,
+    unreadMessages: messages.filter((message) => isUnread(message, userId, receipt)),
+    hasOwnMessage: messages.some(({ authorId }) => authorId === userId),
+  };
+});
+
+export function selectThreadAggregate(state: RootState, processId: string): Aggregate {
+  return getAggregate(state.database, { kind: 'thread', key: processId });
+}
+
+export function selectThread(state: RootState, processId: string): Thread {
+  return getThread(selectThreadAggregate(state, processId), selectCurrentUser(state).id);
+}
+
+/** True if the server has messages for the process, and this device has never pulled them in full. */
+export function selectIsThreadMissing(state: RootState, process: Process): boolean {
+  return (
+    process.messageAuthorIds.length > 0 &&
+    selectThreadAggregate(state, process.id).contentSyncedAt === undefined
+  );
+}
+
+/** Returns why the rules would deny a write to the thread, or null. An approved or cancelled process has none. */
+export function selectThreadRefusal(state: RootState, processId: string): 'reassigned' | 'closed' | null {
+  if (selectProcessAggregate(state, processId).isAccessRevoked) return 'reassigned';
+  return selectProcess(state, processId)?.deleted === false ? null : 'closed';
+}
+
+const selectThreadEntries = createAggregateSelector('thread', (aggregate, processId) => [
+  [processId, aggregate] as const,
+]);
+
+/** Lists the threads in which the user takes part, the one with the latest message first. */
+export const selectThreadSummaries = createSelector(
+  [selectProcesses, selectThreadEntries, (state: RootState) => selectCurrentUser(state).id],
+  (processes, threadEntries, userId): ThreadSummary[] => {
+    const aggregatesByProcessId = new Map(threadEntries);
+    const summariesByLastMessage = new Map<Message, ThreadSummary>();
+    for (const process of processes) {
+      const aggregate = aggregatesByProcessId.get(process.id);
+      if (!aggregate) continue;
+      const { messages, unreadMessages, hasOwnMessage } = getThread(aggregate, userId);
+      const lastMessage = messages.at(-1);
+      // The process names an author only after the server has received their message.
+      if (lastMessage && (hasOwnMessage || isParticipant(process, userId))) {
+        summariesByLastMessage.set(lastMessage, { process, lastMessage, unreadCount: unreadMessages.length });
+      }
+    }
+    return sortMessages([...summariesByLastMessage.keys()])
+      .reverse()
+      .flatMap((lastMessage) => summariesByLastMessage.get(lastMessage) ?? []);
+  },
+);
+
+export const selectUnreadCount = createSelector([selectThreadSummaries], (summaries) =>
+  summaries.reduce((total, { unreadCount }) => total + unreadCount, 0),
+);
