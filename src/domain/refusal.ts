@@ -20,6 +20,7 @@ export const REFUSAL_CODES = [
   'file_too_large',
   'deletion_expired',
   'last_admin',
+  'recipient_unavailable',
   'rate_limited',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

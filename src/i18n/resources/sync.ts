@@ -62,6 +62,7 @@ const en = {
     file_too_large: 'The file is larger than 20 MB.',
     deletion_expired: 'A message can only be deleted within 15 minutes.',
     last_admin: 'The organization needs at least one active admin.',
+    recipient_unavailable: 'A recipient is no longer a contact of this process or has no e-mail address.',
     rate_limited: 'The hourly limit for e-mails is reached. Try again later.',
   },
 };
@@ -133,6 +134,8 @@ const de: typeof en = {
     file_too_large: 'Die Datei ist größer als 20 MB.',
     deletion_expired: 'Eine Nachricht lässt sich nur innerhalb von 15 Minuten löschen.',
     last_admin: 'Die Organisation braucht mindestens einen aktiven Admin.',
+    recipient_unavailable:
+      'Ein Empfänger ist kein Kontakt dieses Vorgangs mehr oder hat keine E-Mail-Adresse.',
     rate_limited: 'Das stündliche Limit für E-Mails ist erreicht. Versuchen Sie es später erneut.',
   },
 };
