@@ -1,3 +1,27 @@
+import { z } from 'zod';
+
+import { contactDetailsSchema } from '../entities/contact';
+import { propertyDetailsSchema, unitDetailsSchema } from '../entities/property';
+import { idSchema } from '../primitives';
 import type { CommandDefinitions } from './commandDefinition';
 
-export const propertyCommands = {} satisfies CommandDefinitions;
+// `changes` holds every field of a new record, and only the edited fields of an existing one, so that
+// concurrent edits of different fields are both kept.
+
+export const propertyCommands = {
+  saveProperty: {
+    minimumRole: 'admin',
+    input: z.strictObject({ id: idSchema, changes: propertyDetailsSchema.partial() }),
+    output: z.null(),
+  },
+  saveUnit: {
+    minimumRole: 'admin',
+    input: z.strictObject({ id: idSchema, propertyId: idSchema, changes: unitDetailsSchema.partial() }),
+    output: z.null(),
+  },
+  saveContact: {
+    minimumRole: 'worker',
+    input: z.strictObject({ id: idSchema, changes: contactDetailsSchema.partial() }),
+    output: z.null(),
+  },
+} satisfies CommandDefinitions;

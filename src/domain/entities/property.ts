@@ -1,28 +1,76 @@
-import type { SyncedRow } from '../primitives';
+import { z } from 'zod';
 
-export interface Property extends SyncedRow {
-  orgId: string;
+import { nameSchema, type SyncedRow } from '../primitives';
+import { normalizeSearchText } from '../searchText';
+
+export const MAX_POSTCODE_LENGTH = 12;
+export const FLOOR_RANGE = { min: -20, max: 200 };
+const MAX_AREA_M2 = 1_000_000;
+
+/** The fields that an admin enters or imports. */
+export const propertyDetailsSchema = z.strictObject({
   /** ID in the system that the property was imported from. */
-  externalId: string | null;
-  name: string;
-  street: string;
-  postcode: string;
-  city: string;
-  lat: number | null;
-  lng: number | null;
+  externalId: nameSchema.nullable(),
+  name: nameSchema,
+  street: nameSchema,
+  postcode: nameSchema.max(MAX_POSTCODE_LENGTH),
+  city: nameSchema,
+  lat: z.number().min(-90).max(90).nullable(),
+  lng: z.number().min(-180).max(180).nullable(),
+});
+export type PropertyDetails = z.infer<typeof propertyDetailsSchema>;
+
+export interface Property extends SyncedRow, PropertyDetails {
+  orgId: string;
+  /** `getAddressKey` of the property. The server sets it, and queries it during an import. */
+  addressKey?: string;
   updatedAt: number;
 }
 
-export interface Unit extends SyncedRow {
+export const unitDetailsSchema = z.strictObject({
+  /** Unique within the property. */
+  externalId: nameSchema.nullable(),
+  label: nameSchema,
+  /** 0 is the ground floor. */
+  floor: z.int().min(FLOOR_RANGE.min).max(FLOOR_RANGE.max).nullable(),
+  areaM2: z.number().min(0).max(MAX_AREA_M2).nullable(),
+  occupied: z.boolean(),
+});
+export type UnitDetails = z.infer<typeof unitDetailsSchema>;
+
+export interface Unit extends SyncedRow, UnitDetails {
   propertyId: string;
-  externalId: string | null;
-  label: string;
-  floor: number | null;
-  areaM2: number | null;
-  occupied: boolean;
   updatedAt: number;
+}
+
+/** A unit, or the whole property if `unitId` is absent. */
+export interface Site {
+  propertyId: string;
+  unitId?: string;
+}
+
+/** A row of a unit also belongs to the site of its whole property. */
+export function isAtSite(row: { propertyId: string | null; unitId: string | null }, site: Site): boolean {
+  return row.propertyId === site.propertyId && (site.unitId === undefined || row.unitId === site.unitId);
 }
 
 export function formatAddress(property: Pick<Property, 'street' | 'postcode' | 'city'>): string {
   return `${property.street}, ${property.postcode} ${property.city}`;
+}
+
+/**
+ * Returns the same key for spellings that differ in case, accents, transcribed umlauts, spacing or punctuation.
+ * A separator between digits is kept, because "1-5" and "15" are different house numbers.
+ */
+export function getMatchKey(text: string): string {
+  return normalizeSearchText(text)
+    .replace(/([aou])e/g, '$1')
+    .replace(/(\d) (?=\d)/g, '$1-')
+    .replace(/ /g, '');
+}
+
+/** Returns the same key for "Mühlenstraße 4a" and "MUEHLENSTR. 4 A" with one postcode. */
+export function getAddressKey({ street, postcode }: Pick<Property, 'street' | 'postcode'>): string {
+  const streetKey = getMatchKey(street).replace(/strasse/g, 'str');
+  return `${normalizeSearchText(postcode).replace(/ /g, '')}|${streetKey}`;
 }

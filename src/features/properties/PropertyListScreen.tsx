@@ -1,3 +1,94 @@
-import type { FunctionComponent } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export const PropertyListScreen: FunctionComponent = () => null;
+import { CardList, ListHeading } from '@/components/CardList';
+import { EmptyState, NoMatchState } from '@/components/EmptyState';
+import { FloatingAction } from '@/components/FloatingAction';
+import { IconTile } from '@/components/IconTile';
+import { Column } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { SearchField } from '@/components/SearchField';
+import type { Property } from '@/domain/entities/property';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectHasRole } from '@/redux/selectors/session';
+
+import { ContactsHeaderLink } from '../contacts/ContactsHeaderLink';
+import { FirstSyncGate } from '../shell/FirstSyncGate';
+import { TabScreen } from '../shell/TabScreen';
+import { selectPropertySearch } from './propertySelectors';
+import { PropertyTags } from './PropertyTags';
+
+function PropertyRow({ property }: { property: Property }): ReactElement {
+  const { id, name, street, postcode, city } = property;
+  return (
+    <ListRow
+      leading={<IconTile icon="business-outline" hue="primary" />}
+      title={street}
+      subtitle={[name !== street && name, `${postcode} ${city}`].filter(Boolean).join(' · ')}
+      onPress={() => router.navigate(`/properties/${id}`)}
+    >
+      <PropertyTags propertyId={id} />
+    </ListRow>
+  );
+}
+
+function NoPropertiesState({ isAdmin }: { isAdmin: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const importAction = {
+    icon: 'document-attach-outline',
+    label: t('properties.empty.import'),
+    onPress: () => router.navigate('/import'),
+  } as const;
+  return (
+    <EmptyState
+      icon="business-outline"
+      title={t('properties.empty.title')}
+      body={t(isAdmin ? 'properties.empty.adminBody' : 'properties.empty.body')}
+      action={isAdmin ? importAction : undefined}
+    />
+  );
+}
+
+export function PropertyListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useAppSelector((state) => selectHasRole(state, 'admin'));
+  const searchProperties = useAppSelector(selectPropertySearch);
+  const [query, setQuery] = useState('');
+  const properties = searchProperties(query);
+  return (
+    <TabScreen title={t('common.tabs.properties')} headerContent={<ContactsHeaderLink />}>
+      <CardList
+        data={properties}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PropertyRow property={item} />}
+        ListHeaderComponent={
+          <Column gap="md">
+            {(properties.length > 0 || query !== '') && (
+              <SearchField placeholder={t('properties.search')} query={query} onChange={setQuery} />
+            )}
+            {properties.length > 0 && (
+              <ListHeading title={t('properties.propertyCount', { count: properties.length })} />
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          <FirstSyncGate>
+            {query === '' ? (
+              <NoPropertiesState isAdmin={isAdmin} />
+            ) : (
+              <NoMatchState onReset={() => setQuery('')} />
+            )}
+          </FirstSyncGate>
+        }
+      />
+      {isAdmin && (
+        <FloatingAction
+          isAboveTabBar
+          label={t('properties.addProperty')}
+          onPress={() => router.navigate('/properties/new')}
+        />
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { PropertyEditorScreen as default } from '@/features/properties/PropertyEditorScreen';

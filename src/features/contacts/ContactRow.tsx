@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ContactButtons } from '@/components/ContactButtons';
+import { InitialsTile } from '@/components/InitialsTile';
+import { ListRow } from '@/components/ListRow';
+import type { Contact } from '@/domain/entities/contact';
+import type { Site } from '@/domain/entities/property';
+import { useAppSelector } from '@/hooks/useStore';
+import { getRowLocation } from '@/redux/database/aggregate';
+import { selectRow } from '@/redux/selectors/rows';
+import { selectRowSyncState } from '@/redux/selectors/syncStatus';
+
+import { SyncTag } from '../shell/SyncTag';
+
+interface ContactRowProps {
+  contact: Contact;
+  /** The site that the screen already names, and the row therefore omits. */
+  site: Partial<Site>;
+  variant?: 'card' | 'plain';
+  onOpen: (contactId: string) => void;
+}
+
+export function ContactRow({ contact, site, variant, onOpen }: ContactRowProps): ReactElement {
+  const { t } = useTranslation();
+  const property = useAppSelector((state) => selectRow(state, 'properties', contact.propertyId));
+  const unit = useAppSelector((state) => selectRow(state, 'units', contact.unitId, contact.propertyId));
+  const syncState = useAppSelector((state) => selectRowSyncState(state, getRowLocation('contacts', contact)));
+  const subtitleParts = [
+    t(`terms.contactKind.${contact.kind}`),
+    !site.propertyId && property?.street,
+    !site.unitId && unit?.label,
+  ];
+  return (
+    <ListRow
+      variant={variant}
+      leading={<InitialsTile name={contact.name} />}
+      title={contact.name}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      trailing={<ContactButtons {...contact} />}
+      onPress={() => onOpen(contact.id)}
+    >
+      {syncState !== 'synced' && <SyncTag syncState={syncState} />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconTile } from '@/components/IconTile';
+import { Column } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { SectionCard } from '@/components/SectionCard';
+import type { Site } from '@/domain/entities/property';
+import { sortByText } from '@/domain/searchText';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectMeters } from '@/redux/selectors/processes';
+import { METER_APPEARANCES } from '@/theme/appearances';
+
+/** The last approved reading of each meter. Few properties have meters of their own, so there it can be absent. */
+export function MetersCard({ site }: { site: Site }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate, formatDecimal } = useFormatters();
+  const meters = useAppSelector((state) => selectMeters(state, { ...site, unitId: site.unitId ?? null }));
+  if (meters.length === 0 && !site.unitId) return null;
+  return (
+    <SectionCard icon="speedometer-outline" title={t('properties.meters.title')}>
+      {sortByText(meters, ({ meterType, serialNumber }) => `${meterType} ${serialNumber}`).map((meter) => (
+        <ListRow
+          key={meter.id}
+          variant="plain"
+          leading={<IconTile {...METER_APPEARANCES[meter.meterType]} />}
+          title={t(`terms.meterType.${meter.meterType}`)}
+          subtitle={meter.serialNumber}
+          trailing={
+            <Column style={styles.reading}>
+              <AppText variant="rowTitle">{formatDecimal(meter.reading)}</AppText>
+              <AppText variant="caption" color="secondaryText">
+                {formatDate(meter.readAt)}
+              </AppText>
+            </Column>
+          }
+        />
+      ))}
+      {meters.length === 0 && <AppText color="secondaryText">{t('properties.meters.empty')}</AppText>}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({ reading: { alignItems: 'flex-end' } });

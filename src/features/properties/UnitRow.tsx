@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Tag } from '@/components/Tag';
+import type { Unit } from '@/domain/entities/property';
+import { useAppSelector } from '@/hooks/useStore';
+import { getRowLocation } from '@/redux/database/aggregate';
+import { selectRowSyncState } from '@/redux/selectors/syncStatus';
+
+import { SyncTag } from '../shell/SyncTag';
+import { useUnitFormatters } from './useUnitFormatters';
+
+export function UnitTags({ unit }: { unit: Unit }): ReactElement {
+  const { t } = useTranslation();
+  const syncState = useAppSelector((state) => selectRowSyncState(state, getRowLocation('units', unit)));
+  return (
+    <>
+      {unit.occupied ? (
+        <Tag icon="person-outline" label={t('properties.fields.occupied')} />
+      ) : (
+        <Tag icon="key-outline" hue="indigo" label={t('properties.vacant')} />
+      )}
+      <SyncTag syncState={syncState} />
+    </>
+  );
+}
+
+export function UnitRow({ unit, variant }: { unit: Unit; variant?: 'card' | 'plain' }): ReactElement {
+  const { formatFloor, formatArea } = useUnitFormatters();
+  const { id, propertyId, label, floor, areaM2 } = unit;
+  return (
+    <ListRow
+      variant={variant}
+      leading={<IconTile icon="home-outline" hue="navy" />}
+      title={label}
+      subtitle={[floor !== null && formatFloor(floor), areaM2 !== null && formatArea(areaM2)]
+        .filter(Boolean)
+        .join(' · ')}
+      onPress={() => router.navigate(`/properties/${propertyId}/units/${id}`)}
+    >
+      <UnitTags unit={unit} />
+    </ListRow>
+  );
+}

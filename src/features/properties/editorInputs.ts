@@ -1,0 +1,28 @@
+import { Platform, type KeyboardTypeOptions } from 'react-native';
+import { z } from 'zod';
+
+import { parseDecimal } from '@/domain/forms/parseDecimal';
+
+// Pipe these into a field of a domain schema, which holds the rules.
+
+export const optionalTextInput = z.string().transform((text) => text.trim() || null);
+/** Text that is not a number becomes NaN, which every number schema rejects. */
+export const optionalNumberInput = optionalTextInput.transform((text) =>
+  text === null ? null : (parseDecimal(text) ?? NaN),
+);
+
+/** The numeric keypads of iOS have no minus key. */
+export const SIGNED_NUMBER_KEYBOARD = Platform.select<KeyboardTypeOptions>({
+  ios: 'numbers-and-punctuation',
+  default: 'numeric',
+});
+
+/** An import finds a record by its external ID, so `editedRecord` cannot take that of another in `records`. */
+export function isExternalIdAvailable(
+  externalId: string | null,
+  editedRecord: { externalId: string | null } | undefined,
+  records: readonly { externalId: string | null }[],
+): boolean {
+  if (externalId === null || externalId === editedRecord?.externalId) return true;
+  return records.every((record) => record.externalId !== externalId);
+}

@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
+import type { z } from 'zod';
+
+import { getChangedFields } from '@/domain/changedFields';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
+import { useServices } from '@/services/ServicesContext';
+
+interface RecordEditorOptions<Values, Details> {
+  /** Undefined for a new record. */
+  record: (NoInfer<Details> & { id: string }) | undefined;
+  schema: z.ZodType<Details, Values>;
+  defaultValues: DefaultValues<NoInfer<Values>>;
+  /** By field name. A field without an entry can only fail by being empty. */
+  errorMessages: Partial<Record<PropertyKey, string>>;
+  /** Runs after validation. The form stays open if it returns false. */
+  confirmSave?: (details: Details) => boolean | Promise<boolean>;
+  saveChanges: (recordId: string, changes: Partial<Details>) => void;
+  closeEditor: (recordId: string) => void;
+}
+
+interface RecordEditor<Values extends FieldValues, Details> {
+  form: UseFormReturn<Values, unknown, Details>;
+  submitForm: () => Promise<void>;
+  /** Returns the props of an input whose return key moves to the field `name`. */
+  getNextKeyProps: (name: Path<Values>) => Omit<TextInputProps, 'style'>;
+}
+
+/** The form of a property, unit or contact. It saves only the fields that the user changed. */
+export function useRecordEditor<Values extends FieldValues, Details extends FieldValues>({
+  record,
+  schema,
+  defaultValues,
+  errorMessages,
+  confirmSave,
+  saveChanges,
+  closeEditor,
+}: RecordEditorOptions<Values, Details>): RecordEditor<Values, Details> {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  // A comparison with the current record would revert a colleague's edit that arrives while the form is open.
+  const [initialRecord] = useState(record);
+  const isSavedRef = useRef(false);
+  const form = useForm<Values, unknown, Details>({
+    defaultValues,
+    resolver: zodResolver(schema, {
+      error: ({ path }) => errorMessages[path?.[0] ?? ''] ?? t('common.required'),
+    }),
+  });
+  const { allowLeaving } = useDiscardPrompt(form.formState.isDirty);
+
+  async function saveDetails(details: Details): Promise<void> {
+    // The button stays pressable while the screen slides out.
+    if (isSavedRef.current) return;
+    const recordId = initialRecord?.id ?? createId();
+    if (confirmSave && !(await confirmSave(details))) return;
+    const changes = getChangedFields(initialRecord, details);
+    if (Object.keys(changes).length > 0) saveChanges(recordId, changes);
+    isSavedRef.current = true;
+    allowLeaving();
+    closeEditor(recordId);
+  }
+
+  return {
+    form,
+    submitForm: () => form.handleSubmit(saveDetails)(),
+    getNextKeyProps: (name) => ({
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(name),
+    }),
+  };
+}
