@@ -36,10 +36,15 @@ export function CheckboxRow({
       useBuiltInState={false}
       isChecked={isChecked}
       onPress={() => onChange(!isChecked)}
-      size={28}
+      size={26}
       bounceEffectIn={useReducedMotion() ? 1 : 0.85}
       fillColor={colors[hue]}
-      innerIconStyle={[styles.box, { borderColor: isChecked ? colors[hue] : colors.inputBorder }]}
+      iconStyle={styles.corners}
+      innerIconStyle={[
+        styles.corners,
+        styles.box,
+        { borderColor: isChecked ? colors[hue] : colors.inputBorder },
+      ]}
       iconComponent={isChecked ? <Icon name="checkmark" size={18} color="onHue" /> : undefined}
       textComponent={
         <AppText variant="input" style={styles.label}>
@@ -53,6 +58,7 @@ export function CheckboxRow({
 
 const useStyles = createStylesHook(({ sizes, spacing }) => ({
   row: { minHeight: sizes.touchTarget, gap: spacing.md },
+  corners: { borderRadius: spacing.sm },
   box: { borderWidth: 1.5 },
   label: { flexShrink: 1 },
 }));

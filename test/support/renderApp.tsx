@@ -9,9 +9,13 @@ import { FAKE_VIEWS } from './fakes/fakeViews';
 import { createTestClient } from './testClient';
 import { createTestDevice, type TestDevice } from './testDevice';
 
+function closeApp(): void {
+  if (!screen.isDetached) screen.unmount();
+}
+
 /** Mounts the production tree on `device`, after closing the app that is on screen. */
 export async function renderApp(device: TestDevice): Promise<void> {
-  if (!screen.isDetached) screen.unmount();
+  closeApp();
   const App = createApp({ ...device, ...FAKE_VIEWS }, getMockContext('./app'));
   render(<App />);
   await screen.findAllByRole('heading');
@@ -34,6 +38,7 @@ export async function launchAppAs(
   route?: Href,
   device = createTestDevice(),
 ): Promise<TestDevice> {
+  closeApp();
   await (await createTestClient(user, device)).close();
   await renderApp(device);
   await screen.findByRole('button', { name: 'Synced' });

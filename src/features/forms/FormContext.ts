@@ -14,7 +14,8 @@ export interface FormController extends FormSource {
   selectSnapshot: (state: RootState) => FormSnapshot;
   /** For event handlers, which need the current answers without subscribing to them. */
   getSnapshot: () => FormSnapshot;
-  areErrorsVisible: boolean;
+  /** The keys that had an error at the last call of `revealErrors`. */
+  revealedKeys: ReadonlySet<string>;
   /** Shows all errors, and scrolls to the row with `rowKey` or else to the first error. */
   revealErrors: (rowKey?: string) => void;
   scrollToRow: (rowKey: string) => void;
@@ -59,8 +60,9 @@ export function useErrorText(field: FieldDef | null, code: ValidationCode | unde
 }
 
 export function useVisibleError(field: FieldDef | null, valueKey: string): string | undefined {
-  const { areErrorsVisible, isReadOnly } = useFormController();
+  const { revealedKeys, isReadOnly } = useFormController();
   const code = useSnapshot(({ errors }) => errors.get(valueKey));
-  const isVisible = code !== undefined && !isReadOnly && (areErrorsVisible || IMMEDIATE_CODES.includes(code));
+  const isVisible =
+    code !== undefined && !isReadOnly && (revealedKeys.has(valueKey) || IMMEDIATE_CODES.includes(code));
   return useErrorText(field, isVisible ? code : undefined);
 }

@@ -30,10 +30,10 @@ export function FormHost({ source, children }: { source: FormSource; children: R
   const store = useAppStore();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<FormRow>>(null);
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [revealedKeys, setRevealedKeys] = useState<ReadonlySet<string>>(new Set());
+  const selectSnapshot = useMemo(() => createSnapshotSelector(source), [source]);
 
   const controller = useMemo((): FormController => {
-    const selectSnapshot = createSnapshotSelector(source);
     const getSnapshot: FormController['getSnapshot'] = () => selectSnapshot(store.getState());
 
     function scrollToRow(rowKey: string): void {
@@ -43,13 +43,13 @@ export function FormHost({ source, children }: { source: FormSource; children: R
     }
 
     function revealErrors(rowKey = getSnapshot().errors.keys().next().value): void {
-      setAreErrorsVisible(true);
+      setRevealedKeys(new Set(getSnapshot().errors.keys()));
       // The error texts change the row heights, so the scroll waits for their layout.
       if (rowKey) requestAnimationFrame(() => scrollToRow(rowKey));
     }
 
-    return { ...source, selectSnapshot, getSnapshot, areErrorsVisible, revealErrors, scrollToRow };
-  }, [source, store, areErrorsVisible, isMotionReduced]);
+    return { ...source, selectSnapshot, getSnapshot, revealedKeys, revealErrors, scrollToRow };
+  }, [source, store, selectSnapshot, revealedKeys, isMotionReduced]);
 
   return (
     <FormContext value={controller}>

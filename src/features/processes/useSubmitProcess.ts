@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSession } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
 import { submitProcess } from '@/redux/processThunks';
 import { selectValidationErrors } from '@/redux/selectors/processes';
 import { selectIsOffline } from '@/redux/selectors/syncStatus';
@@ -27,7 +26,6 @@ export function useSubmitProcess({
   const { t } = useTranslation();
   const services = useServices();
   const { store, persistence } = useSession();
-  const { showWarning } = useToast();
   const confirm = useConfirm();
 
   return async () => {
@@ -35,7 +33,7 @@ export function useSubmitProcess({
     const errorCount = selectValidationErrors(store.getState(), process.id).length;
     if (errorCount > 0) {
       services.haptics.play('error');
-      showWarning(t('forms.incomplete', { count: errorCount }));
+      AccessibilityInfo.announceForAccessibility(t('forms.incomplete', { count: errorCount }));
       onInvalid();
       return;
     }

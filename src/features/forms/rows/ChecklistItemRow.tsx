@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PixelRatio } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CheckboxRow } from '@/components/CheckboxRow';
@@ -23,6 +24,14 @@ import { useAnswer, useFormController, useVisibleError } from '../FormContext';
 import type { AnswerRow } from '../formRows';
 import { FormPhotos } from '../inputs/MediaInputs';
 import { SeverityInput } from '../inputs/SeverityInput';
+
+const AVERAGE_CHARACTER_WIDTH = 9;
+
+/** The width at which `label` fits in two lines without a broken word. */
+function estimateLabelWidth(label: string): number {
+  const lineLength = Math.max(label.length / 2, ...label.split(' ').map((word) => word.length));
+  return lineLength * AVERAGE_CHARACTER_WIDTH * PixelRatio.getFontScale();
+}
 
 interface ItemProps {
   row: AnswerRow;
@@ -94,7 +103,7 @@ export function ChecklistItemRow({ row }: { row: AnswerRow }): ReactElement {
   return (
     <Column style={styles.item}>
       <Row isWrapping style={styles.titleRow}>
-        <AppText variant="input" style={styles.label}>
+        <AppText variant="input" style={[styles.label, { flexBasis: estimateLabelWidth(row.label) }]}>
           {row.label}
         </AppText>
         {isReadOnly ? (
