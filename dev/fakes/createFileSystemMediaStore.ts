@@ -24,7 +24,12 @@ export function createFileSystemMediaStore(rootDirectory: string): MediaStore {
       await mkdir(path.dirname(filePath), { recursive: true });
       await writeFile(filePath, bytes);
     },
-    getUrl: (key) => Promise.resolve(pathToFileURL(getFilePath(key)).href),
+    getUrl(key) {
+      const filePath = getFilePath(key);
+      return existsSync(filePath)
+        ? Promise.resolve(pathToFileURL(filePath).href)
+        : Promise.reject(new RefusalError('not_found', `key (${key}) is not stored`));
+    },
     delete: (key) => rm(getFilePath(key), { force: true }),
   };
 }

@@ -24,8 +24,14 @@ export async function callFunction<Result>(
   );
   // The SDK encodes an undefined property as null, which an optional field of a schema rejects.
   const data: unknown = JSON.parse(JSON.stringify(request));
+  const response = callable(data).catch(async (error: unknown) => {
+    const isTokenRefused = error instanceof FunctionsError && error.code === 'functions/unauthenticated';
+    // The SDK judges expiry by the device clock, so after that is set back it would never refresh the token.
+    if (isTokenRefused) await auth.currentUser?.getIdToken(true);
+    throw error;
+  });
   try {
-    return (await withTimeout(callable(data), requestTimeoutMs)).data;
+    return (await withTimeout(response, requestTimeoutMs)).data;
   } catch (error) {
     if (error instanceof FunctionsError) {
       const details = refusalDetailsSchema.safeParse(error.details).data;

@@ -29,7 +29,8 @@ import type { FirebaseConnection } from './connectFirebase';
 function throwBackendError(error: unknown): never {
   if (error instanceof FirebaseError) {
     if (error.code === 'permission-denied') throw new RefusalError('forbidden', error.message);
-    if (error.code === 'invalid-argument') throw new RefusalError('invalid_input', error.message);
+    // Firestore Lite reports every status 400 with this code: an invalid document, or a missing index.
+    if (error.code === 'failed-precondition') throw new RefusalError('invalid_input', error.message);
   }
   throw new UnreachableError('Firestore request failed', { cause: error });
 }

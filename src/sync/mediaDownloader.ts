@@ -1,10 +1,10 @@
 import { isClosed } from '@/domain/processes/process';
+import { RefusalError } from '@/domain/refusal';
 import { getMediaPath, type MediaReference } from '@/redux/persistence/filePaths';
 import { createAggregateSelector } from '@/redux/selectors/rows';
 import { selectCurrentUser } from '@/redux/selectors/session';
 import type { AppStore } from '@/redux/store';
 import type { Services } from '@/services';
-import { RefusalError } from '@/domain/refusal';
 
 export interface MediaDownloader {
   /** Returns the URI of the file on the device, after downloading it if necessary. */

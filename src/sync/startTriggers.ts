@@ -4,7 +4,7 @@ import type { AppStore } from '@/redux/store';
 import type { Services } from '@/services';
 import type { Unsubscribe } from '@/services/system';
 
-import { getNextOps, selectLocalOnlyIds, selectQueues } from './push/planPush';
+import { getNextOps, isOpReady, selectLocalOnlyIds, selectQueues } from './push/planPush';
 import { getRetryDelayMs } from './retryPolicy';
 
 const SYNC_INTERVAL_MS = 5 * 60_000;
@@ -51,7 +51,7 @@ export function startTriggers(store: AppStore, services: Services, requestCycle:
     }
     const localOnlyIds = selectLocalOnlyIds(state);
     const readyDelays = selectQueues(state)
-      .flatMap((queue) => getNextOps(queue, localOnlyIds, deviceTime))
+      .flatMap((queue) => getNextOps(queue, (syncOp) => isOpReady(syncOp, localOnlyIds, deviceTime)))
       .map(getChangeDelayMs);
     return [...readyDelays, ...retryDelays.filter((delayMs) => delayMs > 0)].reduce(
       (minimum, delayMs) => Math.min(minimum, delayMs),

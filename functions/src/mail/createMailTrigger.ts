@@ -53,7 +53,13 @@ function isPermanentRejection(error: unknown): boolean {
 /** Sends each mail of the outbox. A thrown error makes the platform retry with backoff for up to 24 hours. */
 export function createMailTrigger(dependencies: Dependencies): unknown {
   return onDocumentCreated(
-    { document: `organizations/{orgId}/${MAIL_OUTBOX}/{mailId}`, retry: true },
+    // Each invocation holds its attachments in memory.
+    {
+      document: `organizations/{orgId}/${MAIL_OUTBOX}/{mailId}`,
+      retry: true,
+      memory: '1GiB',
+      concurrency: 8,
+    },
     async (event) => {
       const mailRef = dependencies.firestore.doc(event.document);
       const queuedMail = await acquireLease(mailRef);
@@ -61,8 +67,11 @@ export function createMailTrigger(dependencies: Dependencies): unknown {
       try {
         await sendMail(dependencies, event.params.orgId, queuedMail.senderName, queuedMail.mail);
       } catch (error) {
-        await mailRef.update({ state: isPermanentRejection(error) ? 'failed' : 'queued', leaseExpiresAt: 0 });
-        if (!isPermanentRejection(error)) throw error;
+        if (!isPermanentRejection(error)) {
+          await mailRef.update({ leaseExpiresAt: 0 });
+          throw error;
+        }
+        await mailRef.update({ state: 'failed', mail: null });
         logError(`The SMTP server rejected the mail at path (${mailRef.path})`, error);
         return;
       }

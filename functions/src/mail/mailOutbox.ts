@@ -21,7 +21,7 @@ export interface Mail {
 export interface QueuedMail {
   state: 'queued' | 'sent' | 'failed';
   senderName: string;
-  /** Null once sent, because it can contain a link that sets a password. */
+  /** Null once sent or failed, because it can contain a link that sets a password. */
   mail: Mail | null;
   /** While this is in the future, one invocation of the trigger is sending the mail. */
   leaseExpiresAt: number;

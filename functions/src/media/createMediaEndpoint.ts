@@ -54,7 +54,8 @@ async function handleDownload(
 /** Serves the URLs that `createUploadUrl` and `createDownloadUrl` issue. The signature is the only credential. */
 export function createMediaEndpoint({ firestore, getConfig }: Dependencies): HttpsFunction {
   // Each request holds its whole file in memory.
-  return onRequest({ cors: true, concurrency: 8, timeoutSeconds: 600 }, async (request, response) => {
+  const options = { cors: true, memory: '1GiB', concurrency: 8, timeoutSeconds: 600 } as const;
+  return onRequest(options, async (request, response) => {
     response.set({ 'Cache-Control': 'private, no-store', 'X-Content-Type-Options': 'nosniff' });
     const grant = verifyGrant(getConfig().mediaSigningKey, request.query);
     if (grant?.method !== request.method) {

@@ -5,7 +5,7 @@ import { isRefusal, RefusalError } from '@/domain/refusal';
 import type { CommandContext, CommandHandlers } from '../commands/commandContext';
 import { fetchReadableProcess } from '../processes/processAccess';
 import { createSignedPath, GRANT_LIFETIME_MS } from './mediaGrant';
-import { deleteMedia, getManifestRef } from './mediaStorage';
+import { deleteChunks, getManifestRef } from './mediaStorage';
 
 /** True if `key` is in the context of a process that is assigned to the caller. */
 async function isInAssignedContext(
@@ -45,6 +45,9 @@ export const mediaHandlers: CommandHandlers<typeof mediaCommands> = {
     } catch (error) {
       if (!isRefusal(error, 'reassigned') || !(await isInAssignedContext(context, key))) throw error;
     }
+    if (!(await getManifestRef(context.database, key).get()).exists) {
+      throw new RefusalError('not_found', `key (${key}) is not stored`);
+    }
     const path = createSignedPath(context.getConfig().mediaSigningKey, {
       key,
       method: 'GET',
@@ -54,21 +57,23 @@ export const mediaHandlers: CommandHandlers<typeof mediaCommands> = {
     return { path };
   },
 
-  deleteMedia: ({ firestore, database, caller }, { key }) =>
-    firestore.runTransaction(async (transaction) => {
-      const { processId, attachmentId } = parseMediaKey(key);
-      const manifestRef = getManifestRef(database, key);
+  async deleteMedia({ firestore, database, caller }, { key }) {
+    const { processId, attachmentId } = parseMediaKey(key);
+    const manifestRef = getManifestRef(database, key);
+    const deletedManifest = await firestore.runTransaction(async (transaction) => {
       const manifest = (await transaction.get(manifestRef)).data();
       if (!manifest) return null;
       if (manifest.uploaderId !== caller.id) {
         throw new RefusalError('forbidden', `key (${key}) was not uploaded by userId (${caller.id})`);
       }
-      const attachment = (
-        await transaction.get(database.getCollection('attachments', processId).doc(attachmentId))
-      ).data();
-      if (attachment)
+      const attachmentRef = database.getCollection('attachments', processId).doc(attachmentId);
+      if ((await transaction.get(attachmentRef)).exists) {
         throw new RefusalError('forbidden', `attachmentId (${attachmentId}) refers to key (${key})`);
-      deleteMedia(transaction, manifestRef, manifest);
-      return null;
-    }),
+      }
+      transaction.delete(manifestRef);
+      return manifest;
+    });
+    if (deletedManifest) await deleteChunks(manifestRef, deletedManifest);
+    return null;
+  },
 };

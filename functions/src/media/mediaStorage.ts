@@ -1,4 +1,6 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+
+import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 
 import { splitIntoChunks } from '@/domain/collections';
 
@@ -6,6 +8,7 @@ import type { OrganizationDatabase } from '../database/organizationDatabase';
 
 // A function's disk is not durable, so files are stored as Firestore documents of at most 1 MiB.
 const CHUNK_BYTES = 900_000;
+/** A commit is limited to 10 MiB, toward which deleted documents count too. */
 const CHUNKS_PER_COMMIT = 4;
 
 /** A file exists once its manifest does. */
@@ -13,6 +16,8 @@ export interface MediaManifest {
   byteCount: number;
   sha256: string;
   uploaderId: string;
+  /** Prefix of the chunk IDs, so that concurrent uploads and deletions of one key share no chunk. */
+  uploadId: string;
 }
 
 export function getManifestRef(
@@ -24,14 +29,31 @@ export function getManifestRef(
     .doc(encodeURIComponent(key)) as DocumentReference<MediaManifest>;
 }
 
-/** Chunk IDs contain the hash, so concurrent uploads of different bytes to one key cannot mix. */
 function listChunkRefs(
   manifestRef: DocumentReference,
-  { byteCount, sha256 }: MediaManifest,
+  { byteCount, uploadId }: MediaManifest,
 ): DocumentReference[] {
   return Array.from({ length: Math.ceil(byteCount / CHUNK_BYTES) }, (_, chunkIndex) =>
-    manifestRef.collection('mediaChunks').doc(`${sha256}_${chunkIndex}`),
+    manifestRef.collection('mediaChunks').doc(`${uploadId}_${chunkIndex}`),
   );
+}
+
+async function commitChunks(
+  manifestRef: DocumentReference,
+  manifest: MediaManifest,
+  addWrite: (batch: WriteBatch, chunkRef: DocumentReference, byteOffset: number) => void,
+): Promise<void> {
+  const chunkEntries = [...listChunkRefs(manifestRef, manifest).entries()];
+  for (const commitEntries of splitIntoChunks(chunkEntries, CHUNKS_PER_COMMIT)) {
+    const batch = manifestRef.firestore.batch();
+    for (const [chunkIndex, chunkRef] of commitEntries) addWrite(batch, chunkRef, chunkIndex * CHUNK_BYTES);
+    await batch.commit();
+  }
+}
+
+/** Call it only when `manifest` is not stored. */
+export function deleteChunks(manifestRef: DocumentReference, manifest: MediaManifest): Promise<void> {
+  return commitChunks(manifestRef, manifest, (batch, chunkRef) => batch.delete(chunkRef));
 }
 
 /** Returns false if `key` holds other bytes already. */
@@ -39,30 +61,23 @@ export async function storeMedia(
   database: OrganizationDatabase,
   key: string,
   bytes: Buffer,
-  manifest: MediaManifest,
+  upload: Omit<MediaManifest, 'uploadId'>,
 ): Promise<boolean> {
   const manifestRef = getManifestRef(database, key);
   const existingManifest = (await manifestRef.get()).data();
-  if (existingManifest) return existingManifest.sha256 === manifest.sha256;
+  if (existingManifest) return existingManifest.sha256 === upload.sha256;
 
-  for (const commitEntries of splitIntoChunks(
-    [...listChunkRefs(manifestRef, manifest).entries()],
-    CHUNKS_PER_COMMIT,
-  )) {
-    const batch = manifestRef.firestore.batch();
-    for (const [chunkIndex, chunkRef] of commitEntries) {
-      batch.set(chunkRef, {
-        bytes: bytes.subarray(chunkIndex * CHUNK_BYTES, (chunkIndex + 1) * CHUNK_BYTES),
-      });
-    }
-    await batch.commit();
-  }
-  return manifestRef.firestore.runTransaction(async (transaction) => {
+  const manifest = { ...upload, uploadId: randomUUID() };
+  await commitChunks(manifestRef, manifest, (batch, chunkRef, byteOffset) =>
+    batch.set(chunkRef, { bytes: bytes.subarray(byteOffset, byteOffset + CHUNK_BYTES) }),
+  );
+  const storedManifest = await manifestRef.firestore.runTransaction(async (transaction) => {
     const concurrentManifest = (await transaction.get(manifestRef)).data();
-    if (concurrentManifest) return concurrentManifest.sha256 === manifest.sha256;
-    transaction.create(manifestRef, manifest);
-    return true;
+    if (!concurrentManifest) transaction.create(manifestRef, manifest);
+    return concurrentManifest ?? manifest;
   });
+  if (storedManifest.uploadId !== manifest.uploadId) await deleteChunks(manifestRef, manifest);
+  return storedManifest.sha256 === upload.sha256;
 }
 
 export async function readMedia(database: OrganizationDatabase, key: string): Promise<Buffer | null> {
@@ -71,13 +86,4 @@ export async function readMedia(database: OrganizationDatabase, key: string): Pr
   if (!manifest) return null;
   const chunks = await manifestRef.firestore.getAll(...listChunkRefs(manifestRef, manifest));
   return Buffer.concat(chunks.map((chunk) => chunk.get('bytes') as Buffer));
-}
-
-export function deleteMedia(
-  transaction: Transaction,
-  manifestRef: DocumentReference,
-  manifest: MediaManifest,
-): void {
-  for (const reference of [manifestRef, ...listChunkRefs(manifestRef, manifest)])
-    transaction.delete(reference);
 }

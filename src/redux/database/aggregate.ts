@@ -16,6 +16,9 @@ export const AGGREGATE_KINDS = [
 ] as const;
 export type AggregateKind = (typeof AGGREGATE_KINDS)[number];
 
+/** The kinds whose key is a process ID. */
+export const PROCESS_CONTENT_KINDS = ['process', 'thread'] as const;
+
 export interface AggregateId {
   kind: AggregateKind;
   key: string;

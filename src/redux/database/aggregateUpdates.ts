@@ -1,6 +1,7 @@
 import isEqual from 'lodash.isequal';
 
 import type { SyncedRow } from '@/domain/primitives';
+import type { ProcessChangeType } from '@/domain/processes/events';
 import { isAssigneeChange, type EditRefusal } from '@/domain/processes/transitions';
 
 import type { Aggregate } from './aggregate';
@@ -24,6 +25,15 @@ function findCoalescableOp(ops: readonly SyncOp[], newOp: SyncOp): SyncOp | unde
   return candidate?.command ? undefined : candidate;
 }
 
+function getChangeType(syncOp: SyncOp | undefined): ProcessChangeType | undefined {
+  return syncOp && getProcessChange(syncOp)?.type;
+}
+
+function isAssigneeChangeOp(syncOp: SyncOp | undefined): boolean {
+  const changeType = getChangeType(syncOp);
+  return changeType !== undefined && isAssigneeChange(changeType);
+}
+
 /**
  * A direct write replaces the previous write of its row, unless a command lies between them. The replacement
  * has its own ID, so acknowledging an op that was in flight does not remove it.
@@ -31,8 +41,11 @@ function findCoalescableOp(ops: readonly SyncOp[], newOp: SyncOp): SyncOp | unde
 export function appendOp(aggregate: Aggregate, newOp: SyncOp): Aggregate {
   const replacedOp = findCoalescableOp(aggregate.ops, newOp);
   const remainingOps = aggregate.ops.filter((syncOp) => syncOp !== replacedOp);
+  const changeType = getChangeType(newOp);
+  const isRefusalObsolete = changeType !== undefined && changeType === getChangeType(aggregate.refusedOp);
   return {
     ...aggregate,
+    refusedOp: isRefusalObsolete ? undefined : aggregate.refusedOp,
     ops: [...remainingOps, { ...newOp, isFileUploaded: replacedOp?.isFileUploaded ?? false }],
   };
 }
@@ -60,12 +73,13 @@ export function acknowledgeWrite(aggregate: Aggregate, syncOp: SyncOp): Aggregat
  */
 export function rejectFormWrites(aggregate: Aggregate, refusal: EditRefusal): Aggregate {
   const ops = aggregate.ops
-    .filter((syncOp) => {
-      const change = getProcessChange(syncOp);
-      return !change || !isAssigneeChange(change.type);
-    })
+    .filter((syncOp) => !isAssigneeChangeOp(syncOp))
     .map((syncOp): SyncOp =>
       isFormWrite(syncOp) ? { ...syncOp, state: 'rejected', lastError: refusal } : syncOp,
     );
-  return { ...aggregate, ops };
+  // The local copy explains a refused Start. If its answers are requeued, the user must learn to submit again.
+  const submitOp = aggregate.ops.find((syncOp) => getChangeType(syncOp) === 'submit');
+  if (submitOp) return { ...aggregate, ops, refusedOp: { ...submitOp, lastError: 'invalid_transition' } };
+  const refusedOp = getChangeType(aggregate.refusedOp) === 'start' ? undefined : aggregate.refusedOp;
+  return { ...aggregate, ops, refusedOp };
 }

@@ -10,10 +10,14 @@ import type { LocalTable, SyncOp } from './syncOp';
 
 /** Memoized, so that a row keeps its reference while other rows of its aggregate change. */
 const applyOp = weakMapMemoize((syncOp: SyncOp, row: SyncedRow | undefined): SyncedRow | undefined => {
-  const { id, actorId, command, payload } = syncOp;
+  const { id, actorId, command, payload, logEntry, createdAt } = syncOp;
   const process = syncOp.table === 'processes' ? (row as Process | undefined) : undefined;
   // The server has applied this op, but its response was lost.
   if (process?.history.some((event) => event.id === id)) return process;
+  if (process && logEntry) {
+    const event = { ...logEntry, id, actorId, deviceTime: createdAt, serverTime: null };
+    return { ...process, history: [...process.history, event] } as Process;
+  }
   if (command?.name !== 'changeProcess') return { ...row, ...payload } as SyncedRow;
 
   const { change, deviceTime } = command.input;

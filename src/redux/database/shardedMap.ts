@@ -20,7 +20,9 @@ export function createShardedMap<Value>(): ShardedMap<Value> {
 }
 
 export function getEntry<Value>(map: ShardedMap<Value>, key: string): Value | undefined {
-  return map[getShardIndex(key)]?.[key];
+  const shard = map[getShardIndex(key)];
+  // A key from a link can name a property of Object.prototype.
+  return shard && Object.hasOwn(shard, key) ? shard[key] : undefined;
 }
 
 /** An undefined value removes its key. */

@@ -1,5 +1,5 @@
 import type { CommandCall } from '@/domain/commands';
-import type { ProcessChange } from '@/domain/processes/events';
+import type { ProcessChange, ProcessLogEntry } from '@/domain/processes/events';
 import type { RefusalCode } from '@/domain/refusal';
 import type { TableName, Tables } from '@/domain/tables';
 
@@ -25,9 +25,11 @@ export interface SyncOp extends RowLocation {
   payload: object;
   /** The command that performs the change, or null for a direct write. */
   command: CommandCall | null;
+  /** History entry that the command appends to its process, shown as unsent while the op is queued. */
+  logEntry?: ProcessLogEntry;
   /** Ops of one queue are pushed in order. A queue never spans aggregates. */
   queueId: string;
-  /** The op waits while any of these row IDs exists only on this device. */
+  /** The op waits while any of these IDs names a queued op, or a row that exists only on this device. */
   dependsOn: string[];
   /** `failed` waits for the user's Retry. `rejected` is an answer that its process no longer accepts. */
   state: 'pending' | 'failed' | 'rejected';

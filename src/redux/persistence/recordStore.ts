@@ -5,7 +5,7 @@ import { decodeRecord, decodeValue, encodeRecord } from './recordFormat';
 
 /** At most 750 kB in UTF-8. Android cannot read a row above about 2 MB. */
 const MAX_ROW_LENGTH = 250_000;
-const PART_SEPARATOR = '#';
+const PART_SEPARATOR = '#part:';
 /** After a failed write, iOS rewrites its manifest only if the next write includes a short value. */
 const MANIFEST_REWRITE_ENTRY: [string, string] = ['keyround:manifestRewrite', '1'];
 
@@ -14,6 +14,11 @@ export interface RecordStore {
   readAll: () => Promise<[name: string, value: unknown][]>;
   /** An undefined value removes its record. */
   write: (records: [name: string, value: unknown][]) => Promise<void>;
+  removeAll: () => Promise<void>;
+}
+
+function isPartKey(key: string): boolean {
+  return key.includes(PART_SEPARATOR);
 }
 
 function splitText(text: string): string[] {
@@ -72,15 +77,18 @@ export function createRecordStore(
     partKeysByRecord.set(recordKey, remainingKeys ?? []);
   }
 
+  async function listKeys(): Promise<string[]> {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  }
+
   return {
     async readAll() {
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+      const keys = await listKeys();
       const textsByKey = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
-      const partKeys = keys.filter((key) => key.includes(PART_SEPARATOR));
-      partKeysByRecord = groupBy(partKeys, (key) => key.slice(0, key.indexOf(PART_SEPARATOR)));
+      partKeysByRecord = groupBy(keys.filter(isPartKey), (key) => key.slice(0, key.indexOf(PART_SEPARATOR)));
       const records: [string, unknown][] = [];
       for (const [key, text] of textsByKey) {
-        if (text === null || key.includes(PART_SEPARATOR)) continue;
+        if (text === null || isPartKey(key)) continue;
         records.push([key.slice(keyPrefix.length), readValue(text, textsByKey)]);
       }
       return records;
@@ -100,6 +108,13 @@ export function createRecordStore(
       for (const { key, obsoletePartKeys } of records) {
         if (obsoletePartKeys) await removeObsoleteParts(key, obsoletePartKeys);
       }
+    },
+
+    async removeAll() {
+      const keys = await listKeys();
+      // A record that outlives one of its parts would make every later read fail.
+      await removeRows(keys.filter((key) => !isPartKey(key)));
+      await removeRows(keys.filter(isPartKey));
     },
   };
 }

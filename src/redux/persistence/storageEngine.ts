@@ -58,8 +58,7 @@ export async function openStorageEngine(
   async function removeRecords(): Promise<void> {
     // The cursors go first, so that an interrupted removal is followed by a complete pull.
     await recordStore.write([[SYNC_STATE_RECORD, undefined]]);
-    const records = await recordStore.readAll();
-    await recordStore.write(records.map(([name]) => [name, undefined]));
+    await recordStore.removeAll();
   }
 
   return {

@@ -1,8 +1,10 @@
 import { canReadProcess } from '@/domain/processes/process';
 import { aggregatesEvicted, aggregateUpdated } from '@/redux/database/actions';
-import { getAggregate, type Aggregate } from '@/redux/database/aggregate';
+import { getAggregate, PROCESS_CONTENT_KINDS, type Aggregate } from '@/redux/database/aggregate';
 import { listEntries } from '@/redux/database/shardedMap';
 import { getProcessDirectory } from '@/redux/persistence/filePaths';
+import type { RootState } from '@/redux/rootReducer';
+import { syncStateChanged } from '@/redux/syncStateSlice';
 
 import type { SyncContext } from '../syncContext';
 import type { RetentionPlan } from './retention';
@@ -10,8 +12,10 @@ import type { RetentionPlan } from './retention';
 /** How long a process that the user requested stays on the device. */
 const REQUEST_RETENTION_MS = 7 * 24 * 3_600_000;
 
-function hasLocalChanges({ ops, refusedOp }: Aggregate): boolean {
-  return ops.length > 0 || refusedOp !== undefined;
+function selectHasOps({ database }: RootState, processId: string): boolean {
+  return PROCESS_CONTENT_KINDS.some(
+    (kind) => getAggregate(database, { kind, key: processId }).ops.length > 0,
+  );
 }
 
 function getEviction(
@@ -20,12 +24,12 @@ function getEviction(
   processId: string,
   aggregate: Aggregate,
 ): 'process' | 'content' | null {
-  const thread = getAggregate(getState().database, { kind: 'thread', key: processId });
-  if (hasLocalChanges(aggregate) || thread.ops.length > 0) return null;
+  if (aggregate.refusedOp || selectHasOps(getState(), processId)) return null;
   const process = aggregate.rows.processes?.[processId];
   if (!process || process.deleted || aggregate.isAccessRevoked || !canReadProcess(process, user))
     return 'process';
-  if (services.clock.getTime() < (aggregate.requestedAt ?? -Infinity) + REQUEST_RETENTION_MS) return null;
+  if (Math.abs(services.clock.getTime() - (aggregate.requestedAt ?? Infinity)) < REQUEST_RETENTION_MS)
+    return null;
   if (!plan.documentIds.has(processId)) return 'process';
   return !plan.formIds.has(processId) && aggregate.cursors ? 'content' : null;
 }
@@ -50,6 +54,21 @@ export async function evictProcesses(context: SyncContext, plan: RetentionPlan):
   if (evictedIds.length === 0) return;
   // Until the eviction is stored, a restart could restore ops that need these files.
   await services.persistence.waitUntilStored();
-  for (const processId of evictedIds)
+  for (const processId of evictedIds) {
+    // The user may have attached a file since the eviction.
+    if (selectHasOps(getState(), processId)) continue;
     await services.files.deleteDirectory(getProcessDirectory(user.id, processId));
+  }
+}
+
+/** Removes the defect register, which a demoted manager may no longer read. */
+export async function evictDefects({ dispatch, getState, services }: SyncContext): Promise<void> {
+  const { defects, ...cursors } = getState().syncState.cursors;
+  dispatch(syncStateChanged({ cursors }));
+  // A cursor that outlives its rows would skip them after a later promotion.
+  await services.persistence.waitUntilStored();
+  for (const [key, aggregate] of listEntries(getState().database.property)) {
+    const { defects: defectRows, ...rows } = aggregate.rows;
+    if (defectRows) dispatch(aggregateUpdated({ id: { kind: 'property', key }, changes: { rows } }));
+  }
 }

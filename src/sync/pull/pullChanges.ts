@@ -1,4 +1,5 @@
 import { hasRole } from '@/domain/entities/user';
+import { isRefusal } from '@/domain/refusal';
 import type { TableName, Tables } from '@/domain/tables';
 import { rowsPulled } from '@/redux/database/actions';
 import { getAggregate } from '@/redux/database/aggregate';
@@ -9,10 +10,10 @@ import type { RowFilter } from '@/services/backend';
 
 import { runConcurrently } from '../runConcurrently';
 import type { SyncContext } from '../syncContext';
-import { evictProcesses } from './evictProcesses';
+import { evictDefects, evictProcesses } from './evictProcesses';
 import { pullContent, type ContentKind } from './pullContent';
 import { getFinalCursor, pullPages } from './pullPages';
-import { setAccessRevoked, storeProcesses } from './pullProcessRow';
+import { pullProcessRow, setAccessRevoked, storeProcesses } from './pullProcessRow';
 import { reconcileLocalCopies } from './reconcileLocalCopies';
 import { FULL_CLOSED_PROCESS_COUNT, LISTED_CLOSED_PROCESS_COUNT, planRetention } from './retention';
 
@@ -97,6 +98,7 @@ async function pullProcesses(context: SyncContext, serverTime: number): Promise<
     await pullTable(context, 'processes', serverTime, (rows) => storeProcesses(context, rows));
   }
   if (backfilledScope !== scope) {
+    if (backfilledScope === 'organization') await evictDefects(context);
     await backfillProcesses(context, serverTime);
     context.dispatch(syncStateChanged({ backfilledScope: scope }));
   }
@@ -115,7 +117,14 @@ async function pullOutdatedContent(
     )
     // Open work first, in case the connection is lost.
     .sort((first, second) => (first.closedAt ?? 0) - (second.closedAt ?? 0));
-  await runConcurrently(outdatedProcesses, (process) => pullContent(context, kind, process));
+  await runConcurrently(outdatedProcesses, async (process) => {
+    try {
+      await pullContent(context, kind, process);
+    } catch (error) {
+      // The process may have been reassigned since its document was pulled.
+      if (!isRefusal(error, 'forbidden') || (await pullProcessRow(context, process.id))) throw error;
+    }
+  });
 }
 
 /** `serverTime` is the start of the cycle. Without changes, this costs one query per table. */

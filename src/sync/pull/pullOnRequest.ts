@@ -1,5 +1,6 @@
 import type { Process } from '@/domain/processes/process';
 import { aggregateUpdated } from '@/redux/database/actions';
+import { getAggregate, PROCESS_CONTENT_KINDS } from '@/redux/database/aggregate';
 import { selectProcessAggregate } from '@/redux/selectors/processes';
 
 import type { SyncContext } from '../syncContext';
@@ -35,9 +36,13 @@ export async function pullProcess(context: SyncContext, processId: string): Prom
 /** Pulls the content only if the process document has changed, so that an idle poll costs one read. */
 export async function pollProcess(context: SyncContext, processId: string): Promise<void> {
   const process = await pullProcessRow(context, processId);
-  if (process && selectProcessAggregate(context.getState(), processId).contentSyncedAt !== process.syncedAt) {
-    await pullProcess(context, processId);
-  }
+  if (!process) return;
+  const isOutdated = PROCESS_CONTENT_KINDS.some(
+    (kind) =>
+      getAggregate(context.getState().database, { kind, key: processId }).contentSyncedAt !==
+      process.syncedAt,
+  );
+  if (isOutdated) await pullProcess(context, processId);
 }
 
 /** Pulls the documents of processes that the device does not hold by default, such as a property's history. */

@@ -17,30 +17,29 @@ export function selectQueues(state: RootState): SyncOp[][] {
   return [...groupBy(selectOps(state), getQueueKey).values()];
 }
 
-/** Returns the IDs of the rows that were created on this device and have not reached the server. */
+/** Returns the IDs of the queued ops, and of the rows that they create on the server. */
 export function selectLocalOnlyIds(state: RootState): Set<string> {
-  const creationOps = selectOps(state).filter(
+  const ops = selectOps(state);
+  const creationOps = ops.filter(
     (syncOp) => syncOp.table !== 'fieldValues' && !getServerRow(state.database, syncOp),
   );
-  return new Set(creationOps.map(({ rowId }) => rowId));
+  return new Set([...ops.map(({ id }) => id), ...creationOps.map(({ rowId }) => rowId)]);
+}
+
+/** True if the op is due and every record that it refers to has reached the server. */
+export function isOpReady(syncOp: SyncOp, localOnlyIds: Set<string>, deviceTime: number): boolean {
+  return getRetryDelayMs(syncOp, deviceTime) === 0 && !syncOp.dependsOn.some((id) => localOnlyIds.has(id));
 }
 
 /**
  * Returns the ops of `queue` to send in the next request: a batch of writes, one attachment or one command.
  * The writes before a command concern different rows, so their order is free. The command waits for all of them.
  */
-export function getNextOps(
-  queue: readonly SyncOp[],
-  localOnlyIds: Set<string>,
-  deviceTime: number,
-): SyncOp[] {
+export function getNextOps(queue: readonly SyncOp[], canSend: (syncOp: SyncOp) => boolean): SyncOp[] {
   const activeOps = queue.filter(({ state }) => state !== 'rejected');
   const commandIndex = activeOps.findIndex(({ command }) => command !== null);
   const leadingOps = commandIndex === -1 ? activeOps : activeOps.slice(0, Math.max(commandIndex, 1));
-  const readyOps = leadingOps.filter(
-    (syncOp) =>
-      getRetryDelayMs(syncOp, deviceTime) === 0 && !syncOp.dependsOn.some((id) => localOnlyIds.has(id)),
-  );
+  const readyOps = leadingOps.filter(canSend);
   // Answers go before files, because a weak connection may carry only the former.
   const documentOps = readyOps.filter(({ table }) => table !== 'attachments');
   return documentOps.length > 0 ? documentOps.slice(0, MAX_BATCH_SIZE) : readyOps.slice(0, 1);

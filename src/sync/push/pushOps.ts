@@ -1,13 +1,18 @@
 import { isRefusal } from '@/domain/refusal';
 import { aggregateUpdated } from '@/redux/database/actions';
-import { getAggregate, getAggregateId, type AggregateId } from '@/redux/database/aggregate';
+import {
+  getAggregate,
+  getAggregateId,
+  PROCESS_CONTENT_KINDS,
+  type AggregateId,
+} from '@/redux/database/aggregate';
 import type { SyncOp } from '@/redux/database/syncOp';
 import { createAggregateSelector } from '@/redux/selectors/rows';
 import { UnreachableError } from '@/services/errors';
 
 import { runConcurrently } from '../runConcurrently';
 import type { SyncContext } from '../syncContext';
-import { getNextOps, getQueueKey, selectLocalOnlyIds, selectQueues } from './planPush';
+import { getNextOps, getQueueKey, isOpReady, selectLocalOnlyIds, selectQueues } from './planPush';
 import { pushCommand } from './pushCommand';
 import { pushWrites } from './pushWrites';
 
@@ -15,7 +20,7 @@ import { pushWrites } from './pushWrites';
 async function pushQueue(
   context: SyncContext,
   member: SyncOp,
-  localOnlyIds: Set<string>,
+  canSend: (syncOp: SyncOp) => boolean,
   unattemptedOpIds: Set<string>,
 ): Promise<void> {
   const { getState, services } = context;
@@ -24,9 +29,7 @@ async function pushQueue(
       (syncOp) => getQueueKey(syncOp) === getQueueKey(member),
     );
   for (;;) {
-    const ops = getNextOps(readQueue(), localOnlyIds, services.clock.getTime()).filter(({ id }) =>
-      unattemptedOpIds.has(id),
-    );
+    const ops = getNextOps(readQueue(), canSend);
     const [firstOp] = ops;
     if (!firstOp) return;
     for (const { id } of ops) unattemptedOpIds.delete(id);
@@ -40,7 +43,7 @@ async function pushQueue(
   }
 }
 
-const unannouncedSelectors = (['process', 'thread'] as const).map((kind) =>
+const unannouncedSelectors = PROCESS_CONTENT_KINDS.map((kind) =>
   createAggregateSelector(kind, ({ hasUnannouncedWrites }, key) =>
     hasUnannouncedWrites ? [{ kind, key }] : [],
   ),
@@ -64,14 +67,11 @@ export async function pushOps(context: SyncContext): Promise<void> {
   // Each pass can create records that the ops of other queues depend on.
   for (;;) {
     const localOnlyIds = selectLocalOnlyIds(getState());
-    const readyOps = selectQueues(getState()).flatMap(
-      (queue) =>
-        getNextOps(queue, localOnlyIds, services.clock.getTime()).find(({ id }) =>
-          unattemptedOpIds.has(id),
-        ) ?? [],
-    );
+    const canSend = (syncOp: SyncOp): boolean =>
+      unattemptedOpIds.has(syncOp.id) && isOpReady(syncOp, localOnlyIds, services.clock.getTime());
+    const readyOps = selectQueues(getState()).flatMap((queue) => getNextOps(queue, canSend).slice(0, 1));
     if (readyOps.length === 0) break;
-    await runConcurrently(readyOps, (syncOp) => pushQueue(context, syncOp, localOnlyIds, unattemptedOpIds));
+    await runConcurrently(readyOps, (syncOp) => pushQueue(context, syncOp, canSend, unattemptedOpIds));
   }
   const unannouncedIds = unannouncedSelectors.flatMap((selectIds) => selectIds(getState()));
   await runConcurrently(unannouncedIds, (id) => announceWrites(context, id));

@@ -1,5 +1,5 @@
 import type { Attachment } from '@/domain/entities/attachment';
-import { isRefusal } from '@/domain/refusal';
+import { isRefusal, RefusalError } from '@/domain/refusal';
 import { opsUpdated, writesAcknowledged } from '@/redux/database/actions';
 import { getServerRow } from '@/redux/database/aggregate';
 import { isWriteTo, type SyncOp } from '@/redux/database/syncOp';
@@ -32,13 +32,14 @@ async function uploadAttachmentFile(
     return;
   }
   dispatch(opsUpdated(rowOps.map((rowOp) => ({ syncOp: rowOp, changes: { isFileUploaded: true } }))));
-  // From here on the server may have the document, so a restart must not treat the attachment as unsynced.
-  await services.persistence.waitUntilStored();
 }
 
 async function commitWrites(context: SyncContext, batch: SyncOp[]): Promise<void> {
   for (const syncOp of batch) {
-    if (isWriteTo(syncOp, 'attachments')) await uploadAttachmentFile(context, syncOp);
+    if (!isWriteTo(syncOp, 'attachments')) continue;
+    await uploadAttachmentFile(context, syncOp);
+    // From here on the server may have the document, so a restart must not treat the attachment as unsynced.
+    await context.services.persistence.waitUntilStored();
   }
   const ops = batch.filter((syncOp) => isStillPending(context, syncOp));
   if (ops.length === 0) return;
@@ -55,15 +56,15 @@ export async function pushWrites(context: SyncContext, batch: SyncOp[]): Promise
     await commitWrites(context, batch);
   } catch (error) {
     const [firstOp] = batch;
-    if (!isRefusal(error, 'forbidden', 'reassigned')) {
-      recordFailure(context, batch, error);
-    } else if (firstOp && batch.length === 1) {
+    if (error instanceof RefusalError && batch.length > 1) {
+      // One stale or invalid row makes the server refuse its whole batch.
+      for (const syncOp of batch) await pushWrites(context, [syncOp]);
+    } else if (firstOp && isRefusal(error, 'forbidden', 'reassigned')) {
       await resolveDeniedWrite(context, firstOp).catch((cause: unknown) =>
         recordFailure(context, batch, cause),
       );
     } else {
-      // One stale row makes the rules deny its whole batch.
-      for (const syncOp of batch) await pushWrites(context, [syncOp]);
+      recordFailure(context, batch, error);
     }
   }
 }

@@ -14,6 +14,7 @@ export function throwIfAccountError(error: unknown): void {
 export function recordFailure({ dispatch, services }: SyncContext, ops: SyncOp[], error: unknown): void {
   throwIfAccountError(error);
   const errorCode = getErrorCode(error);
+  if (errorCode === 'unexpected') services.diagnostics.reportError(error);
   const deviceTime = services.clock.getTime();
   dispatch(
     opsUpdated(ops.map((syncOp) => ({ syncOp, changes: getFailureChanges(syncOp, errorCode, deviceTime) }))),
