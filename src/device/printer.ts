@@ -1,10 +1,14 @@
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
-import type { Printer } from '@/services/printing';
-
-/** A4 in points. expo-print defaults to US Letter. */
-const PAGE_SIZE = { width: 595, height: 842 };
+import { addPageRule, PAGE_MARGINS, PAGE_SIZE, type Printer } from '@/services/printing';
 
 export const printer: Printer = {
-  printToFile: async (html) => (await printToFileAsync({ html, ...PAGE_SIZE })).uri,
+  async printToFile(html) {
+    // iOS takes margins from the option, and Android from CSS. Without textZoom, Android applies the system's
+    // font scale to the document.
+    const platformOptions =
+      Platform.OS === 'ios' ? { html, margins: PAGE_MARGINS } : { html: addPageRule(html), textZoom: 100 };
+    return (await printToFileAsync({ ...PAGE_SIZE, ...platformOptions })).uri;
+  },
 };
