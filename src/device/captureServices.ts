@@ -1,3 +1,8 @@
 import type { CaptureServices } from '@/services/capture';
 
-export const captureServices: CaptureServices = {};
+import { camera } from './camera';
+import { exportPng } from './exportPng';
+import { imageEditor } from './imageEditor';
+import { imagePicker } from './imagePicker';
+
+export const captureServices: CaptureServices = { camera, imagePicker, imageEditor, exportPng };
