@@ -1,0 +1,89 @@
+import { groupBy } from '@/domain/collections';
+import { isFinished, sortByStart, type FinishedTimeEntry, type TimeEntry } from '@/domain/entities/timeEntry';
+import { sortByText } from '@/domain/searchText';
+import { sumDurationMinutes } from '@/domain/time/duration';
+import { filterByPeriod, getPeriod, type Period } from '@/domain/time/periods';
+import { getRowLocation } from '@/redux/database/aggregate';
+import { selectRow } from '@/redux/selectors/rows';
+import type { RowFilter } from '@/services/backend';
+import { fetchServerRow } from '@/sync/fetchServerRow';
+import { pullPages } from '@/sync/pull/pullPages';
+import { runConcurrently } from '@/sync/runConcurrently';
+import type { SyncContext } from '@/sync/syncContext';
+
+import { selectProcessLabel, type ProcessLabel } from '../processLabels';
+import { selectUnsentEntries } from '../timeSelectors';
+
+export interface PersonMonth {
+  userId: string;
+  name: string | undefined;
+  /** In chronological order. */
+  entries: (FinishedTimeEntry & { processLabel: ProcessLabel | undefined })[];
+  totalMinutes: number;
+}
+
+export interface TeamMonth {
+  monthStart: string;
+  /** The users who have a finished entry, by name. */
+  people: PersonMonth[];
+  totalMinutes: number;
+  /** Timers of the month that have no end yet, and are therefore in no total. */
+  runningTimerCount: number;
+}
+
+/** Returns the server's entries of all users, with the current user's unsent changes applied. */
+async function fetchEntries(context: SyncContext, period: Period): Promise<TimeEntry[]> {
+  const filters: RowFilter[] = [
+    ['start', '>=', period.start],
+    ['start', '<', period.end],
+  ];
+  const versions: TimeEntry[] = [];
+  await pullPages(context, { table: 'timeEntries', filters, orderBy: 'start' }, (rows) =>
+    versions.push(...rows),
+  );
+  versions.push(...selectUnsentEntries(context.getState()));
+  const latestVersions = [...new Map(versions.map((entry) => [entry.id, entry])).values()];
+  return filterByPeriod(latestVersions, period).filter(({ deleted }) => !deleted);
+}
+
+/** Fetches the processes that the device does not hold, such as deleted and old ones. */
+async function fetchProcessLabels(
+  context: SyncContext,
+  entries: TimeEntry[],
+): Promise<Map<string | null, ProcessLabel>> {
+  const state = context.getState();
+  const labels = new Map<string | null, ProcessLabel>();
+  const processIds = new Set(entries.flatMap(({ processId }) => processId ?? []));
+  await runConcurrently([...processIds], async (id) => {
+    const process =
+      selectRow(state, 'processes', id) ??
+      (await fetchServerRow(context, getRowLocation('processes', { id })));
+    if (process) labels.set(id, selectProcessLabel(state, process));
+  });
+  return labels;
+}
+
+/**
+ * Returns the whole month or rejects. Run it after a sync cycle, which supplies the names of users, properties
+ * and templates. Colleagues' entries are not stored on the device, because no cycle would keep them current.
+ */
+export async function fetchTeamMonth(context: SyncContext, monthStart: string): Promise<TeamMonth> {
+  const entries = await fetchEntries(context, getPeriod(monthStart, 'month'));
+  const processLabels = await fetchProcessLabels(context, entries);
+  const finishedEntries = sortByStart(entries.filter(isFinished)).map((entry) => ({
+    ...entry,
+    processLabel: processLabels.get(entry.processId),
+  }));
+  const people = [...groupBy(finishedEntries, ({ userId }) => userId)].map(([userId, personEntries]) => ({
+    userId,
+    name: selectRow(context.getState(), 'users', userId)?.name,
+    entries: personEntries,
+    totalMinutes: sumDurationMinutes(personEntries),
+  }));
+  return {
+    monthStart,
+    people: sortByText(people, ({ name = '' }) => name),
+    totalMinutes: sumDurationMinutes(finishedEntries),
+    runningTimerCount: entries.length - finishedEntries.length,
+  };
+}
