@@ -3,6 +3,11 @@ import type { Diagnostics } from '@/services/diagnostics';
 export class FakeDiagnostics implements Diagnostics {
   readonly errors: unknown[] = [];
   readonly timings: { name: string; durationMs: number }[] = [];
+  routePattern: string | null = null;
+
+  setRoutePattern = (routePattern: string): void => {
+    this.routePattern = routePattern;
+  };
 
   reportError = (error: unknown): void => {
     this.errors.push(error);
@@ -11,4 +16,6 @@ export class FakeDiagnostics implements Diagnostics {
   reportTiming = (name: string, durationMs: number): void => {
     this.timings.push({ name, durationMs });
   };
+
+  waitUntilSent = (): Promise<void> => Promise.resolve();
 }
