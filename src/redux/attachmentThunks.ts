@@ -1,5 +1,7 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { createMediaKey, type Attachment, type AttachmentKind } from '@/domain/entities/attachment';
-import { listFormPhotos } from '@/domain/forms/formAttachments';
+import { groupPhotosByKey, listFormPhotos } from '@/domain/forms/formAttachments';
 import type { FormValue } from '@/domain/forms/values';
 import { MAX_PHOTO_COUNT, MAX_UPLOAD_BYTES } from '@/domain/limits';
 import { RefusalError } from '@/domain/refusal';
@@ -26,6 +28,18 @@ export interface NewAttachment extends Partial<
   processId: string;
   kind: AttachmentKind;
   source: FileSource;
+}
+
+const NO_PHOTOS: readonly Attachment[] = [];
+const getPhotosByKey = weakMapMemoize(groupPhotosByKey);
+
+/** Returns the photos of one value key in capture order. Compare the result with `shallowEqual`. */
+export function selectFieldPhotos(
+  state: RootState,
+  processId: string,
+  fieldKey: string,
+): readonly Attachment[] {
+  return getPhotosByKey(selectChildRows(state, 'attachments', processId)).get(fieldKey) ?? NO_PHOTOS;
 }
 
 export function selectFormPhotoCount(state: RootState, processId: string): number {
@@ -115,7 +129,11 @@ export function addFormPhoto(photo: {
         `processId (${photo.processId}) has MAX_PHOTO_COUNT (${MAX_PHOTO_COUNT}) photos`,
       );
     }
-    const attachment = await dispatch(importAttachmentFile({ ...fields, kind: 'photo', source: { uri } }));
+    const imported = await dispatch(importAttachmentFile({ ...fields, kind: 'photo', source: { uri } }));
+    // Photos are ordered by createdAt, and the clock can stand still or be set back between two of them.
+    const lastCreatedAt =
+      selectFieldPhotos(getState(), photo.processId, photo.fieldKey).at(-1)?.createdAt ?? 0;
+    const attachment = { ...imported, createdAt: Math.max(imported.createdAt, lastCreatedAt + 1) };
     dispatch(saveAttachment(attachment));
     return attachment;
   };
@@ -134,6 +152,8 @@ export function selectIsAttachmentUnsynced(state: RootState, attachment: Attachm
 export function removeFormAttachment(attachment: Attachment): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
     const state = getState();
+    // Only its owner may write an attachment. A previous assignee's signature leaves the form with its value.
+    if (attachment.createdBy !== selectCurrentUser(state).id) return;
     if (!selectIsAttachmentUnsynced(state, attachment)) {
       dispatch(saveAttachment({ ...attachment, isDetached: true }));
       return;

@@ -11,7 +11,7 @@ import { SPACING } from '@/theme/spacing';
 import { TEXT_STYLES } from '@/theme/textStyles';
 
 import { DarkScreen } from './DarkScreen';
-import { PhotoPager, type ViewerPhoto } from './PhotoPager';
+import { PhotoPager, type ViewerPhoto } from './viewer/PhotoPager';
 
 interface PhotoViewerProps<Photo extends ViewerPhoto> {
   photos: readonly Photo[];

@@ -1,15 +1,15 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 
-import { EmptyState, LoadingState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { clamp, type Size } from '@/domain/capture/geometry';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import type { MediaReference } from '@/redux/persistence/filePaths';
 
-import { useLayoutSize } from './useLayoutSize';
+import { PhotoPlaceholder } from '../PhotoPlaceholder';
+import { useLayoutSize } from '../useLayoutSize';
 import { ZoomableImage } from './ZoomableImage';
 
 export interface ViewerPhoto extends MediaReference {
@@ -30,16 +30,8 @@ function PhotoPage({ photo, ...zoomProps }: PhotoPageProps): ReactElement {
     return <ZoomableImage {...zoomProps} uri={file.uri} label={photo.caption ?? t('capture.viewer.title')} />;
   }
   return (
-    <View style={[styles.placeholder, zoomProps.viewport]}>
-      {file.status === 'loading' ? (
-        <LoadingState />
-      ) : (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t('capture.photos.notOnDevice')}
-          body={t('capture.photos.notOnDeviceBody')}
-        />
-      )}
+    <View style={zoomProps.viewport}>
+      <PhotoPlaceholder status={file.status} />
     </View>
   );
 }
@@ -93,5 +85,3 @@ export function PhotoPager({ listRef, photos, index, onIndexChange }: PhotoPager
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ placeholder: { justifyContent: 'center' } });
