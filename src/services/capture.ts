@@ -38,6 +38,8 @@ export interface ImagePicker {
 export interface ImageEditor {
   /** Returns the URI of a new temporary JPEG: upright, edited, and at most `MAX_PHOTO_EDGE_PX` long. */
   createPhoto: (sourceUri: string, edit?: PhotoEdit) => Promise<string>;
+  /** Returns the URI of a new temporary JPEG whose longest edge is at most `maxEdgePx`. */
+  createThumbnail: (sourceUri: string, maxEdgePx: number) => Promise<string>;
 }
 
 /** The ref of a mounted `Svg` element of react-native-svg. */

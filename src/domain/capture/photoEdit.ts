@@ -60,9 +60,9 @@ export function getCropRectangle(crop: CropRegion, size: Size): Point & Size {
   };
 }
 
-/** Returns the size with a longest edge of `MAX_PHOTO_EDGE_PX`, or null if `size` does not exceed it. */
-export function getReducedSize(size: Size): Size | null {
-  if (Math.max(size.width, size.height) <= MAX_PHOTO_EDGE_PX) return null;
-  const { width, height } = fitSize(size, { width: MAX_PHOTO_EDGE_PX, height: MAX_PHOTO_EDGE_PX });
+/** Returns the size with a longest edge of `maxEdgePx`, or null if `size` does not exceed it. */
+export function getReducedSize(size: Size, maxEdgePx: number): Size | null {
+  if (Math.max(size.width, size.height) <= maxEdgePx) return null;
+  const { width, height } = fitSize(size, { width: maxEdgePx, height: maxEdgePx });
   return { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
 }

@@ -67,14 +67,23 @@ class FakeImagePicker implements ImagePicker {
   consumePendingResult = (): Promise<string[]> => Promise.resolve(this.pendingUris.splice(0));
 }
 
+async function copyImage(sourceUri: string): Promise<string> {
+  return writeTemporaryFile('image.jpg', await readFile(fileURLToPath(sourceUri)));
+}
+
 class FakeImageEditor implements ImageEditor {
   readonly requests: { sourceUri: string; edit: PhotoEdit | undefined }[] = [];
+  readonly thumbnailRequests: { sourceUri: string; maxEdgePx: number }[] = [];
 
   /** Without `edit`, the result has the bytes of the source. */
-  createPhoto = async (sourceUri: string, edit?: PhotoEdit): Promise<string> => {
+  createPhoto = (sourceUri: string, edit?: PhotoEdit): Promise<string> => {
     this.requests.push({ sourceUri, edit });
-    const sourceBytes = await readFile(fileURLToPath(sourceUri));
-    return edit ? createPhotoUri() : writeTemporaryFile('image.jpg', sourceBytes);
+    return edit ? Promise.resolve(createPhotoUri()) : copyImage(sourceUri);
+  };
+
+  createThumbnail = (sourceUri: string, maxEdgePx: number): Promise<string> => {
+    this.thumbnailRequests.push({ sourceUri, maxEdgePx });
+    return copyImage(sourceUri);
   };
 }
 
