@@ -77,6 +77,7 @@ export async function prepareAssigneeMail(
   return () =>
     enqueueMail(context, transaction, mailId, {
       to: { name: assignee.name, address: assignee.email },
+      replyTo: { name: caller.name, address: caller.email },
       ...content,
     });
 }

@@ -42,11 +42,9 @@ export function selectThread(state: RootState, processId: string): Thread {
 }
 
 /** True if the server has messages for the process, and this device has never pulled them in full. */
-export function selectIsThreadMissing(state: RootState, process: Process): boolean {
-  return (
-    process.messageAuthorIds.length > 0 &&
-    selectThreadAggregate(state, process.id).contentSyncedAt === undefined
-  );
+export function selectIsThreadMissing(state: RootState, processId: string): boolean {
+  const hasAuthors = Boolean(selectProcess(state, processId)?.messageAuthorIds.length);
+  return hasAuthors && selectThreadAggregate(state, processId).contentSyncedAt === undefined;
 }
 
 /** Returns why the rules would deny a write to the thread, or null. An approved or cancelled process has none. */

@@ -6,8 +6,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useServices } from '@/services/ServicesContext';
 import { pollProcess } from '@/sync/pull/pullOnRequest';
 
-import { markThreadRead } from './messageThunks';
-import { selectThread } from './threadSelectors';
+import { markThreadRead } from '../messageThunks';
+import { selectThread } from '../threadSelectors';
 
 const POLL_INTERVAL_MS = 3000;
 

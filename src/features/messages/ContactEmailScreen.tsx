@@ -1,0 +1,145 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ControlledTextField } from '@/components/ControlledTextField';
+import { EmptyState } from '@/components/EmptyState';
+import type { Option } from '@/components/OptionSheet';
+import { PillButton } from '@/components/PillButton';
+import { ScrollBody } from '@/components/ScrollBody';
+import { SectionCard } from '@/components/SectionCard';
+import { SelectField } from '@/components/SelectField';
+import { goBack, StackScreen } from '@/components/StackScreen';
+import { contactEmailSchema } from '@/domain/commands/messageCommands';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useToast } from '@/hooks/useToast';
+import { selectSiteLabel } from '@/redux/selectors/processes';
+import { selectCurrentUser } from '@/redux/selectors/session';
+import { selectIsOffline } from '@/redux/selectors/syncStatus';
+
+import { ProcessGate, type LoadedProcess } from '../processes/ProcessGate';
+import { useProcessContacts } from '../processes/useProcessContacts';
+import { useProcessPermissions } from '../processes/useProcessPermissions';
+import { RoleGate } from '../shell/RoleGate';
+import { sendContactEmail } from './sendContactEmail';
+
+function EmailForm({
+  process,
+  template,
+  recipients,
+}: LoadedProcess & { recipients: Option[] }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showSuccess } = useToast();
+  const { email: replyAddress } = useAppSelector(selectCurrentUser);
+  const siteLabel = useAppSelector((state) => selectSiteLabel(state, process));
+  const isOffline = useAppSelector(selectIsOffline);
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    // The inputs enforce the maximum lengths, so a value can only be missing.
+    resolver: zodResolver(contactEmailSchema, { error: () => t('common.required') }),
+    defaultValues: {
+      contactId: recipients.length === 1 ? recipients[0]?.id : '',
+      subject: `${template.title}: ${siteLabel}`.slice(0, MAX_NAME_LENGTH),
+      text: '',
+    },
+  });
+  const { allowLeaving } = useDiscardPrompt(formState.isDirty);
+
+  const submitForm = handleSubmit((email) => {
+    dispatch(sendContactEmail(process.id, email));
+    showSuccess(t(isOffline ? 'messages.email.queuedOffline' : 'messages.email.queued'));
+    allowLeaving();
+    goBack();
+  });
+
+  return (
+    <StackScreen
+      title={t('messages.email.title')}
+      subtitle={siteLabel}
+      hasOverlap
+      footer={
+        <PillButton
+          isFlexible
+          icon="paper-plane-outline"
+          label={t('messages.email.send')}
+          isDisabled={formState.isSubmitSuccessful}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScrollBody>
+        <SectionCard isRaised>
+          <Controller
+            control={control}
+            name="contactId"
+            render={({ field, fieldState }) => (
+              <SelectField
+                label={t('messages.email.recipient')}
+                isRequired
+                options={recipients}
+                selectedId={field.value}
+                onChange={field.onChange}
+                hint={recipients.find(({ id }) => id === field.value)?.detail}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+          <ControlledTextField
+            control={control}
+            name="subject"
+            label={t('messages.email.subject')}
+            isRequired
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('text')}
+          />
+          <ControlledTextField
+            control={control}
+            name="text"
+            label={t('messages.email.text')}
+            hint={t('messages.email.replyHint', { email: replyAddress })}
+            isRequired
+            multiline
+          />
+        </SectionCard>
+      </ScrollBody>
+    </StackScreen>
+  );
+}
+
+function ContactEmail({ process, template }: LoadedProcess): ReactElement {
+  const { t } = useTranslation();
+  const { canRequest } = useProcessPermissions(process);
+  const recipients = useProcessContacts(process).flatMap(({ id, name, email }): Option[] =>
+    email ? [{ id, label: name, detail: email, tile: 'initials' }] : [],
+  );
+  if (recipients.length > 0)
+    return <EmailForm process={process} template={template} recipients={recipients} />;
+
+  const addContactAction = {
+    label: t('messages.email.addContact'),
+    onPress: () => router.navigate(`/processes/${process.id}/edit`),
+  };
+  return (
+    <StackScreen title={t('messages.email.title')}>
+      <EmptyState
+        icon="mail-outline"
+        title={t('messages.email.noRecipientsTitle')}
+        body={t('messages.email.noRecipientsBody')}
+        action={canRequest('set_contacts') ? addContactAction : undefined}
+      />
+    </StackScreen>
+  );
+}
+
+export function ContactEmailScreen({ processId }: { processId: string }): ReactElement {
+  return (
+    <RoleGate minimumRole="manager">
+      <ProcessGate processId={processId}>{(loaded) => <ContactEmail {...loaded} />}</ProcessGate>
+    </RoleGate>
+  );
+}
