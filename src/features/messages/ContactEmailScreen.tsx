@@ -38,11 +38,12 @@ function EmailForm({
   const { email: replyAddress } = useAppSelector(selectCurrentUser);
   const siteLabel = useAppSelector((state) => selectSiteLabel(state, process));
   const isOffline = useAppSelector(selectIsOffline);
+  const onlyRecipient = recipients.length === 1 ? recipients[0] : undefined;
   const { control, formState, handleSubmit, setFocus } = useForm({
     // The inputs enforce the maximum lengths, so a value can only be missing.
     resolver: zodResolver(contactEmailSchema, { error: () => t('common.required') }),
     defaultValues: {
-      contactId: recipients.length === 1 ? recipients[0]?.id : '',
+      contactId: onlyRecipient?.id ?? '',
       subject: `${template.title}: ${siteLabel}`.slice(0, MAX_NAME_LENGTH),
       text: '',
     },

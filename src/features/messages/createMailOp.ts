@@ -1,4 +1,5 @@
 import type { CommandCall } from '@/domain/commands';
+import type { ProcessLogEntry } from '@/domain/processes/events';
 import { getRowLocation } from '@/redux/database/aggregate';
 import { createCommandOp } from '@/redux/database/createOps';
 import { getProcessChange, type SyncOp } from '@/redux/database/syncOp';
@@ -11,6 +12,7 @@ interface MailOpOptions {
   command: CommandCall;
   processId: string;
   contactIds: string[];
+  logEntry: ProcessLogEntry;
   /** IDs of further records that the mail needs on the server. */
   dependsOn?: string[];
 }
@@ -19,7 +21,7 @@ interface MailOpOptions {
 export function createMailOp(
   state: RootState,
   services: Services,
-  { command, processId, contactIds, dependsOn = [] }: MailOpOptions,
+  { command, processId, contactIds, logEntry, dependsOn = [] }: MailOpOptions,
 ): SyncOp {
   // The server looks up the recipients, so it must first have the changes that the user made to them.
   const recipientOps = [
@@ -35,5 +37,5 @@ export function createMailOp(
     dependsOn: [processId, ...recipientOps.map(({ id }) => id), ...dependsOn],
   });
   // In the queue of the process, a refused mail would block later status changes.
-  return { ...mailOp, queueId: mailOp.id };
+  return { ...mailOp, logEntry, queueId: mailOp.id };
 }
