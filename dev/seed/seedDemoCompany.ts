@@ -1,28 +1,49 @@
-import { addDays, toCalendarDate } from '@/domain/calendarDate';
-import { PROCESS_KINDS } from '@/domain/entities/template';
-import { PROCESS_STATUSES } from '@/domain/processes/process';
+import type { TemplateContent } from '@/domain/entities/template';
+import type { Process } from '@/domain/processes/process';
+import { listStarterTemplates } from '@/domain/templates/starters';
 
 import type { AdminServices } from '../../functions/src/initializeAdmin';
-import { STAIRWELL_INSPECTION } from './inspectionTemplate';
-import { seedOrganization, type SeededOrganization } from './seedOrganization';
-import { seedProcess } from './seedProcess';
-import { seedContact, seedProperty, seedTemplate, seedUnit } from './seedRecords';
+import { createPortfolio } from './demo/portfolio';
+import { PROCESS_PLANS, type DemoTemplateId } from './demo/processPlans';
+import { seedPlannedProcess } from './demo/seedPlannedProcess';
+import { SMOKE_ALARM_TEMPLATE } from './demo/smokeAlarmTemplate';
+import { createProcessEntries, createShiftEntries } from './demo/timeEntries';
+import { seedOrganization, seedRows, type SeededOrganization } from './seedOrganization';
+import { seedTemplate } from './seedRecords';
 
+/** Seeds a week of a Berlin housing company, relative to today. */
 export async function seedDemoCompany(
   admin: AdminServices,
   emailDomain?: string,
 ): Promise<SeededOrganization> {
   const seeded = await seedOrganization(admin, emailDomain);
-  const { id: propertyId } = await seedProperty(seeded);
-  const { id: unitId } = await seedUnit(seeded, { propertyId });
-  const contact = await seedContact(seeded, { propertyId, unitId });
-  for (const [index, status] of PROCESS_STATUSES.entries()) {
-    const template = await seedTemplate(seeded, {
-      ...STAIRWELL_INSPECTION,
-      kind: PROCESS_KINDS[index] ?? 'custom',
-    });
-    const dueDate = addDays(toCalendarDate(Date.now()), index - 2);
-    await seedProcess(seeded, { template, propertyId, unitId, status, dueDate, contactIds: [contact.id] });
+  const { organization, users } = seeded;
+  const portfolio = createPortfolio(organization.id);
+
+  async function seedTemplateWithProcesses(
+    templateId: DemoTemplateId,
+    content: TemplateContent,
+  ): Promise<Process[]> {
+    const template = await seedTemplate(seeded, content, { templateId });
+    const plans = PROCESS_PLANS.filter((plan) => plan.templateId === templateId);
+    return Promise.all(plans.map((plan) => seedPlannedProcess(seeded, portfolio, template, plan)));
   }
+
+  const processLists = await Promise.all([
+    ...listStarterTemplates(organization.language).map(({ id, content }) =>
+      seedTemplateWithProcesses(id, content),
+    ),
+    seedTemplateWithProcesses('smokeAlarms', SMOKE_ALARM_TEMPLATE),
+  ]);
+  await Promise.all([
+    seedRows(seeded, 'properties', portfolio.properties),
+    seedRows(seeded, 'units', portfolio.units),
+    seedRows(seeded, 'contacts', portfolio.contacts),
+    seedRows(seeded, 'timeEntries', [
+      ...createProcessEntries(processLists.flat()),
+      ...createShiftEntries(users.worker.id),
+      ...createShiftEntries(users.secondWorker.id),
+    ]),
+  ]);
   return seeded;
 }

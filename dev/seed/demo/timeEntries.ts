@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+
+import dayjs from 'dayjs';
+
+import type { TimeEntry } from '@/domain/entities/timeEntry';
+import type { Process } from '@/domain/processes/process';
+
+/** Indexed by `dayjs().day()`. Nobody works a regular shift on Sunday or Saturday. */
+const SHIFT_NOTES = [
+  null,
+  'Bins and courtyards',
+  'Small repairs',
+  'Tenant office hours',
+  'Boiler rooms',
+  'Stairwell lighting',
+  null,
+];
+const SHIFT_DAY_COUNT = 10;
+
+function createEntry(fields: Omit<TimeEntry, 'id' | 'updatedAt' | 'deleted'> & { end: number }): TimeEntry {
+  return { ...fields, id: randomUUID(), updatedAt: fields.end, deleted: false };
+}
+
+/** Returns a timer entry from Start to Submit for each process that was submitted. */
+export function createProcessEntries(processes: Process[]): TimeEntry[] {
+  return processes.flatMap(({ id: processId, assigneeId: userId, startedAt: start, submittedAt: end }) =>
+    userId && start && end
+      ? createEntry({ userId, processId, start, end, breakMin: 0, note: null, source: 'timer' })
+      : [],
+  );
+}
+
+/** Returns a manual entry for each recent weekday. It starts after that day's process entry ends. */
+export function createShiftEntries(userId: string): TimeEntry[] {
+  const days = Array.from({ length: SHIFT_DAY_COUNT }, (_, index) =>
+    dayjs()
+      .subtract(index + 1, 'day')
+      .startOf('day'),
+  );
+  return days.flatMap((day) => {
+    const note = SHIFT_NOTES[day.day()];
+    if (!note) return [];
+    const start = day.hour(10).valueOf();
+    const end = day
+      .hour(17)
+      .subtract(day.day() * 15, 'minute')
+      .valueOf();
+    return createEntry({ userId, processId: null, start, end, breakMin: 30, note, source: 'manual' });
+  });
+}
