@@ -1,9 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import dayjs from 'dayjs';
 
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
-import type { Message } from '@/domain/entities/message';
 import type { Meter } from '@/domain/entities/meter';
 import type { FormTemplate } from '@/domain/entities/template';
 import { meterReadingSchema, parseValue, type FormValues } from '@/domain/forms/values';
@@ -13,36 +10,22 @@ import { getMeterId } from '../../../functions/src/processes/prepareMeterReading
 import { readPicture } from '../pictures';
 import { createSampleAnswers, seedSampleAnswers } from '../sampleAnswers';
 import type { SampleAnswers } from '../samples/sample';
+import { seedMessages } from '../seedMessages';
 import { seedRows, type SeededOrganization } from '../seedOrganization';
-import { seedAttachment, seedProcess } from '../seedProcess';
+import { seedProcess } from '../seedProcess';
 import { getUnitId, type Portfolio } from './portfolio';
 import type { MessagePlan, ProcessPlan } from './processPlans';
 
 const MESSAGE_INTERVAL_MS = 13 * 60_000;
 
 async function seedThread(seeded: SeededOrganization, process: Process, plans: MessagePlan[]): Promise<void> {
-  const messages = await Promise.all(
-    plans.map(async ({ author, body, picture }, index): Promise<Message> => {
-      const id = randomUUID();
-      const authorId = seeded.users[author].id;
-      const createdAt = (process.startedAt ?? process.createdAt) + (index + 1) * MESSAGE_INTERVAL_MS;
-      const photo =
-        picture &&
-        (await seedAttachment(seeded, process, readPicture(picture), { messageId: id, createdBy: authorId }));
-      const attachmentIds = photo ? [photo.id] : [];
-      return {
-        id,
-        processId: process.id,
-        authorId,
-        body,
-        attachmentIds,
-        createdAt,
-        updatedAt: createdAt,
-        deleted: false,
-      };
-    }),
-  );
-  await seedRows(seeded, 'messages', messages, process.id);
+  const messageSeeds = plans.map(({ author, body, picture }, index) => ({
+    authorId: seeded.users[author].id,
+    body,
+    createdAt: (process.startedAt ?? process.createdAt) + (index + 1) * MESSAGE_INTERVAL_MS,
+    photos: picture ? [readPicture(picture)] : [],
+  }));
+  await seedMessages(seeded, process, messageSeeds);
 }
 
 function listMeters(process: Process, values: FormValues): Meter[] {
@@ -73,7 +56,7 @@ export async function seedPlannedProcess(
   template: FormTemplate,
   plan: ProcessPlan,
 ): Promise<Process> {
-  const { templateId, status, propertyId, dueDayOffset, returnComment, messages = [] } = plan;
+  const { templateId, status, propertyId, dueDayOffset, returnComment, messages } = plan;
   const assignee = seeded.users[plan.assignee];
   const unitId = plan.unitNumber ? getUnitId(propertyId, plan.unitNumber) : null;
   const processContacts = contacts.filter(
@@ -91,9 +74,8 @@ export async function seedPlannedProcess(
     assigneeId: status === 'draft' ? null : assignee.id,
     dueDate: addDays(toCalendarDate(Date.now()), dueDayOffset),
     contactIds: processContacts.map(({ id }) => id),
-    messageAuthorIds: [...new Set(messages.map(({ author }) => seeded.users[author].id))],
   });
-  await seedThread(seeded, process, messages);
+  if (messages) await seedThread(seeded, process, messages);
   if (process.startedAt === null || templateId === 'smokeAlarms') return process;
 
   const sample = createSampleAnswers(templateId, seeded.organization.language, {
