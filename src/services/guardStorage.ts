@@ -7,36 +7,31 @@ import type { KeyValueStorage } from './storage';
  * that case the returned storage rejects every call, until a restart of the app reloads the manifest.
  */
 export function guardStorage(storage: KeyValueStorage): KeyValueStorage {
-  let listedKeys: readonly string[] = [];
   let droppedKeyCount = 0;
 
   async function runIfIntact<Result>(operation: () => Promise<Result>): Promise<Result> {
     if (droppedKeyCount > 0) {
       throw new StorageError(
-        `A failed read left droppedKeyCount (${droppedKeyCount}) keys out of the manifest`,
+        `A failed read removed droppedKeyCount (${droppedKeyCount}) keys from the manifest`,
       );
     }
     return operation();
   }
 
-  async function countDroppedKeys(requestedKeys: string[]): Promise<number> {
-    const previousKeys = new Set(listedKeys);
-    const currentKeys = new Set(await storage.getAllKeys());
-    return requestedKeys.filter((key) => previousKeys.has(key) && !currentKeys.has(key)).length;
-  }
+  const readEntries: KeyValueStorage['multiGet'] = async (keys) => {
+    const previousKeys = await storage.getAllKeys();
+    try {
+      return await storage.multiGet(keys);
+    } catch (error) {
+      const remainingKeys = new Set(await storage.getAllKeys());
+      droppedKeyCount = previousKeys.filter((key) => !remainingKeys.has(key)).length;
+      throw error;
+    }
+  };
 
   return {
-    async getAllKeys() {
-      listedKeys = await runIfIntact(() => storage.getAllKeys());
-      return listedKeys;
-    },
-    multiGet: (keys) =>
-      runIfIntact(() =>
-        storage.multiGet(keys).catch(async (error: unknown) => {
-          droppedKeyCount = await countDroppedKeys(keys);
-          throw error;
-        }),
-      ),
+    getAllKeys: () => runIfIntact(() => storage.getAllKeys()),
+    multiGet: (keys) => runIfIntact(() => readEntries(keys)),
     multiSet: (entries) => runIfIntact(() => storage.multiSet(entries)),
     multiRemove: (keys) => runIfIntact(() => storage.multiRemove(keys)),
   };

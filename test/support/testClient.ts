@@ -47,6 +47,17 @@ export class TestClient {
     await this.close();
     this.session = await openSession(this.device);
   }
+
+  async signOut(): Promise<void> {
+    await this.session.signOut();
+    this.session = await openSession(this.device);
+  }
+
+  async signIn(user: User): Promise<void> {
+    await this.device.authenticator.signInWithPassword(user.email, TEST_PASSWORD);
+    await this.session.completeSignIn();
+    this.session = await openSession(this.device);
+  }
 }
 
 /** Returns a client of `user` that has completed its first sync. */

@@ -5,7 +5,7 @@ import type { ProcessChangeType } from '@/domain/processes/events';
 import { isAssigneeChange, type EditRefusal } from '@/domain/processes/transitions';
 
 import type { Aggregate } from './aggregate';
-import { getProcessChange, isFormWrite, type LocalTable, type SyncOp } from './syncOp';
+import { getProcessChange, isFormWrite, isInHistory, type LocalTable, type SyncOp } from './syncOp';
 
 /** Returns `aggregate` itself if no row differs, so that an overlapping pull causes no write or render. */
 export function storeRows(aggregate: Aggregate, table: LocalTable, rows: readonly SyncedRow[]): Aggregate {
@@ -78,7 +78,10 @@ export function rejectFormWrites(aggregate: Aggregate, refusal: EditRefusal): Ag
       isFormWrite(syncOp) ? { ...syncOp, state: 'rejected', lastError: refusal } : syncOp,
     );
   // The local copy explains a refused Start. If its answers are requeued, the user must learn to submit again.
-  const submitOp = aggregate.ops.find((syncOp) => getChangeType(syncOp) === 'submit');
+  const submitOp = aggregate.ops.find(
+    (syncOp) =>
+      getChangeType(syncOp) === 'submit' && !isInHistory(syncOp, aggregate.rows.processes?.[syncOp.rowId]),
+  );
   if (submitOp) return { ...aggregate, ops, refusedOp: { ...submitOp, lastError: 'invalid_transition' } };
   const refusedOp = getChangeType(aggregate.refusedOp) === 'start' ? undefined : aggregate.refusedOp;
   return { ...aggregate, ops, refusedOp };

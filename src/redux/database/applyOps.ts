@@ -6,14 +6,13 @@ import { applyChange, getStateRefusal } from '@/domain/processes/transitions';
 import type { Tables } from '@/domain/tables';
 
 import type { Aggregate, RowsById } from './aggregate';
-import type { LocalTable, SyncOp } from './syncOp';
+import { isInHistory, type LocalTable, type SyncOp } from './syncOp';
 
 /** Memoized, so that a row keeps its reference while other rows of its aggregate change. */
 const applyOp = weakMapMemoize((syncOp: SyncOp, row: SyncedRow | undefined): SyncedRow | undefined => {
   const { id, actorId, command, payload, logEntry, createdAt } = syncOp;
   const process = syncOp.table === 'processes' ? (row as Process | undefined) : undefined;
-  // The server has applied this op, but its response was lost.
-  if (process?.history.some((event) => event.id === id)) return process;
+  if (isInHistory(syncOp, process)) return process;
   if (process && logEntry) {
     const event = { ...logEntry, id, actorId, deviceTime: createdAt, serverTime: null };
     return { ...process, history: [...process.history, event] } as Process;

@@ -5,7 +5,7 @@ import type { Services } from '@/services';
 
 import type { RootState } from '../rootReducer';
 import { selectCurrentUser } from '../selectors/session';
-import { getAggregate, getAggregateId, getRowLocation, type RowReference } from './aggregate';
+import { getAggregate, getAggregateId, getRowLocation, getServerRow, type RowReference } from './aggregate';
 import { getRow } from './applyOps';
 import { isFormWrite, type LocalTable, type OwnedTable, type SyncOp } from './syncOp';
 
@@ -57,9 +57,12 @@ export function createWriteOp<Table extends OwnedTable>(
   row: SyncedRow & Omit<Tables[Table], 'updatedAt'>,
 ): SyncOp {
   const { syncedAt, ...fields }: SyncedRow = row;
-  const aggregate = getAggregate(state.database, getAggregateId(getRowLocation(table, fields)));
-  const previousUpdatedAt = getRow(aggregate, table, fields.id)?.updatedAt ?? 0;
-  // An edit must win over the version that the user saw, also if another device's clock was ahead.
+  const location = getRowLocation(table, fields);
+  const previousUpdatedAt = Math.max(
+    getRow(getAggregate(state.database, getAggregateId(location)), table, fields.id)?.updatedAt ?? 0,
+    getServerRow(state.database, location)?.updatedAt ?? 0,
+  );
+  // An edit must win over every version on this device, also if another device's clock was ahead.
   const updatedAt = Math.max(estimateServerTime(state, services), previousUpdatedAt + 1);
   const payload = { ...fields, updatedAt };
   const syncOp = createOp(state, services, table, payload);

@@ -1,5 +1,6 @@
 import type { CommandCall } from '@/domain/commands';
 import type { ProcessChange, ProcessLogEntry } from '@/domain/processes/events';
+import type { Process } from '@/domain/processes/process';
 import type { RefusalCode } from '@/domain/refusal';
 import type { TableName, Tables } from '@/domain/tables';
 
@@ -58,4 +59,9 @@ export function isFormWrite(syncOp: SyncOp): boolean {
 
 export function getProcessChange({ command }: SyncOp): ProcessChange | null {
   return command?.name === 'changeProcess' ? command.input.change : null;
+}
+
+/** True if the server has applied the op, but its response was lost. */
+export function isInHistory({ id }: SyncOp, process: Process | undefined): boolean {
+  return process?.history.some((event) => event.id === id) ?? false;
 }

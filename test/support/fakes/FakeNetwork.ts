@@ -4,8 +4,8 @@ import type { RequestInterceptor } from '@/sync/interceptBackend';
 
 import { FakeSignal } from './FakeSignal';
 
-/** A function runs before the request is sent, and may delay it. */
-type Fault = 'lost_request' | 'lost_response' | (() => unknown);
+/** A function runs before the request is sent, and may delay it. If it throws, only it can send the request. */
+export type Fault = 'lost_request' | 'lost_response' | ((sendRequest: () => Promise<unknown>) => unknown);
 
 /** Lies between the real backend adapters and their callers. */
 export class FakeNetwork implements NetworkMonitor {
@@ -28,12 +28,16 @@ export class FakeNetwork implements NetworkMonitor {
     this.faults.push({ requestName, fault });
   }
 
+  clearFaults(): void {
+    this.faults.length = 0;
+  }
+
   intercept: RequestInterceptor = async (requestName, sendRequest) => {
     if (!this.connection.value) throw new UnreachableError(`requestName (${requestName}) was sent offline`);
     const faultIndex = this.faults.findIndex((candidate) => candidate.requestName === requestName);
     const fault = faultIndex === -1 ? undefined : this.faults.splice(faultIndex, 1)[0]?.fault;
     if (fault === 'lost_request') throw new UnreachableError(`requestName (${requestName}) was lost`);
-    if (typeof fault === 'function') await fault();
+    if (typeof fault === 'function') await fault(sendRequest);
     this.requestNames.push(requestName);
     const response = await sendRequest();
     if (fault === 'lost_response')

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/storage';
 
-const ANDROID_MAX_ROW_BYTES = 2_000_000;
+export const ANDROID_MAX_ROW_BYTES = 2_000_000;
 
 /** AsyncStorage in memory. Like Android, it stores a row above 2 MB but cannot read it. */
 export class FakeStorage implements KeyValueStorage {

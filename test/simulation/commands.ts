@@ -1,0 +1,171 @@
+import fc from 'fast-check';
+
+import type { Attachment } from '@/domain/entities/attachment';
+import type { ProcessChange } from '@/domain/processes/events';
+import { removeFormAttachment } from '@/redux/attachmentThunks';
+import { changeProcess, saveAnswers, submitProcess } from '@/redux/processThunks';
+import {
+  selectEditRefusal,
+  selectFormValues,
+  selectProcess,
+  selectProcessAggregate,
+} from '@/redux/selectors/processes';
+import { selectChildRows, selectRow } from '@/redux/selectors/rows';
+
+import { addPhoto, enqueueMessage, enqueueTimeEntry, NO_GPS_FIX } from '../support/clientActions';
+import { createImageBytes } from '../support/sampleFiles';
+import type { TestClient } from '../support/testClient';
+import type { Change, DeviceName, Simulation, Step } from './Simulation';
+
+const WORKER_DEVICES: DeviceName[] = ['workerPhone', 'workerTablet'];
+const MANAGER_DEVICES: DeviceName[] = ['managerPhone'];
+export const ALL_DEVICES = [...WORKER_DEVICES, ...MANAGER_DEVICES];
+
+interface CommandContext {
+  simulation: Simulation;
+  deviceName: DeviceName;
+  client: TestClient;
+  processId: string;
+  recordChange: (change: Change) => Promise<void>;
+}
+
+interface Command {
+  /** Relative frequency. */
+  weight: number;
+  deviceNames: DeviceName[];
+  run: (context: CommandContext) => unknown;
+}
+
+function listPhotos({ client, processId }: CommandContext): Attachment[] {
+  return selectChildRows(client.state, 'attachments', processId).filter(({ isDetached }) => !isDetached);
+}
+
+async function editAnswer(context: CommandContext, key: 'notes' | 'count'): Promise<void> {
+  const { simulation, client, processId, recordChange } = context;
+  const uniqueNumber = simulation.changes.length;
+  const overwrittenValue = selectFormValues(client.state, processId)[key];
+  client.dispatch(saveAnswers(processId, { [key]: key === 'count' ? uniqueNumber : `Note ${uniqueNumber}` }));
+  const answer = selectRow(client.state, 'fieldValues', key, processId);
+  if (!answer) throw new Error(`key (${key}) has no answer after its edit`);
+  await recordChange({ type: 'answer', answer, overwrittenValue });
+}
+
+async function takePhoto({ client, processId, recordChange }: CommandContext): Promise<void> {
+  const bytes = createImageBytes('jpg');
+  await recordChange({ type: 'photo', attachment: await addPhoto(client, processId, bytes), bytes });
+}
+
+async function deletePhoto(context: CommandContext): Promise<void> {
+  const { client, processId, recordChange } = context;
+  const photo = listPhotos(context).at(-1);
+  if (!photo || selectEditRefusal(client.state, processId)) return;
+  await Promise.all([
+    client.dispatch(removeFormAttachment(photo)),
+    recordChange({ type: 'photoDeletion', attachmentId: photo.id }),
+  ]);
+}
+
+async function sendMessage({ client, processId, recordChange }: CommandContext): Promise<void> {
+  if (!selectProcess(client.state, processId)) return;
+  await recordChange({ type: 'row', table: 'messages', rowId: enqueueMessage(client, processId).id });
+}
+
+function recordTime({ client, processId, recordChange }: CommandContext): Promise<void> {
+  return recordChange({ type: 'row', table: 'timeEntries', rowId: enqueueTimeEntry(client, processId).id });
+}
+
+function recordStatusChange(
+  { client, processId, recordChange }: CommandContext,
+  submittedPhotos: Attachment[],
+): Promise<void> {
+  const opId = selectProcessAggregate(client.state, processId).ops.at(-1)?.id ?? '';
+  return recordChange({ type: 'status', opId, submittedPhotoIds: submittedPhotos.map(({ id }) => id) });
+}
+
+function submitForm(context: CommandContext): Promise<void> {
+  context.client.dispatch(submitProcess(context.processId, NO_GPS_FIX));
+  return recordStatusChange(context, listPhotos(context));
+}
+
+function createManagerCommand(
+  weight: number,
+  createChange: (
+    simulation: Simulation,
+    expectedSubmissionCount: number,
+  ) => Exclude<ProcessChange, { type: 'submit' }>,
+): Command {
+  function run(context: CommandContext): Promise<void> {
+    const { simulation, client, processId } = context;
+    const submissionCount = selectProcess(client.state, processId)?.submissionCount ?? 0;
+    client.dispatch(changeProcess(processId, createChange(simulation, submissionCount)));
+    return recordStatusChange(context, []);
+  }
+  return { weight, deviceNames: MANAGER_DEVICES, run };
+}
+
+const COMMANDS: Record<string, Command> = {
+  editNotes: { weight: 14, deviceNames: WORKER_DEVICES, run: (context) => editAnswer(context, 'notes') },
+  editCount: { weight: 4, deviceNames: WORKER_DEVICES, run: (context) => editAnswer(context, 'count') },
+  addPhoto: { weight: 8, deviceNames: WORKER_DEVICES, run: takePhoto },
+  deletePhoto: { weight: 6, deviceNames: WORKER_DEVICES, run: deletePhoto },
+  sendMessage: { weight: 4, deviceNames: ALL_DEVICES, run: sendMessage },
+  recordTime: { weight: 3, deviceNames: WORKER_DEVICES, run: recordTime },
+  submit: { weight: 7, deviceNames: WORKER_DEVICES, run: submitForm },
+  return: createManagerCommand(10, (_, expectedSubmissionCount) => ({
+    type: 'return',
+    expectedSubmissionCount,
+    comment: 'Check again',
+  })),
+  approve: createManagerCommand(4, (_, expectedSubmissionCount) => ({
+    type: 'approve',
+    expectedSubmissionCount,
+  })),
+  cancel: createManagerCommand(1, () => ({ type: 'cancel', comment: '' })),
+  reassign: createManagerCommand(2, ({ seeded }) => ({
+    type: 'assign',
+    assigneeId: seeded.users.secondWorker.id,
+  })),
+  assignBack: createManagerCommand(6, ({ seeded }) => ({
+    type: 'assign',
+    assigneeId: seeded.users.worker.id,
+  })),
+  // The next step on the device signs in again.
+  signOut: {
+    weight: 4,
+    deviceNames: ALL_DEVICES,
+    run: ({ simulation, deviceName }) => simulation.devices[deviceName].signOut(),
+  },
+};
+
+const SYNC_TIMINGS = ['without sync', 'then sync', 'between two syncs'] as const;
+
+function createStep(
+  name: string,
+  command: Command,
+  deviceName: DeviceName,
+  syncTiming: (typeof SYNC_TIMINGS)[number],
+): Step {
+  async function run(simulation: Simulation): Promise<void> {
+    const device = simulation.devices[deviceName];
+    if (syncTiming === 'between two syncs') await device.runCycle();
+    const client = await device.openClient();
+    await command.run({
+      simulation,
+      deviceName,
+      client,
+      processId: simulation.seeded.process.id,
+      recordChange: (change) => simulation.recordChange(deviceName, client, change),
+    });
+    if (syncTiming !== 'without sync') await device.runCycle();
+  }
+  return { run, toString: () => `${deviceName}: ${name}, ${syncTiming}` };
+}
+
+export const commandArbitrary = fc.oneof(
+  ...Object.entries(COMMANDS).map(([name, command]) => ({
+    weight: command.weight,
+    arbitrary: fc
+      .tuple(fc.constantFrom(...command.deviceNames), fc.constantFrom(...SYNC_TIMINGS))
+      .map(([deviceName, syncTiming]) => createStep(name, command, deviceName, syncTiming)),
+  })),
+);
