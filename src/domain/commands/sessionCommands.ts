@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
+import { contactDetailsSchema } from '../entities/contact';
 import type { Organization } from '../entities/organization';
 import type { User } from '../entities/user';
-import { MAX_NAME_LENGTH } from '../limits';
-import { nameSchema } from '../primitives';
 import type { CommandDefinitions } from './commandDefinition';
 
 export interface Profile {
@@ -18,14 +17,7 @@ export interface ServerSession extends Profile {
 }
 
 /** The fields of their own user document that a user may change. */
-export const profileFieldsSchema = z.strictObject({
-  name: nameSchema,
-  phone: z
-    .string()
-    .max(MAX_NAME_LENGTH)
-    .regex(/^[+(\s]*(\d[\s()./-]*){3,}$/)
-    .nullable(),
-});
+export const profileFieldsSchema = contactDetailsSchema.pick({ name: true, phone: true });
 export type ProfileFields = z.infer<typeof profileFieldsSchema>;
 
 export const sessionCommands = {
