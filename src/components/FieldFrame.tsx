@@ -8,6 +8,8 @@ import { Column, Row } from './Layout';
 
 export interface FieldFrameProps {
   label: string;
+  /** The label is then only the accessible name. */
+  isLabelHidden?: boolean;
   isRequired?: boolean;
   hint?: string;
   error?: string;
@@ -30,6 +32,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
 /** The label above an input, and its hint or error below. */
 export function FieldFrame({
   label,
+  isLabelHidden = false,
   isRequired = false,
   hint,
   error,
@@ -37,14 +40,16 @@ export function FieldFrame({
 }: FieldFrameProps & { children?: ReactNode }): ReactElement {
   return (
     <Column gap="sm">
-      <AppText variant="label">
-        {label}
-        {isRequired && (
-          <AppText variant="label" color="danger">
-            {'\u00a0*'}
-          </AppText>
-        )}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant="label">
+          {label}
+          {isRequired && (
+            <AppText variant="label" color="danger">
+              {'\u00a0*'}
+            </AppText>
+          )}
+        </AppText>
+      )}
       {children}
       <FieldError message={error} />
       {hint && !error ? <AppText color="secondaryText">{hint}</AppText> : null}

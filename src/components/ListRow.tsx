@@ -16,6 +16,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron. It lies outside the pressable area, so it may contain buttons. */
   trailing?: ReactNode;
+  /** A figure in place of the chevron. */
+  value?: string;
   /** Tags below the subtitle. */
   children?: ReactNode;
   /** A `card` stands in a list; a `plain` row stands inside a card or sheet. */
@@ -28,6 +30,7 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  value,
   children,
   variant = 'card',
   onPress,
@@ -46,7 +49,8 @@ export function ListRow({
           </Row>
         ) : null}
       </Column>
-      {onPress && trailing === undefined && <Icon name="chevron-forward" size={18} />}
+      {value !== undefined && <AppText variant="rowTitle">{value}</AppText>}
+      {onPress && trailing === undefined && value === undefined && <Icon name="chevron-forward" size={18} />}
     </>
   );
   return (

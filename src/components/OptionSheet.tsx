@@ -39,13 +39,15 @@ export interface OptionSheetProps {
   emptyText?: string;
 }
 
-function OptionRow({
+export function OptionRow({
   option,
   selectedIds,
   onChange,
   onClose,
   isMultiple,
-}: OptionSheetProps & { option: Option }): ReactElement {
+}: Pick<OptionSheetProps, 'selectedIds' | 'onChange' | 'onClose' | 'isMultiple'> & {
+  option: Option;
+}): ReactElement {
   const styles = useStyles();
   const isSelected = selectedIds.includes(option.id);
   function toggleOption(): void {

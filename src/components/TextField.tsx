@@ -15,6 +15,7 @@ export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 's
 
 export function TextField({
   label,
+  isLabelHidden,
   isRequired,
   hint,
   error,
@@ -33,6 +34,7 @@ export function TextField({
   return (
     <FieldFrame
       label={label}
+      isLabelHidden={isLabelHidden}
       isRequired={isRequired}
       hint={isAtLimit ? t('common.lengthLimit', { maxLength }) : hint}
       error={error}

@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import type { DeviceServices } from '@/services';
+import { guardStorage } from '@/services/guardStorage';
 import type { PdfViewer } from '@/services/printing';
 
 import { appLifecycle } from './appLifecycle';
@@ -33,7 +34,7 @@ export function createDeviceServices(PdfViewer: PdfViewer): DeviceServices {
     links: linkOpener,
     haptics,
     dateTimePicker,
-    storage: AsyncStorage,
+    storage: guardStorage(AsyncStorage),
     files: createFileStore(),
     documents: documentExchange,
     capture: captureServices,

@@ -21,6 +21,11 @@ export const REFUSAL_CODES = [
   'deletion_expired',
   'last_admin',
   'recipient_unavailable',
+  'other_organization',
+  'identity_uninvited',
+  'identity_unverified',
+  'identity_mismatch',
+  'single_sign_on_failed',
   'rate_limited',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

@@ -145,5 +145,5 @@ test('the sync badge of a task is pending until its change is sent', async () =>
 
   await setConnected(device, true);
 
-  expect(await taskRow.findByLabelText('Synced')).toBeOnTheScreen();
+  expect(await taskRow.findByLabelText('All changes sent')).toBeOnTheScreen();
 });

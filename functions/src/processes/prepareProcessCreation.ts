@@ -2,6 +2,7 @@ import { RefusalError } from '@/domain/refusal';
 
 import { readRequiredRow } from '../database/readRows';
 import { prepareProcessContext } from '../defects/processHooks';
+import { validateSite } from '../properties/validateSite';
 import type { PreparedWrites, ProcessTransaction } from './processTransaction';
 import { readTemplate } from './readFormContent';
 
@@ -22,22 +23,6 @@ export async function validateContacts({ context, transaction, process }: Proces
   );
 }
 
-async function validateSite({
-  context: { database },
-  transaction,
-  process,
-}: ProcessTransaction): Promise<void> {
-  await readRequiredRow(transaction, database.getCollection('properties').doc(process.propertyId));
-  if (!process.unitId) return;
-  const unit = await readRequiredRow(transaction, database.getCollection('units').doc(process.unitId));
-  if (unit.propertyId !== process.propertyId) {
-    throw new RefusalError(
-      'invalid_input',
-      `unitId (${unit.id}) does not belong to propertyId (${process.propertyId})`,
-    );
-  }
-}
-
 /** Validates the references of a new process, and prepares its document and its context. */
 export async function prepareProcessCreation(
   processTransaction: ProcessTransaction,
@@ -49,7 +34,7 @@ export async function prepareProcessCreation(
   }
   await Promise.all([
     readTemplate(processTransaction),
-    validateSite(processTransaction),
+    validateSite(transaction, context.database, process),
     validateAssignee(processTransaction),
     validateContacts(processTransaction),
   ]);

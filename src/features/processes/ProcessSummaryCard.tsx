@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { PillButton } from '@/components/PillButton';
 import { SectionCard } from '@/components/SectionCard';
 import { StatusTag } from '@/components/Tag';
+import { formatPropertySubtitle } from '@/domain/entities/property';
 import { getTaskGroup } from '@/domain/processes/taskGroups';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
@@ -38,7 +39,7 @@ export function ProcessSummaryCard({ process, template }: LoadedProcess): ReactE
         variant="plain"
         leading={<IconTile {...KIND_APPEARANCES[template.kind]} size={52} />}
         title={siteLabel}
-        subtitle={property && `${property.name} · ${property.postcode} ${property.city}`}
+        subtitle={property && formatPropertySubtitle(property)}
         onPress={() => router.navigate(`/properties/${process.propertyId}`)}
       >
         <StatusTag status={process.status} />

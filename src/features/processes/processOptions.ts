@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Option } from '@/components/OptionSheet';
+import { formatPropertySubtitle } from '@/domain/entities/property';
 import { listLatestVersions } from '@/domain/entities/template';
 import { sortByText } from '@/domain/searchText';
 import { useAppSelector } from '@/hooks/useStore';
@@ -23,10 +24,10 @@ export const selectLatestTemplates = createSelector([selectTemplateVersions], li
 
 export const selectPropertyOptions = createSelector([selectProperties], (properties) =>
   sortOptions(
-    properties.map(({ id, name, street, postcode, city }) => ({
-      id,
-      label: street,
-      detail: `${name} · ${postcode} ${city}`,
+    properties.map((property) => ({
+      id: property.id,
+      label: property.street,
+      detail: formatPropertySubtitle(property),
     })),
   ),
 );

@@ -8,6 +8,7 @@ import { useTheme } from '@/theme';
 
 import { usePendingPhotoRecovery } from '../capture/usePendingPhotoRecovery';
 import { useRouteDiagnostics } from '../diagnostics/useRouteDiagnostics';
+import { useTimerConflictResolution } from '../time/useTimerConflictResolution';
 
 function useScreenOptions(): NativeStackNavigationOptions {
   return { headerShown: false, contentStyle: { backgroundColor: useTheme().colors.page } };
@@ -38,5 +39,6 @@ export function SignedOutLayout(): ReactElement {
 
 export function SignedInLayout(): ReactElement {
   usePendingPhotoRecovery();
+  useTimerConflictResolution();
   return <Stack screenOptions={useScreenOptions()} />;
 }

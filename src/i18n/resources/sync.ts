@@ -8,7 +8,7 @@ const en = {
     failed: '{{count}} not sent',
     stopped: 'Not syncing',
   },
-  rowState: { synced: 'Synced', pending: 'Pending', failed: 'Not sent', rejected: 'Local copy' },
+  rowState: { synced: 'All changes sent', pending: 'Pending', failed: 'Not sent', rejected: 'Local copy' },
   storageFull: {
     title: 'Storage full',
     body: 'Your latest changes are not saved. Free up space on this phone and keep Keyround open.',
@@ -30,7 +30,7 @@ const en = {
   },
   storageUnreadable: {
     title: 'Your data could not be opened',
-    body: 'Nothing was changed or deleted. Try again, or restart the phone.',
+    body: 'Nothing was changed or deleted. Try again, or close Keyround completely and reopen it.',
   },
   newerFormat: {
     title: 'Update Keyround',
@@ -63,6 +63,12 @@ const en = {
     deletion_expired: 'A message can only be deleted within 15 minutes.',
     last_admin: 'The organization needs at least one active admin.',
     recipient_unavailable: 'A recipient is no longer a contact of this process or has no e-mail address.',
+    other_organization: 'This address is already used in another organization.',
+    identity_uninvited:
+      'This company account has not been invited to Keyround. Ask your admin for an invitation.',
+    identity_unverified: 'The e-mail address of this company account is not verified. Contact your admin.',
+    identity_mismatch: 'This is not the company account that you first signed in with. Contact your admin.',
+    single_sign_on_failed: 'Single sign-on did not work. Try again, or use your password.',
     rate_limited: 'The hourly limit for e-mails is reached. Try again later.',
   },
 };
@@ -77,7 +83,12 @@ const de: typeof en = {
     failed: '{{count}} Fehler',
     stopped: 'Kein Abgleich',
   },
-  rowState: { synced: 'Aktuell', pending: 'Ausstehend', failed: 'Nicht gesendet', rejected: 'Lokale Kopie' },
+  rowState: {
+    synced: 'Alles gesendet',
+    pending: 'Ausstehend',
+    failed: 'Nicht gesendet',
+    rejected: 'Lokale Kopie',
+  },
   storageFull: {
     title: 'Speicher voll',
     body: 'Ihre letzten Änderungen sind nicht gespeichert. Geben Sie Speicher frei und lassen Sie Keyround geöffnet.',
@@ -99,7 +110,7 @@ const de: typeof en = {
   },
   storageUnreadable: {
     title: 'Ihre Daten ließen sich nicht öffnen',
-    body: 'Es wurde nichts geändert oder gelöscht. Versuchen Sie es erneut oder starten Sie das Gerät neu.',
+    body: 'Es wurde nichts geändert oder gelöscht. Versuchen Sie es erneut oder beenden Sie Keyround ganz und öffnen Sie es wieder.',
   },
   newerFormat: {
     title: 'Keyround aktualisieren',
@@ -136,6 +147,15 @@ const de: typeof en = {
     last_admin: 'Die Organisation braucht mindestens einen aktiven Admin.',
     recipient_unavailable:
       'Ein Empfänger ist kein Kontakt dieses Vorgangs mehr oder hat keine E-Mail-Adresse.',
+    other_organization: 'Diese Adresse wird bereits in einer anderen Organisation verwendet.',
+    identity_uninvited:
+      'Dieses Firmenkonto wurde nicht zu Keyround eingeladen. Bitten Sie Ihren Admin um eine Einladung.',
+    identity_unverified:
+      'Die E-Mail-Adresse dieses Firmenkontos ist nicht bestätigt. Wenden Sie sich an Ihren Admin.',
+    identity_mismatch:
+      'Dies ist nicht das Firmenkonto Ihrer ersten Anmeldung. Wenden Sie sich an Ihren Admin.',
+    single_sign_on_failed:
+      'Single Sign-on ist fehlgeschlagen. Versuchen Sie es erneut oder nutzen Sie Ihr Passwort.',
     rate_limited: 'Das stündliche Limit für E-Mails ist erreicht. Versuchen Sie es später erneut.',
   },
 };
