@@ -16,6 +16,8 @@ export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const ACTION_TIMEOUT_MS = 60_000;
 const BUNDLE_TIMEOUT_MS = 600_000;
 const ANIMATION_DURATION_MS = 600;
+/** Chromium and the Firestore SDK log each refused or offline request, which scenarios cause on purpose. */
+const FAILED_REQUEST_PATTERN = /^Failed to load resource|RPC_ERROR HTTP error has no status/;
 
 export const VARIANTS = {
   light: { colorScheme: 'light', language: 'en', locale: 'en-GB', viewport: { width: 390, height: 844 } },
@@ -106,8 +108,7 @@ export async function runScenario(
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    // Chromium itself logs each refused or offline request, which scenarios cause on purpose.
-    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+    if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text()))
       errors.push(message.text());
   });
   const context = createContext(page, admin, scenarioName, variantName);

@@ -2,18 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { ChipGroup, ChoiceChip } from '@/components/ChoiceChip';
 import { FieldFrame } from '@/components/FieldFrame';
 import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
-import {
-  findPreviousMeter,
-  isSameMeter,
-  METER_TYPES,
-  type Meter,
-  type MeterIdentity,
-} from '@/domain/entities/meter';
+import { findPreviousMeter } from '@/domain/entities/meter';
 import {
   isLowerReading,
   meterReadingSchema,
@@ -22,73 +15,21 @@ import {
   type MeterReading,
 } from '@/domain/forms/values';
 import { useFormatters } from '@/hooks/useFormatters';
-import { METER_APPEARANCES } from '@/theme/appearances';
 
 import { useSnapshot } from '../FormContext';
 import type { InputProps } from './inputProps';
+import { findImpliedMeter, MeterChoice } from './MeterChoice';
 import { DecimalField } from './NumberInput';
 
-interface MeterChoiceProps {
-  /** Prefix of the accessible names. */
-  context: string;
-  meters: readonly Meter[];
-  answer: MeterReading | null;
-  onSelect: (identity: MeterIdentity) => void;
-}
-
-function MeterChoice({ context, meters, answer, onSelect }: MeterChoiceProps): ReactElement {
-  const { t } = useTranslation();
-  const knownMeters = meters.filter(({ serialNumber }) => serialNumber !== '');
-  const isKnownMeter = answer !== null && knownMeters.some((meter) => isSameMeter(meter, answer));
-  const typedSerialNumber = isKnownMeter ? '' : (answer?.serialNumber ?? '');
-  return (
-    <Column>
-      {knownMeters.length > 0 && (
-        <AppText variant="caption" color="secondaryText">
-          {t('forms.meter.known')}
-        </AppText>
-      )}
-      <ChipGroup>
-        {knownMeters.map(({ id, meterType, serialNumber }) => {
-          const label = `${t(`terms.meterType.${meterType}`)} ${serialNumber}`;
-          return (
-            <ChoiceChip
-              key={id}
-              icon={METER_APPEARANCES[meterType].icon}
-              label={label}
-              accessibilityLabel={`${context}: ${label}`}
-              isSelected={answer !== null && isSameMeter({ meterType, serialNumber }, answer)}
-              onPress={() => onSelect({ meterType, serialNumber })}
-            />
-          );
-        })}
-      </ChipGroup>
-      <AppText variant="caption" color="secondaryText">
-        {t('forms.meter.type')}
-      </AppText>
-      <ChipGroup role="radiogroup">
-        {METER_TYPES.map((meterType) => {
-          const label = t(`terms.meterType.${meterType}`);
-          return (
-            <ChoiceChip
-              key={meterType}
-              label={label}
-              accessibilityLabel={`${context}: ${label}`}
-              isSelected={answer?.meterType === meterType}
-              onPress={() => onSelect({ meterType, serialNumber: typedSerialNumber })}
-            />
-          );
-        })}
-      </ChipGroup>
-    </Column>
-  );
-}
+const UNREAD_METER = { reading: null, previousReading: null, comment: '' };
 
 export function MeterInput({ row, frame, value, onChange }: InputProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDecimal } = useFormatters();
   const meters = useSnapshot((snapshot) => snapshot.meters);
-  const answer = parseValue(meterReadingSchema, value);
+  const impliedMeter = findImpliedMeter(row.cardTitle, meters);
+  const answer =
+    parseValue(meterReadingSchema, value) ?? (impliedMeter && { ...UNREAD_METER, ...impliedMeter });
   const previousMeter = answer && findPreviousMeter(meters, answer);
   const isLower =
     answer !== null && isLowerReading({ ...answer, previousReading: previousMeter?.reading ?? null });
@@ -107,10 +48,10 @@ export function MeterInput({ row, frame, value, onChange }: InputProps): ReactEl
   return (
     <FieldFrame {...frame}>
       <MeterChoice
-        context={row.cardTitle}
+        labelPrefix={row.cardTitle}
         meters={meters}
-        answer={answer}
-        onSelect={(identity) => saveAnswer({ reading: null, comment: '', ...answer, ...identity })}
+        selectedMeter={answer}
+        onSelect={(identity) => saveAnswer({ ...UNREAD_METER, ...answer, ...identity })}
       />
       {answer && (
         <Column gap="md">
