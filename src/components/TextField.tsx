@@ -10,6 +10,8 @@ import { FieldFrame, useInputBoxStyles, type FieldFrameProps } from './FieldFram
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   /** A button or a unit at the end of the input. */
   accessory?: ReactNode;
+  /** For a multiline input that holds a whole letter. */
+  isTall?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -20,6 +22,7 @@ export function TextField({
   hint,
   error,
   accessory,
+  isTall = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -55,7 +58,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && styles.multiline, isTall && styles.tall]}
         />
         {accessory}
       </View>
@@ -79,4 +82,5 @@ const useStyles = createStylesHook(({ colors, spacing, textStyles }) => ({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 72, maxHeight: 240, textAlignVertical: 'top' },
+  tall: { minHeight: 180 },
 }));
