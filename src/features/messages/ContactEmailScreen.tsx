@@ -105,6 +105,7 @@ function EmailForm({
             hint={t('messages.email.replyHint', { email: replyAddress })}
             isRequired
             multiline
+            isTall
           />
         </SectionCard>
       </ScrollBody>

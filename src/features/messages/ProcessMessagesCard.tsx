@@ -68,8 +68,9 @@ export function ProcessMessagesCard({ processId }: { processId: string }): React
       {messages.slice(-PREVIEW_COUNT).map((message) => (
         <MessagePreviewRow key={message.id} message={message} today={today} />
       ))}
-      <Column gap="sm">
+      <Row isWrapping>
         <PillButton
+          isFlexible
           isCompact
           variant="tinted"
           icon="chatbubble-outline"
@@ -79,13 +80,15 @@ export function ProcessMessagesCard({ processId }: { processId: string }): React
         {isManager && canWrite && hasContacts && (
           <PillButton
             isCompact
-            variant="text"
+            isFlexible
+            variant="tinted"
+            hue="neutral"
             icon="mail-outline"
             label={t('messages.email.title')}
             onPress={() => router.navigate(`/processes/${processId}/email`)}
           />
         )}
-      </Column>
+      </Row>
     </SectionCard>
   );
 }

@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { Message } from '@/domain/entities/message';
+import { useDayLabel } from '@/hooks/useDayLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUserName } from '@/hooks/useUserName';
 import { selectCurrentUser } from '@/redux/selectors/session';
-
-import { useDayLabel } from './useDayLabel';
 
 interface MessagePreview {
   /** "You" for the user's own message. */
@@ -26,10 +25,11 @@ export function useMessagePreview(
   const { formatTime } = useFormatters();
   const authorName = useUserName(authorId);
   const isOwn = useAppSelector(selectCurrentUser).id === authorId;
-  const dayLabel = useDayLabel(createdAt, today);
+  const creationDate = toCalendarDate(createdAt);
+  const dayLabel = useDayLabel(creationDate, today);
   return {
     authorLabel: isOwn ? t('messages.you') : authorName,
     text: body === '' ? t('messages.photoCount', { count: attachmentIds.length }) : body.replace(/\s+/g, ' '),
-    timeLabel: toCalendarDate(createdAt) === today ? formatTime(createdAt) : dayLabel,
+    timeLabel: creationDate === today ? formatTime(createdAt) : dayLabel,
   };
 }

@@ -68,6 +68,7 @@ export function MessageBubble({
   const { t } = useTranslation();
   const styles = useStyles();
   const timeLabel = useTimeLabel(message.createdAt, listedAt);
+  const hasText = message.body !== '';
   const hasPhotos = message.attachmentIds.length > 0;
   return (
     <Column gap="xs" style={[styles.row, isOwn && styles.ownRow, isFirstInGroup && styles.firstRow]}>
@@ -86,11 +87,13 @@ export function MessageBubble({
           onLongPress={() => onSelect(message.id)}
           style={styles.content}
         >
-          {message.body !== '' && (
-            <AppText variant="input" color={isOwn ? 'onHue' : 'text'} style={styles.body}>
-              {message.body}
-            </AppText>
-          )}
+          <AppText
+            variant={hasText ? 'input' : 'caption'}
+            color={isOwn ? 'onHue' : 'text'}
+            style={styles.body}
+          >
+            {hasText ? message.body : t('messages.photoCount', { count: message.attachmentIds.length })}
+          </AppText>
           <Row gap="xs" style={styles.metadata}>
             <AppText variant="caption" color={isOwn ? 'onHue' : 'secondaryText'}>
               {timeLabel}

@@ -68,6 +68,7 @@ export function MessageSheet({ message, onClose }: { message: Message; onClose: 
   );
 
   async function confirmDeletion(): Promise<void> {
+    onClose();
     const isConfirmed = await confirm({
       icon: 'trash-outline',
       hue: 'danger',
@@ -75,9 +76,7 @@ export function MessageSheet({ message, onClose }: { message: Message; onClose: 
       body: t('messages.details.deleteBody'),
       confirmLabel: t('common.delete'),
     });
-    if (!isConfirmed) return;
-    onClose();
-    await dispatch(deleteMessage(message));
+    if (isConfirmed) await dispatch(deleteMessage(message));
   }
 
   return (

@@ -2,11 +2,18 @@ import { useMemo, useRef, useState, type ReactElement, type RefObject } from 're
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
-import { GiftedChat, utils, type IMessage, type MessageProps } from 'react-native-gifted-chat';
+import {
+  disableMaintenanceNotice,
+  GiftedChat,
+  utils,
+  type IMessage,
+  type MessageProps,
+} from 'react-native-gifted-chat';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
+import { toCalendarDate } from '@/domain/calendarDate';
 import { buildTimeline, type TimelineEntry } from '@/domain/messages/timeline';
 import type { Process } from '@/domain/processes/process';
 import { useAppSelector } from '@/hooks/useStore';
@@ -22,6 +29,9 @@ import { ThreadToolbar } from './ThreadToolbar';
 import { DayMarker, EventMarker, UnreadMarker } from './TimelineMarkers';
 
 const PAGE_SIZE = 50;
+
+// The library logs its maintenance status as a warning, whose LogBox banner covers the composer.
+disableMaintenanceNotice();
 
 type ChatMessage = IMessage & { entry: TimelineEntry };
 
@@ -89,7 +99,7 @@ export function ThreadChat({ process }: { process: Process }): ReactElement {
         messagesContainerRef={listRef as RefObject<FlatList<ChatMessage>>}
         renderMessage={renderMessage}
         isDayAnimationEnabled={false}
-        renderDay={({ createdAt }) => <DayMarker instant={Number(createdAt)} today={today} />}
+        renderDay={({ createdAt }) => <DayMarker date={toCalendarDate(createdAt)} today={today} />}
         renderFooter={() => <ThreadNotices processId={process.id} />}
         renderInputToolbar={() => (
           <ThreadToolbar

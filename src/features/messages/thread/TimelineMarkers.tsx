@@ -6,11 +6,11 @@ import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
 import { Tag } from '@/components/Tag';
 import type { ProcessEvent } from '@/domain/processes/events';
+import { useDayLabel } from '@/hooks/useDayLabel';
 import { useUserName } from '@/hooks/useUserName';
 import { createStylesHook } from '@/theme';
 
 import { EVENT_APPEARANCES, useEventText } from '../../processes/ProcessHistoryCard';
-import { useDayLabel } from '../useDayLabel';
 import { useTimeLabel } from './useTimeLabel';
 
 function LabeledDivider({
@@ -33,8 +33,8 @@ function LabeledDivider({
   );
 }
 
-export function DayMarker({ instant, today }: { instant: number; today: string }): ReactElement {
-  return <LabeledDivider label={useDayLabel(instant, today)} />;
+export function DayMarker({ date, today }: { date: string; today: string }): ReactElement {
+  return <LabeledDivider label={useDayLabel(date, today)} />;
 }
 
 export function UnreadMarker(): ReactElement {
