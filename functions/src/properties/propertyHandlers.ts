@@ -5,6 +5,7 @@ import { propertyDetailsSchema, unitDetailsSchema } from '@/domain/entities/prop
 import { parseInput } from '../commands/callableErrors';
 import { runOnce, type CommandHandlers } from '../commands/commandContext';
 import { createRecordWriter } from './createRecordWriter';
+import { importBatch } from './importBatch';
 import { validateSite } from './validateSite';
 
 // Each save parses the stored row with the changes applied, which refuses an incomplete new record.
@@ -38,4 +39,7 @@ export const propertyHandlers: CommandHandlers<typeof propertyCommands> = {
       createRecordWriter(transaction, database).writeContact(id, details);
       return null;
     }),
+
+  importProperties: (context, batch) =>
+    runOnce(context, (transaction) => importBatch(transaction, context.database, batch)),
 };

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { contactDetailsSchema } from '../entities/contact';
 import { propertyDetailsSchema, unitDetailsSchema } from '../entities/property';
+import { importBatchSchema } from '../import/importBatches';
+import { importCountsSchema } from '../import/importCounts';
 import { idSchema } from '../primitives';
 import type { CommandDefinitions } from './commandDefinition';
 
@@ -24,4 +26,6 @@ export const propertyCommands = {
     input: z.strictObject({ id: idSchema, changes: contactDetailsSchema.partial() }),
     output: z.null(),
   },
+  /** Adds and updates the records of one batch atomically, matching them against the server's own rows. */
+  importProperties: { minimumRole: 'admin', input: importBatchSchema, output: importCountsSchema },
 } satisfies CommandDefinitions;

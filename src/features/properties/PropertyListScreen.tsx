@@ -9,7 +9,7 @@ import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { SearchField } from '@/components/SearchField';
-import type { Property } from '@/domain/entities/property';
+import { formatPropertySubtitle, type Property } from '@/domain/entities/property';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectHasRole } from '@/redux/selectors/session';
 
@@ -20,12 +20,12 @@ import { selectPropertySearch } from './propertySelectors';
 import { PropertyTags } from './PropertyTags';
 
 function PropertyRow({ property }: { property: Property }): ReactElement {
-  const { id, name, street, postcode, city } = property;
+  const { id, street } = property;
   return (
     <ListRow
       leading={<IconTile icon="business-outline" hue="primary" />}
       title={street}
-      subtitle={[name !== street && name, `${postcode} ${city}`].filter(Boolean).join(' · ')}
+      subtitle={formatPropertySubtitle(property)}
       onPress={() => router.navigate(`/properties/${id}`)}
     >
       <PropertyTags propertyId={id} />

@@ -9,6 +9,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { goBack, StackScreen } from '@/components/StackScreen';
 import { SwitchRow } from '@/components/SwitchRow';
 import {
+  DEFAULT_OCCUPIED,
   FLOOR_RANGE,
   getMatchKey,
   unitDetailsSchema,
@@ -65,7 +66,7 @@ function UnitForm({ property, unit }: { property: Property; unit: Unit | undefin
       floor: typeof unit?.floor === 'number' ? String(unit.floor) : '',
       areaM2: typeof unit?.areaM2 === 'number' ? formatDecimal(unit.areaM2) : '',
       externalId: unit?.externalId ?? '',
-      occupied: unit?.occupied ?? false,
+      occupied: unit?.occupied ?? DEFAULT_OCCUPIED,
     },
     errorMessages: {
       floor: t('properties.errors.floor', FLOOR_RANGE),

@@ -29,16 +29,14 @@ export function UnitTags({ unit }: { unit: Unit }): ReactElement {
 }
 
 export function UnitRow({ unit, variant }: { unit: Unit; variant?: 'card' | 'plain' }): ReactElement {
-  const { formatFloor, formatArea } = useUnitFormatters();
-  const { id, propertyId, label, floor, areaM2 } = unit;
+  const { formatFloorAndArea } = useUnitFormatters();
+  const { id, propertyId, label } = unit;
   return (
     <ListRow
       variant={variant}
       leading={<IconTile icon="home-outline" hue="navy" />}
       title={label}
-      subtitle={[floor !== null && formatFloor(floor), areaM2 !== null && formatArea(areaM2)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={formatFloorAndArea(unit)}
       onPress={() => router.navigate(`/properties/${propertyId}/units/${id}`)}
     >
       <UnitTags unit={unit} />

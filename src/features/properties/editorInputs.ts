@@ -1,6 +1,7 @@
 import { Platform, type KeyboardTypeOptions } from 'react-native';
 import { z } from 'zod';
 
+import { getCodeKey } from '@/domain/entities/property';
 import { parseDecimal } from '@/domain/forms/parseDecimal';
 
 // Pipe these into a field of a domain schema, which holds the rules.
@@ -23,6 +24,7 @@ export function isExternalIdAvailable(
   editedRecord: { externalId: string | null } | undefined,
   records: readonly { externalId: string | null }[],
 ): boolean {
-  if (externalId === null || externalId === editedRecord?.externalId) return true;
-  return records.every((record) => record.externalId !== externalId);
+  if (externalId === null || getCodeKey(externalId) === getCodeKey(editedRecord?.externalId ?? ''))
+    return true;
+  return records.every((record) => getCodeKey(record.externalId ?? '') !== getCodeKey(externalId));
 }
