@@ -17,6 +17,7 @@ import type { Appearance } from '@/theme/appearances';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { CountList } from './CountList';
+import { AcceptedRow, DiagnosticRow } from './PreviewRows';
 
 /** The first group that has rows is selected, so those that need attention come first. */
 const ROW_GROUPS = ['rejected', 'warning', 'changed', 'new', 'unchanged'] as const;
