@@ -12,3 +12,35 @@ export const TEST_LOGINS = {
 } satisfies Record<string, { name: string; localPart: string; role: Role }>;
 
 export type LoginName = keyof typeof TEST_LOGINS;
+
+/** What the dev identity provider asserts about a person. */
+export interface TestIdentity {
+  idTokenClaims: { sub: string } & Record<string, unknown>;
+  userInfoClaims?: Record<string, unknown>;
+}
+
+export function createTestIdentity(
+  email: string,
+  claimOverrides: Record<string, unknown> = {},
+): TestIdentity {
+  return { idTokenClaims: { sub: `subject-${email}`, email, email_verified: true, ...claimOverrides } };
+}
+
+/** The choices on the dev identity provider's page, by label. */
+export const TEST_IDENTITIES: Record<string, TestIdentity> = {
+  ...Object.fromEntries(
+    Object.values(TEST_LOGINS).map(({ name, localPart, role }) => [
+      `${name} (${role})`,
+      createTestIdentity(`${localPart}@${DEMO_DOMAIN}`),
+    ]),
+  ),
+  'Not invited': createTestIdentity(`uninvited@${DEMO_DOMAIN}`),
+  'Address not verified': createTestIdentity(`unverified@${DEMO_DOMAIN}`, { email_verified: false }),
+};
+
+/** Returns the URL at which the dev identity provider confirms `identity` without showing its page. */
+export function addTestIdentity(authorizationUrl: string | URL, identity: TestIdentity): URL {
+  const url = new URL(authorizationUrl);
+  url.searchParams.set('identity', JSON.stringify(identity));
+  return url;
+}

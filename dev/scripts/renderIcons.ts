@@ -1,16 +1,22 @@
-import { readFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { BRAND_MARK_PATH } from '@/domain/brandMark';
 import { LIGHT_COLORS } from '@/theme/colors';
 
 import { ROOT_DIRECTORY } from '../backend/paths';
 import { runScript } from '../backend/processSupervisor';
 import { launchChromium } from '../screenshots/launchChromium';
 
-// Renders the images that app.json refers to from assets/mark.svg. Usage: npx tsx dev/scripts/renderIcons.ts
+// Writes assets/mark.svg and the images that app.json refers to. Usage: npx tsx dev/scripts/renderIcons.ts
 
 const ASSET_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets');
 const IMAGE_SIZE = 1024;
+const MARK_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
+  <title>Keyround</title>
+  <path fill="${LIGHT_COLORS.onHeader}" fill-rule="evenodd" d="${BRAND_MARK_PATH}" />
+</svg>
+`;
 
 const IMAGES = [
   {
@@ -25,13 +31,13 @@ const IMAGES = [
 ];
 
 runScript(async () => {
-  const markSvg = await readFile(path.join(ASSET_DIRECTORY, 'mark.svg'), 'utf8');
+  await writeFile(path.join(ASSET_DIRECTORY, 'mark.svg'), MARK_SVG);
   const browser = await launchChromium();
   const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
   for (const { fileName, markSize, background } of IMAGES) {
     await page.setContent(
       `<body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${background}">
-        <div style="display: grid; width: ${markSize}px">${markSvg}</div>
+        <div style="display: grid; width: ${markSize}px">${MARK_SVG}</div>
       </body>`,
     );
     await page.screenshot({

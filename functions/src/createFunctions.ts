@@ -4,9 +4,15 @@ import { createDiagnosticsEndpoint } from './diagnostics/createDiagnosticsEndpoi
 import { createMailTrigger } from './mail/createMailTrigger';
 import { createMediaEndpoint } from './media/createMediaEndpoint';
 import { createMessageTrigger } from './messages/createMessageTrigger';
+import { createPasswordEndpoint } from './users/createPasswordEndpoint';
+import { createRedirectEndpoint } from './users/createRedirectEndpoint';
+import { createSignInFunction } from './users/createSignInFunction';
 
 const FUNCTION_FACTORIES = {
   executeCommand: createCommandFunction,
+  executeSignInRequest: createSignInFunction,
+  setPassword: createPasswordEndpoint,
+  redirectToApp: createRedirectEndpoint,
   transferMedia: createMediaEndpoint,
   sendQueuedMail: createMailTrigger,
   recordMessageWrite: createMessageTrigger,

@@ -1,10 +1,19 @@
 import { FirebaseError } from 'firebase/app';
-import { onAuthStateChanged, signInWithEmailAndPassword, signOut, type Auth, type User } from 'firebase/auth';
+import {
+  onAuthStateChanged,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  signOut,
+  type Auth,
+  type User,
+} from 'firebase/auth';
 
+import type { SignInRequest, SignInResponses } from '@/domain/signIn';
 import { SignInError, type Authenticator, type SignInErrorCode } from '@/services/authenticator';
 import { SessionExpiredError, UnreachableError } from '@/services/errors';
 import { withTimeout } from '@/services/withTimeout';
 
+import { callFunction } from './callFunction';
 import type { FirebaseConnection } from './connectFirebase';
 
 const SIGN_IN_ERROR_CODES: Partial<Record<string, SignInErrorCode>> = {
@@ -39,12 +48,29 @@ function waitForAuthState(auth: Auth): Promise<User | null> {
   });
 }
 
-export function createAuthenticator({ auth, requestTimeoutMs }: FirebaseConnection): Authenticator {
+export function createAuthenticator(connection: FirebaseConnection): Authenticator {
+  const { auth, requestTimeoutMs } = connection;
+
+  function sendRequest<Request extends SignInRequest>(
+    request: Request,
+  ): Promise<SignInResponses[Request['name']]> {
+    return callFunction(connection, 'executeSignInRequest', request);
+  }
+
   return {
     async signInWithPassword(email, password) {
       await withTimeout(signInWithEmailAndPassword(auth, email, password), requestTimeoutMs).catch(
         throwSignInError,
       );
+    },
+    fetchSignInOptions: () => sendRequest({ name: 'getSignInOptions' }),
+    async requestPasswordReset(email) {
+      await sendRequest({ name: 'requestPasswordReset', email });
+    },
+    beginSingleSignOn: (appUrl) => sendRequest({ name: 'beginSingleSignOn', appUrl }),
+    async completeSingleSignOn(callbackUrl, checks) {
+      const { customToken } = await sendRequest({ name: 'completeSingleSignOn', callbackUrl, checks });
+      await withTimeout(signInWithCustomToken(auth, customToken), requestTimeoutMs).catch(throwSignInError);
     },
     signOut: () => signOut(auth),
     async ensureToken(userId, options) {

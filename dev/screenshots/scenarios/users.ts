@@ -1,0 +1,82 @@
+import { STAIRWELL_INSPECTION } from '../../seed/inspectionTemplate';
+import { seedOrganization, seedRows, type SeededOrganization } from '../../seed/seedOrganization';
+import { seedProcess } from '../../seed/seedProcess';
+import { seedProperty, seedTemplate } from '../../seed/seedRecords';
+import type { ScenarioContext } from '../scenarioContext';
+
+async function seedColleagues(seeded: SeededOrganization): Promise<void> {
+  const { worker, secondWorker, manager } = seeded.users;
+  await seedRows(seeded, 'users', [{ ...worker, phone: '+49 171 3920041' }, secondWorker, manager]);
+  const template = await seedTemplate(seeded, STAIRWELL_INSPECTION);
+  for (const street of ['Mühlenstraße 4', 'Florastraße 81']) {
+    const { id: propertyId } = await seedProperty(seeded, { street });
+    await seedProcess(seeded, { template, propertyId });
+  }
+}
+
+export default async function captureUsers({
+  admin,
+  page,
+  t,
+  openApp,
+  signIn,
+  setOffline,
+  press,
+  capture,
+}: ScenarioContext): Promise<void> {
+  const seeded = await seedOrganization(admin);
+  const { admin: adminUser, ...colleagues } = seeded.users;
+  for (const { id } of Object.values(colleagues))
+    await seeded.database.getCollection('users').doc(id).delete();
+  await signIn(adminUser);
+  await openApp('/users');
+  await page.getByText(t('users.empty.title')).waitFor();
+  await capture('first-admin');
+
+  await seedColleagues(seeded);
+  await press(t('users.invite'));
+  await page.getByLabel(t('users.form.name'), { exact: true }).fill('Katharina Brandt-Oppermann');
+  const emailInput = page.getByLabel(t('auth.email'), { exact: true });
+  await emailInput.fill(colleagues.worker.email);
+  await press(t('users.invitation.send'));
+  await page.getByText(t('users.form.duplicateEmail')).waitFor();
+  await capture('invite-duplicate');
+  await emailInput.fill(adminUser.email.replace(/^[^@]+/, 'k.brandt-oppermann'));
+  await capture('invite');
+  await press(t('users.invitation.send'));
+  await page.getByRole('heading', { name: t('users.status.invited') }).waitFor();
+  await capture('list');
+
+  await press(/Katharina Brandt/);
+  await capture('invited');
+  await press(t('common.back'));
+
+  await page.getByLabel(t('users.search')).fill('nobody');
+  await capture('no-match');
+  await press(t('common.reset'));
+
+  await press(/Jonas Weber/);
+  await capture('detail');
+  await press(t('users.deactivate'));
+  await capture('deactivate');
+  await press(t('users.deactivate'));
+  await page.getByText(t('users.reassignment.offerTitle', { count: 2 })).waitFor();
+  await capture('reassign-offer');
+  await press(t('users.reassignment.confirm'));
+  await capture('reassign-sheet');
+  await press(colleagues.secondWorker.name, 'radio');
+  await capture('deactivated');
+  await press(t('common.back'));
+
+  await press(/Daniel Hartmann/);
+  await press(t('users.edit'));
+  await capture('edit-last-admin');
+  await setOffline(true);
+  await capture('edit-offline');
+
+  await seedRows(seeded, 'users', [{ ...colleagues.manager, role: 'admin' }]);
+  await setOffline(false);
+  await press(t('terms.role.manager'), 'radio');
+  await press(t('common.save'));
+  await capture('own-demotion');
+}

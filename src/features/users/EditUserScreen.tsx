@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '@/components/StackScreen';
+import type { Invitation, UserChanges } from '@/domain/commands/userCommands';
+import type { User } from '@/domain/entities/user';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useAppSelector } from '@/hooks/useStore';
+import { useToast } from '@/hooks/useToast';
+import { selectCurrentUser } from '@/redux/selectors/session';
+
+import { UserForm } from './UserForm';
+import { UserGate } from './UserGate';
+import { useUserCommands } from './useUserCommands';
+
+/** Omits unchanged fields, so that correcting a name never undoes another admin's role change. */
+function getChanges(initialUser: User, { name, phone, role }: Invitation): UserChanges {
+  return {
+    ...(name !== initialUser.name && { name }),
+    ...(phone !== initialUser.phone && { phone }),
+    ...(role !== initialUser.role && { role }),
+  };
+}
+
+function EditUserForm({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { showSuccess } = useToast();
+  const executeCommand = useUserCommands();
+  const isCurrentUser = useAppSelector(selectCurrentUser).id === user.id;
+  const [initialUser] = useState(user);
+
+  function confirmOwnDemotion(): Promise<boolean> {
+    return confirm({
+      icon: 'shield-outline',
+      hue: 'warning',
+      title: t('users.ownDemotion.title'),
+      body: t('users.ownDemotion.body'),
+      confirmLabel: t('users.changeRole'),
+    });
+  }
+
+  async function saveUser(values: Invitation): Promise<boolean> {
+    const changes = getChanges(initialUser, values);
+    if (isCurrentUser && changes.role && !(await confirmOwnDemotion())) return false;
+    await executeCommand('changeUser', { userId: user.id, changes });
+    showSuccess(t('users.saved'));
+    return true;
+  }
+
+  function closeForm({ role }: Invitation): void {
+    // The screens behind this one require the admin role.
+    if (isCurrentUser && role !== 'admin') router.dismissTo('/');
+    else goBack();
+  }
+
+  return (
+    <UserForm
+      title={t('users.edit')}
+      submitLabel={t('common.save')}
+      user={initialUser}
+      onSubmit={saveUser}
+      onSaved={closeForm}
+    />
+  );
+}
+
+export function EditUserScreen({ userId }: { userId: string }): ReactElement {
+  return <UserGate userId={userId}>{(user) => <EditUserForm user={user} />}</UserGate>;
+}

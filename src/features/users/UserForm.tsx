@@ -1,0 +1,145 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ControlledTextField } from '@/components/ControlledTextField';
+import { Notice } from '@/components/Notice';
+import { PillButton } from '@/components/PillButton';
+import { ScrollBody } from '@/components/ScrollBody';
+import { SectionCard } from '@/components/SectionCard';
+import { goBack, StackScreen } from '@/components/StackScreen';
+import { invitationSchema, type Invitation } from '@/domain/commands/userCommands';
+import { roleSchema, type User } from '@/domain/entities/user';
+import { isRefusal } from '@/domain/refusal';
+import { isLastActiveAdmin } from '@/domain/userStatus';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectUsers } from '@/redux/selectors/rows';
+import { selectIsOffline } from '@/redux/selectors/syncStatus';
+
+import { createEmailSchema, EMAIL_INPUT_PROPS } from '../auth/emailField';
+import { ConnectionNotice } from './ConnectionNotice';
+import { RolePicker } from './RolePicker';
+
+interface UserFormProps {
+  title: string;
+  submitLabel: string;
+  /** The user to edit, whose address is fixed. Absent for an invitation. */
+  user?: User;
+  /** Resolves to whether the values were saved. */
+  onSubmit: (values: Invitation) => Promise<boolean>;
+  /** Closes the form after it was saved. */
+  onSaved?: (values: Invitation) => void;
+}
+
+export function UserForm({
+  title,
+  submitLabel,
+  user,
+  onSubmit,
+  onSaved = goBack,
+}: UserFormProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const isRoleLocked = useAppSelector(
+    (state) => user !== undefined && isLastActiveAdmin(selectUsers(state), user.id),
+  );
+  const { name: nameSchema, phone: phoneSchema } = invitationSchema.shape;
+  const formSchema = z.object({
+    name: z
+      .string()
+      .trim()
+      .refine((name) => nameSchema.safeParse(name).success, t('common.required')),
+    email: createEmailSchema(t('users.form.invalidEmail')),
+    phone: z
+      .string()
+      .transform((phone) => phone.trim() || null)
+      .refine((phone) => phoneSchema.safeParse(phone).success, t('users.form.invalidPhone')),
+    role: roleSchema,
+  });
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      name: user?.name ?? '',
+      email: user?.email ?? '',
+      phone: user?.phone ?? '',
+      role: user?.role ?? 'worker',
+    },
+  });
+  const { allowLeaving } = useDiscardPrompt(formState.isDirty);
+
+  /** Shows a refusal of the address beside its input, and rethrows any other error. */
+  function showEmailRefusal(error: unknown): false {
+    if (!isRefusal(error, 'already_exists', 'other_organization')) throw error;
+    const message = t(
+      isRefusal(error, 'already_exists') ? 'users.form.duplicateEmail' : 'sync.errors.other_organization',
+    );
+    setError('email', { message }, { shouldFocus: true });
+    return false;
+  }
+
+  const submitForm = handleSubmit(async (values) => {
+    const isSaved = await onSubmit(values).catch(showEmailRefusal);
+    if (!isSaved) return;
+    allowLeaving();
+    onSaved(values);
+  });
+
+  return (
+    <StackScreen
+      title={title}
+      subtitle={user?.email}
+      hasOverlap
+      footer={<PillButton isFlexible label={submitLabel} isDisabled={isOffline} onPress={submitForm} />}
+    >
+      <ScrollBody>
+        <ConnectionNotice />
+        <SectionCard isRaised>
+          <ControlledTextField
+            control={control}
+            name="name"
+            label={t('users.form.name')}
+            isRequired
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus(user ? 'phone' : 'email')}
+          />
+          {!user && (
+            <ControlledTextField
+              {...EMAIL_INPUT_PROPS}
+              control={control}
+              name="email"
+              label={t('auth.email')}
+              hint={t('users.form.emailHint')}
+              isRequired
+              returnKeyType="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => setFocus('phone')}
+            />
+          )}
+          <ControlledTextField
+            control={control}
+            name="phone"
+            label={t('users.form.phone')}
+            inputMode="tel"
+            returnKeyType="done"
+          />
+        </SectionCard>
+        <SectionCard icon="key-outline" title={t('users.role')}>
+          {isRoleLocked && <Notice icon="lock-closed-outline" hue="navy" body={t('users.form.lastAdmin')} />}
+          <Controller
+            control={control}
+            name="role"
+            render={({ field }) => (
+              <RolePicker selectedRole={field.value} onChange={field.onChange} isLocked={isRoleLocked} />
+            )}
+          />
+        </SectionCard>
+      </ScrollBody>
+    </StackScreen>
+  );
+}
