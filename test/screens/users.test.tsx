@@ -82,6 +82,7 @@ test('an open invitation can be sent again', async () => {
   await launchAppAs(users.admin, `/users/${users.worker.id}`);
 
   await press('Resend invitation');
+  await screen.findByRole('button', { name: 'Resend invitation', busy: false });
 
   expect((await waitForMail(users.worker.email)).subject).toBe(
     'Your invitation to Keyround from Lindenhof Housing',
@@ -106,10 +107,9 @@ test('correcting a name keeps a role that was changed in the meantime', async ()
   await seedRows(seeded, 'users', [{ ...users.worker, role: 'manager' }]);
 
   await press('Save');
+  await screen.findByRole('heading', { name: 'Tasks' });
 
-  await waitFor(async () =>
-    expect(await fetchServerUser(users.worker)).toMatchObject({ name: 'Jonas Weber-Lang', role: 'manager' }),
-  );
+  expect(await fetchServerUser(users.worker)).toMatchObject({ name: 'Jonas Weber-Lang', role: 'manager' });
 });
 
 test('the last admin cannot choose another role', async () => {
@@ -130,7 +130,7 @@ test('an admin who confirms their own demotion returns to Tasks', async () => {
   await press('Change role');
 
   expect(await screen.findByRole('heading', { name: 'Tasks' })).toBeOnTheScreen();
-  await waitFor(async () => expect((await fetchServerUser(users.admin)).role).toBe('manager'));
+  expect((await fetchServerUser(users.admin)).role).toBe('manager');
 });
 
 test('a deactivation offers to reassign the open work, but not the submitted work', async () => {
@@ -164,6 +164,7 @@ test('a deactivated user can be reactivated', async () => {
   await launchAppAs(users.admin, `/users/${users.worker.id}`);
 
   await press('Reactivate');
+  await screen.findByText('Jonas Weber has access again');
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
 });
