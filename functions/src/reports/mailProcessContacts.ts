@@ -22,7 +22,7 @@ async function readRecipient(
   const contact = (await transaction.get(context.database.getCollection('contacts').doc(contactId))).data();
   if (!process.contactIds.includes(contactId) || !contact?.email || contact.deleted) {
     throw new RefusalError(
-      'not_found',
+      'recipient_unavailable',
       `contactId (${contactId}) is not a contact of processId (${process.id}) with an e-mail address`,
     );
   }

@@ -49,6 +49,13 @@ export function getReportStatus({ status, history }: Process): ProcessStatus {
   return isApprovalQueued ? 'submitted' : status;
 }
 
+/** How the answers on the device relate to those on the server. */
+interface DeviceContentState {
+  hasUnsentAnswers: boolean;
+  isLocalCopy: boolean;
+  contentSyncedAt: number | undefined;
+}
+
 export function getReportCaveat(
   process: Process,
   { hasUnsentAnswers, isLocalCopy, contentSyncedAt }: DeviceContentState,
@@ -60,13 +67,6 @@ export function getReportCaveat(
   const isContentFinal =
     contentSyncedAt === process.syncedAt || (contentSyncedAt ?? 0) >= (process.submittedAt ?? 0);
   return isContentFinal ? null : 'outdated';
-}
-
-/** How the answers on the device relate to those on the server. */
-export interface DeviceContentState {
-  hasUnsentAnswers: boolean;
-  isLocalCopy: boolean;
-  contentSyncedAt: number | undefined;
 }
 
 /** Returns the attachment IDs of the photos and signatures that the report shows. */

@@ -3,9 +3,12 @@ import { reportPdf } from './reportPdf';
 const en = {
   title: 'Report',
   number: 'Report no. {{number}}',
-  preview: 'Preview',
   share: 'Share',
-  cardBody: 'A PDF with the answers, photos and signatures.',
+  card: {
+    view: 'View PDF',
+    approved: 'The approved record, with photos and signatures.',
+    marked: 'The PDF is marked “{{mark}}”.',
+  },
   caveat: {
     unapproved: {
       title: 'Not yet approved',
@@ -39,19 +42,19 @@ const en = {
     body: 'The PDF is ready. Share it to open it in another app.',
   },
   warnings: {
-    title: 'This report is incomplete',
-    missingImages_one: 'One photo or signature is not on this phone. The report shows a placeholder.',
-    missingImages_other:
-      '{{count}} photos or signatures are not on this phone. The report shows placeholders.',
+    title: 'Not everything is on this phone',
+    missingImages_one: 'The report shows a placeholder for one photo or signature.',
+    missingImages_other: 'The report shows placeholders for {{count}} photos or signatures.',
     timeEntries: 'Time entries of colleagues may be missing.',
     outdated: 'The latest answers may be missing.',
-    advice: 'Try again when you have signal.',
+    reload: 'Download now',
   },
   send: {
     action: 'Send report',
+    shortAction: 'Send report',
     body: 'Each person gets their own e-mail with the PDF. Replies go to you.',
     offline: 'You are offline. The report is sent as soon as you have signal.',
-    noAddress: 'No e-mail address',
+    noAddress: 'No e-mail address: {{names}}',
     submit_zero: 'Choose who gets it',
     submit_one: 'Send to 1 contact',
     submit_other: 'Send to {{count}} contacts',
@@ -71,9 +74,12 @@ const en = {
 const de: typeof en = {
   title: 'Protokoll',
   number: 'Protokoll-Nr. {{number}}',
-  preview: 'Vorschau',
   share: 'Teilen',
-  cardBody: 'Ein PDF mit Antworten, Fotos und Unterschriften.',
+  card: {
+    view: 'Ansehen',
+    approved: 'Die freigegebene Fassung mit Fotos und Unterschriften.',
+    marked: 'Das PDF trägt den Vermerk „{{mark}}“.',
+  },
   caveat: {
     unapproved: {
       title: 'Noch nicht freigegeben',
@@ -107,20 +113,19 @@ const de: typeof en = {
     body: 'Das PDF ist fertig. Teilen Sie es, um es in einer anderen App zu öffnen.',
   },
   warnings: {
-    title: 'Protokoll unvollständig',
-    missingImages_one:
-      'Ein Foto oder eine Unterschrift fehlt auf diesem Gerät und erscheint als Platzhalter.',
-    missingImages_other:
-      '{{count}} Fotos oder Unterschriften fehlen auf diesem Gerät und erscheinen als Platzhalter.',
+    title: 'Nicht alles ist auf diesem Gerät',
+    missingImages_one: 'Ein Foto oder eine Unterschrift erscheint nur als Platzhalter.',
+    missingImages_other: '{{count}} Fotos oder Unterschriften erscheinen nur als Platzhalter.',
     timeEntries: 'Zeiten anderer Teammitglieder können fehlen.',
     outdated: 'Die neuesten Antworten können fehlen.',
-    advice: 'Versuchen Sie es mit Empfang erneut.',
+    reload: 'Jetzt laden',
   },
   send: {
     action: 'Protokoll senden',
+    shortAction: 'Senden',
     body: 'Jede Person erhält eine eigene E-Mail mit dem PDF. Antworten gehen an Sie.',
     offline: 'Sie sind offline. Das Protokoll wird gesendet, sobald Sie Empfang haben.',
-    noAddress: 'Keine E-Mail-Adresse',
+    noAddress: 'Ohne E-Mail-Adresse: {{names}}',
     submit_zero: 'Empfänger wählen',
     submit_one: 'An 1 Kontakt senden',
     submit_other: 'An {{count}} Kontakte senden',
