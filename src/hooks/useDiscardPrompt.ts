@@ -3,10 +3,13 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from './useConfirm';
+import { useConfirm, type ConfirmationRequest } from './useConfirm';
 
 /** Asks before the screen closes with unsaved input. Call `allowLeaving` after saving, before navigating. */
-export function useDiscardPrompt(hasUnsavedInput: boolean): { allowLeaving: () => void } {
+export function useDiscardPrompt(
+  hasUnsavedInput: boolean,
+  promptOverrides?: Partial<ConfirmationRequest>,
+): { allowLeaving: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -24,6 +27,7 @@ export function useDiscardPrompt(hasUnsavedInput: boolean): { allowLeaving: () =
       body: t('common.discardPrompt.body'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.discardPrompt.keepEditing'),
+      ...promptOverrides,
     }).then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });

@@ -7,10 +7,9 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { StatusTag, Tag } from '@/components/Tag';
-import { addDays } from '@/domain/calendarDate';
 import type { Process } from '@/domain/processes/process';
 import { getTaskGroup } from '@/domain/processes/taskGroups';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useDayLabel } from '@/hooks/useDayLabel';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUserName } from '@/hooks/useUserName';
 import { selectSiteLabel, selectTemplateOf } from '@/redux/selectors/processes';
@@ -27,16 +26,7 @@ interface TaskRowProps {
 }
 
 export function DueDateTag({ process, today }: TaskRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDate, formatShortDay } = useFormatters();
-  const { dueDate } = process;
-  const relativeLabels = {
-    [addDays(today, -1)]: t('tasks.yesterday'),
-    [today]: t('tasks.today'),
-    [addDays(today, 1)]: t('tasks.tomorrow'),
-  };
-  const isThisYear = dueDate.slice(0, 4) === today.slice(0, 4);
-  const label = relativeLabels[dueDate] ?? (isThisYear ? formatShortDay(dueDate) : formatDate(dueDate));
+  const label = useDayLabel(process.dueDate, today);
   if (getTaskGroup(process, today) === 'overdue')
     return <Tag icon="alarm-outline" hue="danger" label={label} />;
   return <Tag icon="calendar-outline" label={label} />;
