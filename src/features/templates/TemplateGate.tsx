@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TemplateContent } from '@/domain/entities/template';
+import type { FormSchema } from '@/domain/forms/schema';
+import type { Language } from '@/domain/primitives';
+import { getStarterTemplate, STARTER_IDS } from '@/domain/templates/starters';
+import { createBlankTemplate } from '@/domain/templates/starters/blank';
+import { listExceededCounts } from '@/domain/templates/validateTemplate';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppStore } from '@/hooks/useStore';
+import { useToast } from '@/hooks/useToast';
+
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { RoleGate } from '../shell/RoleGate';
+import { saveDraft, selectTemplateEntry, type TemplateEntry } from './templateDrafts';
+import { formatTemplateError } from './templateTexts';
+import { useTemplateEntries } from './useTemplateEntries';
+
+export interface TemplateRouteParams {
+  templateId: string;
+  /** A starter ID or `blank`: the content of a new template, which is not stored before its first edit. */
+  starter?: string;
+}
+
+export interface TemplateEditor extends TemplateEntry {
+  updateContent: (changes: Partial<TemplateContent>) => void;
+  /** Returns false, and tells the user why, if the result would have too many fields or sections. */
+  updateSchema: (getSchema: (schema: FormSchema) => FormSchema) => boolean;
+  openScreen: (
+    screen: 'field' | 'section' | 'preview',
+    params?: { sectionKey?: string; fieldKey?: string; type?: string },
+  ) => void;
+}
+
+function findStarterContent(starter: string | undefined, language: Language): TemplateContent | undefined {
+  if (starter === 'blank') return createBlankTemplate(language);
+  const starterId = STARTER_IDS.find((id) => id === starter);
+  return starterId && getStarterTemplate(starterId, language);
+}
+
+function useTemplateEditor({ templateId, starter }: TemplateRouteParams): TemplateEditor | null {
+  const { t } = useTranslation();
+  const { language } = useFormatters();
+  const { showWarning } = useToast();
+  const store = useAppStore();
+  const starterContent = useMemo(() => findStarterContent(starter, language), [starter, language]);
+  const entry = useTemplateEntries().find((candidate) => candidate.templateId === templateId);
+  const content = entry?.content ?? starterContent;
+  if (!content) return null;
+
+  // Undo runs after later renders, so an update reads the store instead of `content`.
+  const getContent = (): TemplateContent | undefined =>
+    selectTemplateEntry(store.getState(), templateId)?.content ?? starterContent;
+
+  function updateContent(changes: Partial<TemplateContent>): void {
+    const currentContent = getContent();
+    if (currentContent)
+      store.dispatch(saveDraft(templateId, { ...currentContent, ...changes }, starterContent));
+  }
+
+  return {
+    ...entry,
+    templateId,
+    content,
+    updateContent,
+    updateSchema(getSchema) {
+      const currentContent = getContent();
+      if (!currentContent) return false;
+      const schema = getSchema(currentContent.schema);
+      const [errorCode] = listExceededCounts(schema);
+      if (errorCode) showWarning(formatTemplateError(t, errorCode));
+      else updateContent({ schema });
+      return !errorCode;
+    },
+    openScreen: (screen, params) =>
+      router.navigate({
+        pathname: `/templates/[templateId]/${screen}`,
+        params: { templateId, starter, ...params },
+      }),
+  };
+}
+
+interface TemplateGateProps extends TemplateRouteParams {
+  children: (editor: TemplateEditor) => ReactElement;
+}
+
+/** Renders a screen of one template, for admins only. */
+export function TemplateGate({ children, ...params }: TemplateGateProps): ReactElement {
+  const editor = useTemplateEditor(params);
+  return <RoleGate minimumRole="admin">{editor ? children(editor) : <NotFoundScreen />}</RoleGate>;
+}
