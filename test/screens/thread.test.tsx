@@ -113,8 +113,9 @@ test('the details of a read message name its reader', async () => {
 
 test('an open thread shows a reply without a sync cycle, and marks it as read', async () => {
   const seeded = await seedInspection();
-  await launchThread(seeded);
-  await screen.findByText('No messages yet');
+  const { network } = await launchThread(seeded);
+  // The first request is the pull on opening, and the second is the first poll.
+  await waitUntil(() => network.requestNames.filter((name) => name === 'fetchRow').length >= 2);
 
   const [reply] = await seedMessage(seeded, 'manager', 'Please check the cellar.');
 

@@ -81,7 +81,6 @@ export default async function captureMessages(context: ScenarioContext): Promise
   await press(t('messages.details.delete'));
   await capture('delete-dialog');
   await press(t('common.cancel'));
-  await press(t('common.close'));
 
   await page.route('**/documents:commit*', (route) => route.abort());
   await composer.fill('Done.');

@@ -39,6 +39,7 @@ const en = {
   details: {
     title: 'Message details',
     hint: 'Opens details and actions',
+    author: 'From',
     written: 'Written',
     readBy: 'Read by',
     status: 'Status',
@@ -103,6 +104,7 @@ const de: typeof en = {
   details: {
     title: 'Details zur Nachricht',
     hint: 'Öffnet Details und Aktionen',
+    author: 'Von',
     written: 'Geschrieben',
     readBy: 'Gelesen von',
     status: 'Status',

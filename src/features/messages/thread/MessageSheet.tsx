@@ -86,10 +86,11 @@ export function MessageSheet({ message, onClose }: { message: Message; onClose: 
           {message.body}
         </AppText>
       )}
+      <DetailLine icon="person-outline" label={t('messages.details.author')} value={authorName} />
       <DetailLine
         icon="create-outline"
         label={t('messages.details.written')}
-        value={`${authorName} · ${formatDateTime(message.createdAt)}`}
+        value={formatDateTime(message.createdAt)}
       />
       <DeliveryDetails message={message} />
       {deletionRefusal === null && (
