@@ -13,6 +13,7 @@ import { useDayLabel } from '@/hooks/useDayLabel';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUserName } from '@/hooks/useUserName';
 import { selectSiteLabel, selectTemplateOf } from '@/redux/selectors/processes';
+import { selectRow } from '@/redux/selectors/rows';
 import { selectCurrentUser } from '@/redux/selectors/session';
 import { selectProcessSyncState } from '@/redux/selectors/syncStatus';
 import { KIND_APPEARANCES } from '@/theme/appearances';
@@ -23,6 +24,8 @@ interface TaskRowProps {
   process: Process;
   today: string;
   variant?: 'card' | 'plain';
+  /** In a list of one property, the title is that of the form instead of the address. */
+  isPropertyImplied?: boolean;
 }
 
 export function DueDateTag({ process, today }: TaskRowProps): ReactElement {
@@ -32,19 +35,23 @@ export function DueDateTag({ process, today }: TaskRowProps): ReactElement {
   return <Tag icon="calendar-outline" label={label} />;
 }
 
-export function TaskRow({ process, today, variant }: TaskRowProps): ReactElement {
+export function TaskRow({ process, today, variant, isPropertyImplied = false }: TaskRowProps): ReactElement {
   const { t } = useTranslation();
   const template = useAppSelector((state) => selectTemplateOf(state, process));
   const siteLabel = useAppSelector((state) => selectSiteLabel(state, process));
   const syncState = useAppSelector((state) => selectProcessSyncState(state, process.id));
   const isOwnTask = useAppSelector(selectCurrentUser).id === process.assigneeId;
   const assigneeName = useUserName(process.assigneeId);
+  const unit = useAppSelector((state) => selectRow(state, 'units', process.unitId, process.propertyId));
+  const [title = '', detail] = isPropertyImplied
+    ? [template?.title, unit?.label]
+    : [siteLabel, template?.title];
   return (
     <ListRow
       variant={variant}
       leading={<IconTile {...KIND_APPEARANCES[template?.kind ?? 'custom']} />}
-      title={siteLabel}
-      subtitle={[template?.title, !isOwnTask && assigneeName].filter(Boolean).join(' · ')}
+      title={title}
+      subtitle={[detail, !isOwnTask && assigneeName].filter(Boolean).join(' · ')}
       onPress={() => router.navigate(`/processes/${process.id}`)}
     >
       <StatusTag status={process.status} />
