@@ -88,7 +88,7 @@ const en = {
     return: 'Form returned',
     cancel: 'Process cancelled',
     delete: 'Process deleted',
-    send_report: 'Report sent to {{names}}',
+    send_report: 'Report to {{names}}',
     send_email: 'E-mail sent to {{names}}',
   },
 };
@@ -188,7 +188,7 @@ const de: typeof en = {
     return: 'Formular zurückgegeben',
     cancel: 'Vorgang storniert',
     delete: 'Vorgang gelöscht',
-    send_report: 'Protokoll an {{names}} gesendet',
+    send_report: 'Protokoll an {{names}}',
     send_email: 'E-Mail an {{names}} gesendet',
   },
 };
