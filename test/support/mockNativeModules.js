@@ -24,3 +24,11 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `keyround://${path}`,
   resolveScheme: () => 'keyround',
 }));
+// Hermes has no Buffer. With Node's, the package mistakes Expo's UTF-8-only TextDecoder for a complete one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const actualModule = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return actualModule;
+});

@@ -9,6 +9,10 @@ import { FAKE_VIEWS } from './fakes/fakeViews';
 import { createTestClient } from './testClient';
 import { createTestDevice, type TestDevice } from './testDevice';
 
+const routeContext = getMockContext('./app');
+// With a cold transform cache, loading the screens takes long enough to time out the app's first request.
+for (const routePath of routeContext.keys()) routeContext(routePath);
+
 function closeApp(): void {
   if (!screen.isDetached) screen.unmount();
 }
@@ -16,7 +20,7 @@ function closeApp(): void {
 /** Mounts the production tree on `device`, after closing the app that is on screen. */
 export async function renderApp(device: TestDevice): Promise<void> {
   closeApp();
-  const App = createApp({ ...device, ...FAKE_VIEWS }, getMockContext('./app'));
+  const App = createApp({ ...device, ...FAKE_VIEWS }, routeContext);
   render(<App />);
   await screen.findAllByRole('heading');
 }
