@@ -35,7 +35,14 @@ export function Notice({ icon, hue, title, body, actions = [] }: NoticeProps): R
         {actions.length > 0 && (
           <Row isWrapping style={styles.actions}>
             {actions.map((action) => (
-              <PillButton key={action.label} {...action} isCompact variant="outlined" hue={hue} />
+              <PillButton
+                key={action.label}
+                {...action}
+                isCompact
+                variant="outlined"
+                hue={hue}
+                style={styles.action}
+              />
             ))}
           </Row>
         )}
@@ -52,5 +59,6 @@ const useStyles = createStylesHook(({ radius, spacing }) => ({
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  actions: { marginTop: spacing.xs },
+  actions: { marginTop: spacing.sm },
+  action: { paddingHorizontal: spacing.xxl },
 }));

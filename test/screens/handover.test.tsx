@@ -89,7 +89,7 @@ test('a move-out handover completed offline takes 10 rating taps and reaches the
   await press('Done');
   await press('Send report');
   await press('Send to 1 contact');
-  await screen.findByText('Report to Greta Lindqvist');
+  await screen.findByText('The report will be sent to Greta Lindqvist when you have signal.');
   await setConnected(device, true);
 
   await waitForServerStatus(seeded, 'submitted');

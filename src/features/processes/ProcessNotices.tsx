@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -76,11 +77,14 @@ export function ProcessNotices({ process }: { process: Process }): ReactElement 
       {refusedOp && <RefusalNotice refusedOp={refusedOp} />}
       {failureCode && (
         <Notice
-          icon="cloud-offline-outline"
+          icon="alert-circle-outline"
           hue="danger"
           title={t('processes.notSent')}
           body={t(`sync.errors.${failureCode}`)}
-          actions={[{ label: t('common.retry'), onPress: sync.syncNow }]}
+          actions={[
+            { label: t('common.retry'), onPress: sync.syncNow },
+            { label: t('processes.showUnsent'), onPress: () => router.navigate('/pending-changes') },
+          ]}
         />
       )}
       {process.returnComment !== null && !isClosed(process) && (

@@ -5,6 +5,8 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
 import type { groupTasks, TaskGroup } from '@/domain/processes/taskGroups';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectHasSynced } from '@/redux/selectors/syncStatus';
 import { createStylesHook } from '@/theme';
 
 const COUNTED_GROUPS = ['due_today', 'overdue', 'upcoming'] as const;
@@ -17,10 +19,12 @@ interface TaskCountsProps {
 export function TaskCounts({ groups, onSelect }: TaskCountsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasSynced = useAppSelector(selectHasSynced);
   return (
     <Row>
       {COUNTED_GROUPS.map((countedGroup) => {
-        const taskCount = groups.find(({ group }) => group === countedGroup)?.processes.length ?? 0;
+        const taskCount =
+          groups.find(({ group }) => group === countedGroup)?.processes.length ?? (hasSynced ? 0 : '–');
         const label = t(`tasks.groups.${countedGroup}`);
         return (
           <Touchable

@@ -42,6 +42,7 @@ const en = {
   overdue: '{{date}} (overdue)',
   returnedNotice: 'Returned for correction',
   contentOutdated: 'The latest answers are not on this phone yet. You can approve once they have arrived.',
+  showUnsent: 'Details',
   notSent: 'A change could not be sent',
   refused: 'Your last action was not applied.',
   refusedComment: 'Your last action was not applied. Your comment was: “{{comment}}”',
@@ -138,6 +139,7 @@ const de: typeof en = {
   returnedNotice: 'Zur Korrektur zurückgegeben',
   contentOutdated:
     'Die neuesten Antworten sind noch nicht auf diesem Gerät. Sobald sie da sind, können Sie freigeben.',
+  showUnsent: 'Details',
   notSent: 'Eine Änderung konnte nicht gesendet werden',
   refused: 'Ihre letzte Aktion wurde nicht übernommen.',
   refusedComment: 'Ihre letzte Aktion wurde nicht übernommen. Ihr Kommentar war: „{{comment}}“',
