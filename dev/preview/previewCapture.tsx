@@ -51,5 +51,6 @@ export const previewCapture: CaptureServices = {
     consumePendingResult: () => Promise.resolve([]),
   },
   imageEditor,
+  deleteTemporaryImage: (uri) => URL.revokeObjectURL(uri),
   exportPng,
 };

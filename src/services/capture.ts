@@ -51,6 +51,8 @@ export interface CaptureServices {
   camera: Camera;
   imagePicker: ImagePicker;
   imageEditor: ImageEditor;
+  /** Deletes an image from the camera, the picker or the editor once it is no longer needed. */
+  deleteTemporaryImage: (uri: string) => void;
   /** Returns the drawing as a base64-encoded PNG. */
   exportPng: (svg: SvgHandle) => Promise<string>;
 }

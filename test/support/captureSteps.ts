@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { State, type PanGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -18,6 +19,14 @@ export async function takePhoto(label: string, shotCount: number = 1): Promise<v
   await press(`Add photo: ${label}`);
   for (let shotIndex = 0; shotIndex < shotCount; shotIndex += 1) await press('Take photo');
   await press('Done');
+}
+
+/** Waits until the thumbnail with this accessible name shows a file, and returns the file's URI. */
+export function findImageUri(name: string): Promise<string> {
+  return waitFor(() => {
+    const image = within(screen.getByLabelText(name)).UNSAFE_getByType(Image);
+    return (image.props as { source: { uri: string } }).source.uri;
+  });
 }
 
 /** Draws one stroke on the signature pad. */

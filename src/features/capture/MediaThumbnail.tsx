@@ -19,6 +19,8 @@ interface MediaThumbnailProps {
   /** Without it, the thumbnail is an image and not a button. */
   onPress?: PressAction;
   contentFit?: 'cover' | 'contain';
+  /** Shows the not-on-device state as an icon alone, where its text would not fit. */
+  isCompact?: boolean;
   /** Replaces the default size, a square of 88. */
   style?: StyleProp<ViewStyle>;
 }
@@ -29,6 +31,7 @@ export function MediaThumbnail({
   label,
   onPress,
   contentFit = 'cover',
+  isCompact = false,
   style,
 }: MediaThumbnailProps): ReactElement {
   const { t } = useTranslation();
@@ -52,13 +55,11 @@ export function MediaThumbnail({
         />
       )}
       {file.status === 'loading' && <ActivityIndicator size={20} aria-hidden />}
-      {file.status === 'unavailable' && (
-        <>
-          <Icon name="cloud-offline-outline" color="neutral" />
-          <AppText variant="caption" color="neutral" isCentered numberOfLines={2} maxFontSizeMultiplier={1.2}>
-            {t('capture.photos.notOnDevice')}
-          </AppText>
-        </>
+      {file.status === 'unavailable' && <Icon name="cloud-offline-outline" color="neutral" />}
+      {file.status === 'unavailable' && !isCompact && (
+        <AppText variant="caption" color="neutral" isCentered numberOfLines={2} maxFontSizeMultiplier={1.2}>
+          {t('capture.photos.notOnDevice')}
+        </AppText>
       )}
     </>
   );

@@ -1,12 +1,13 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
 import { RoundIconButton } from '@/components/RoundIconButton';
+import { useOverlay } from '@/hooks/useOverlay';
 import { SPACING } from '@/theme/spacing';
 import { TEXT_STYLES } from '@/theme/textStyles';
 
@@ -83,14 +84,7 @@ function ViewerContent<Photo extends ViewerPhoto>({
 /** Covers the screen while it is mounted. Swipe to page; pinch or double-tap to zoom. */
 export function PhotoViewer<Photo extends ViewerPhoto>(viewerProps: PhotoViewerProps<Photo>): ReactElement {
   const { onClose } = viewerProps;
-  useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useOverlay(onClose);
   return (
     <Portal>
       <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>

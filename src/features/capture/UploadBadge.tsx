@@ -7,6 +7,7 @@ import { RoundIconButton } from '@/components/RoundIconButton';
 import type { Attachment } from '@/domain/entities/attachment';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { selectProcessAggregate } from '@/redux/selectors/processes';
+import { selectCurrentUser } from '@/redux/selectors/session';
 import { selectUploadState, type UploadState } from '@/redux/selectors/syncStatus';
 import { retryOps } from '@/sync/queueThunks';
 import type { Appearance } from '@/theme/appearances';
@@ -24,17 +25,19 @@ interface UploadBadgeProps {
   name: string;
 }
 
-/** The upload state in the top right corner of its parent. After a failure it is the retry button. */
-export function UploadBadge({ attachment, name }: UploadBadgeProps): ReactElement {
+/** The upload state of the user's own file, at the top right of its parent. A failure makes it a retry button. */
+export function UploadBadge({ attachment, name }: UploadBadgeProps): ReactElement | null {
   const { t } = useTranslation();
   const store = useAppStore();
   const uploadState = useAppSelector((state) => selectUploadState(state, attachment));
+  const isOwner = useAppSelector(selectCurrentUser).id === attachment.createdBy;
 
   function retryUpload(): void {
     // The ops of a process are pushed in order, so an earlier failed op would block this upload.
     store.dispatch(retryOps(selectProcessAggregate(store.getState(), attachment.processId).ops));
   }
 
+  if (!isOwner) return null;
   if (uploadState === 'failed') {
     return (
       <View style={styles.retry}>

@@ -100,6 +100,15 @@ test('photos keep their capture order if the clock is set back', async () => {
   expect((await addPhotos(1))[0].id).toBe(firstPhoto.id);
 });
 
+test('the temporary image is deleted once its photo is stored', async () => {
+  const { processId, client } = await createFormClient();
+  const sourceUri = createPhotoUri();
+
+  await client.dispatch(attachImages({ processId, fieldKey: 'door' }, [sourceUri]));
+
+  await expect(client.device.files.readBytes(sourceUri)).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
 test('a photo whose file cannot be written is not attached', async () => {
   const { client, addPhotos, listPhotos } = await createFormClient();
   client.device.files.areWritesFailing = true;

@@ -28,8 +28,11 @@ export type PhotoTarget = z.infer<typeof photoTargetSchema>;
 export function attachImages(target: PhotoTarget, sourceUris: readonly string[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { capture, persistence }) => {
     for (const sourceUri of sourceUris) {
-      await dispatch(addFormPhoto({ ...target, uri: await capture.imageEditor.createPhoto(sourceUri) }));
+      const uri = await capture.imageEditor.createPhoto(sourceUri);
+      await dispatch(addFormPhoto({ ...target, uri }));
       await persistence.waitUntilStored();
+      capture.deleteTemporaryImage(sourceUri);
+      capture.deleteTemporaryImage(uri);
     }
   };
 }
@@ -86,5 +89,6 @@ export function savePhotoChanges(
     );
     dispatch(saveAttachment({ ...replacement, createdAt }));
     await dispatch(removeFormAttachment(photo));
+    capture.deleteTemporaryImage(source.uri);
   };
 }

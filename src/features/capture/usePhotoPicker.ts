@@ -36,6 +36,7 @@ export function usePhotoPicker(): PhotoPicker {
       // In sequence, so that only one decoded image is in memory.
       for (const sourceUri of sourceUris.slice(0, maxCount)) {
         photoUris.push(await capture.imageEditor.createPhoto(sourceUri));
+        capture.deleteTemporaryImage(sourceUri);
       }
       return photoUris;
     },

@@ -116,7 +116,7 @@ const de: typeof en = {
     openForm: 'Öffnen',
     notOnDevice: 'Nicht auf dem Gerät',
     notOnDeviceBody: 'Das Foto wird geladen, sobald Sie Empfang haben.',
-    addedBy: 'Nur {{name}} kann dieses selbst hinzugefügte Foto ändern.',
+    addedBy: 'Dieses Foto kann nur ändern, wer es hinzugefügt hat: {{name}}.',
     edit: 'Foto bearbeiten',
     remove: 'Foto entfernen',
     deleteTitle: 'Dieses Foto löschen?',

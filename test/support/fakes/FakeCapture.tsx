@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
@@ -99,6 +100,7 @@ export function createFakeCapture(): FakeCapture {
     camera: new FakeCamera(),
     imagePicker: new FakeImagePicker(),
     imageEditor: new FakeImageEditor(),
+    deleteTemporaryImage: (uri) => rmSync(fileURLToPath(uri), { force: true }),
     exportPng: () => Promise.resolve(createImageBytes('png').toString('base64')),
   };
 }

@@ -39,6 +39,7 @@ export function CapturedPhotos({ target, label, isCameraReady }: CapturedPhotosP
           <MediaThumbnail
             key={photo.id}
             media={photo}
+            isCompact
             label={t('capture.photos.name', { number: photoIndex + 1, label })}
             onPress={() => setViewerIndex(photoIndex)}
             style={styles.thumbnail}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { fitSize, rotateSize, type Size } from '@/domain/capture/geometry';
 import type { PhotoEdit } from '@/domain/capture/photoEdit';
+import { SPACING } from '@/theme/spacing';
 
 import { useLayoutSize } from '../useLayoutSize';
 import { CropOverlay, HANDLE_SIZE, type CropOverlayProps } from './CropOverlay';
@@ -49,6 +50,13 @@ export function CropArea({
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  // The margin keeps the handles out of the screen edges, where a drag is Android's back gesture.
+  area: {
+    flex: 1,
+    marginHorizontal: SPACING.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
   image: { position: 'absolute' },
 });

@@ -37,6 +37,7 @@ export function ZoomableImage({
   }, [isZoomed, zoom]);
 
   const pinch = Gesture.Pinch()
+    .withTestId('zoom-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       zoom.set(scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, bounds));
     })
@@ -50,6 +51,7 @@ export function ZoomableImage({
       zoom.set(panZoom(zoom.get(), { x: changeX, y: changeY }, bounds));
     });
   const doubleTap = Gesture.Tap()
+    .withTestId('zoom-double-tap')
     .numberOfTaps(2)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(({ x, y }) => {
