@@ -23,11 +23,15 @@ function formatCell(cell: CsvCell, decimalSeparator: string): string {
   return FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
 }
 
+/** Text with any common delimiter is quoted, because some spreadsheets split at all of them. */
+function needsQuotes(text: string): boolean {
+  const isDecimalNumber = /^-?\d+,\d+$/.test(text);
+  return !isDecimalNumber && /[,;\t]/.test(text);
+}
+
 /** Returns a CSV file that Excel opens correctly in `language`. The first of `rows` is the header. */
 export function createCsv(rows: readonly (readonly CsvCell[])[], language: Language): string {
   const { delimiter, decimalSeparator } = SEPARATORS[language];
   const textRows = rows.map((row) => row.map((cell) => formatCell(cell, decimalSeparator)));
-  // Text is quoted, so that a spreadsheet that splits at the other delimiter finds no formula inside a cell.
-  const csv = Papa.unparse(textRows, { delimiter, quotes: (text: string) => /[,;\t]/.test(text) });
-  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+  return `${BYTE_ORDER_MARK}${Papa.unparse(textRows, { delimiter, quotes: needsQuotes })}\r\n`;
 }

@@ -10,7 +10,7 @@ export const MAX_EVENT_BYTES = 10_000;
 export const errorClassSchema = z.string().regex(/^[A-Za-z]{0,50}(Error|Exception)$/);
 
 export const stackFrameSchema = z.strictObject({
-  functionName: z.string().regex(/^[\w$.<>]{1,100}$/),
+  functionName: z.string().regex(/^[\w$.<>?]{1,100}$/),
   /** Without its directory, which on iOS contains an ID of the installation. */
   fileName: z.string().regex(/^[\w.-]{1,80}\.(jsbundle|bundle|hbc|[cm]?js|tsx?)$/),
   line: z.int().nonnegative(),

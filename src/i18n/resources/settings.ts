@@ -22,7 +22,7 @@ const en = {
   changes: {
     title: 'Pending changes',
     sections: { failed: 'Need your attention', rejected: 'Local copies', pending: 'Waiting to be sent' },
-    emptyTitle: 'Everything is sent',
+    emptyTitle: 'Nothing left to send',
     emptyBody: 'Changes that you make without signal wait here until you are online again.',
     offline: 'You are offline. These changes are saved on this phone and will be sent once you have signal.',
     retryChange: 'Retry: {{title}}',
@@ -119,7 +119,7 @@ const de: typeof en = {
   changes: {
     title: 'Offene Änderungen',
     sections: { failed: 'Bitte prüfen', rejected: 'Lokale Kopien', pending: 'Warten auf Versand' },
-    emptyTitle: 'Alles ist gesendet',
+    emptyTitle: 'Nichts mehr zu senden',
     emptyBody: 'Änderungen ohne Empfang warten hier, bis Sie wieder online sind.',
     offline:
       'Sie sind offline. Diese Änderungen sind gespeichert und werden gesendet, sobald Sie Empfang haben.',
