@@ -11,7 +11,6 @@ async function openRunningTimer(start) {
   await seedTimeEntries(seeded, [{ start, end: null }]);
   const device = await launchAppAtNoon(seeded.users.worker);
   await screen.findByRole('button', { name: 'Stop timer' });
-  device.clock.setTime(Date.parse('2026-03-11T12:00'));
   return { seeded, device };
 }
 

@@ -5,10 +5,10 @@ import type { User } from '@/domain/entities/user';
 import { launchAppAs, pickDateTime } from './renderApp';
 import { createTestDevice, type TestDevice } from './testDevice';
 
-/** Opens the app on a device whose clock starts at 12:00 on Wednesday, 11 March 2026. */
+/** Opens the app on a device whose clock is fixed at 12:00 on Wednesday, 11 March 2026. */
 export function launchAppAtNoon(user: User, route: Href = '/time'): Promise<TestDevice> {
   const device = createTestDevice();
-  device.clock.setTime(Date.parse('2026-03-11T12:00'));
+  device.clock.getTime = () => Date.parse('2026-03-11T12:00');
   return launchAppAs(user, route, device);
 }
 

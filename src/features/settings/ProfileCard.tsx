@@ -3,15 +3,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { DetailLine } from '@/components/DetailLine';
+import { Icon } from '@/components/Icon';
 import { InitialsTile } from '@/components/InitialsTile';
 import { Column, Row } from '@/components/Layout';
 import { RoundIconButton } from '@/components/RoundIconButton';
 import { SectionCard } from '@/components/SectionCard';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCurrentUser } from '@/redux/selectors/session';
+import type { IconName } from '@/theme/appearances';
 
 import { selectProfileFields } from './profile';
+
+/** Only a screen reader gets `label`, because an e-mail address needs the whole width. */
+function ContactLine({ icon, label, value }: { icon: IconName; label: string; value: string }): ReactElement {
+  return (
+    <Row accessible aria-label={`${label}: ${value}`}>
+      <Icon name={icon} size={18} />
+      <Column isFlexible>
+        <AppText>{value}</AppText>
+      </Column>
+    </Row>
+  );
+}
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
@@ -33,8 +46,8 @@ export function ProfileCard(): ReactElement {
           onPress={() => router.navigate('/profile')}
         />
       </Row>
-      <DetailLine icon="mail-outline" label={t('settings.profile.email')} value={email} />
-      {phone ? <DetailLine icon="call-outline" label={t('settings.profile.phone')} value={phone} /> : null}
+      <ContactLine icon="mail-outline" label={t('settings.profile.email')} value={email} />
+      {phone ? <ContactLine icon="call-outline" label={t('settings.profile.phone')} value={phone} /> : null}
     </SectionCard>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
@@ -29,7 +30,6 @@ export function ProcessTimeCard({ processId }: { processId: string }): ReactElem
   const unlistedCount = entries.length - MAX_LISTED_ENTRY_COUNT;
   if (!isOpen && !isTimerRunning && entries.length === 0) return null;
 
-  // Stop appears at the other end of the row than Start, so that a double tap does not stop the new timer.
   return (
     <SectionCard
       icon="time-outline"
@@ -76,7 +76,10 @@ export function ProcessTimeCard({ processId }: { processId: string }): ReactElem
         .slice(-MAX_LISTED_ENTRY_COUNT)
         .reverse()
         .map((entry) => (
-          <OwnEntryRow key={entry.id} entry={entry} isInsideProcess />
+          <Fragment key={entry.id}>
+            <Divider />
+            <OwnEntryRow entry={entry} isInsideProcess />
+          </Fragment>
         ))}
       {unlistedCount > 0 && (
         <AppText color="secondaryText">{t('time.process.unlisted', { count: unlistedCount })}</AppText>
