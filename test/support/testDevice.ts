@@ -10,6 +10,7 @@ import { interceptBackend } from '@/sync/interceptBackend';
 
 import { LOOPBACK_HOST } from '../../dev/backend/addresses';
 import { connectEmulators } from '../../dev/backend/connectEmulators';
+import { disableKeepAlive } from './disableKeepAlive';
 import { createFakeCapture } from './fakes/FakeCapture';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeDiagnostics } from './fakes/FakeDiagnostics';
@@ -21,6 +22,8 @@ import { FakeNetwork } from './fakes/FakeNetwork';
 import { FakePrinter } from './fakes/FakePrinter';
 import { FakeSignal } from './fakes/FakeSignal';
 import { FakeStorage } from './fakes/FakeStorage';
+
+disableKeepAlive();
 
 const connections: FirebaseConnection[] = [];
 

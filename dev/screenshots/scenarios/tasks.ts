@@ -10,7 +10,7 @@ export default async function captureTasks({
   capture,
 }: ScenarioContext): Promise<void> {
   const { users } = await seedDemoCompany(admin);
-  await signIn(users.manager);
+  await signIn(users.admin);
   await capture('manager');
 
   await press(t('common.filters'));
