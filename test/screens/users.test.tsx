@@ -142,8 +142,9 @@ test('a deactivation offers to reassign the open work, but not the submitted wor
 
   await deactivateUser(users.worker);
   await screen.findByRole('heading', { name: 'Reassign 1 open task?' });
-  await press('Reassign');
+  await press('Choose who');
   await press('Aylin Demir', 'radio');
+  await press('Reassign');
 
   await waitFor(async () =>
     expect((await fetchServerProcess(seeded)).assigneeId).toBe(users.secondWorker.id),

@@ -62,9 +62,11 @@ export default async function captureUsers({
   await press(t('users.deactivate'));
   await page.getByText(t('users.reassignment.offerTitle', { count: 2 })).waitFor();
   await capture('reassign-offer');
-  await press(t('users.reassignment.confirm'));
+  await press(t('users.reassignment.choose'));
   await capture('reassign-sheet');
   await press(colleagues.secondWorker.name, 'radio');
+  await capture('reassign-confirm');
+  await press(t('users.reassignment.confirm'));
   await capture('deactivated');
   await press(t('common.back'));
 

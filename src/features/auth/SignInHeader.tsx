@@ -22,12 +22,13 @@ export function SignInHeader({ hasBackButton }: { hasBackButton: boolean }): Rea
         <StreetIllustration />
       </View>
       <Row style={styles.titleRow}>
-        {hasBackButton && (
+        {hasBackButton ? (
           <RoundIconButton icon="arrow-back" variant="header" label={t('common.back')} onPress={goBack} />
+        ) : (
+          <Svg width={30} height={30} viewBox="0 0 100 100">
+            <Path d={BRAND_MARK_PATH} fill={colors.onHeader} fillRule="evenodd" />
+          </Svg>
         )}
-        <Svg width={30} height={30} viewBox="0 0 100 100">
-          <Path d={BRAND_MARK_PATH} fill={colors.onHeader} fillRule="evenodd" />
-        </Svg>
         <AppText variant="screenTitle" color="onHeader" maxFontSizeMultiplier={1}>
           Keyround
         </AppText>

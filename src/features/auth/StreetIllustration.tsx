@@ -58,7 +58,14 @@ function House({
         return index === doorIndex ? (
           <Path key={index} d={`M${left - 1} ${height}v-14a6 6 0 0 1 12 0v14Z`} fill={PALETTE.roof} />
         ) : (
-          <Rect key={index} x={left} y={top} width={10} height={12} rx={2} fill={fill} />
+          <Rect
+            key={index}
+            transform={`translate(${left} ${top})`}
+            width={10}
+            height={12}
+            rx={2}
+            fill={fill}
+          />
         );
       })}
     </G>
@@ -154,7 +161,7 @@ export function StreetIllustration(): ReactElement {
       <Tree x={17} radius={10} />
       <Tree x={111} radius={15} />
       <Tree x={370} radius={13} />
-      <Rect y={GROUND_Y} width={width} height={height - GROUND_Y} fill={PALETTE.roof} />
+      <Path d={`M0 ${GROUND_Y}H${width}V${height}H0Z`} fill={PALETTE.roof} />
       <Checkpoint x={66} y={99} />
       <Checkpoint x={166} y={82} />
       <Checkpoint x={251} y={50} />

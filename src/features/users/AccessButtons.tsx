@@ -28,7 +28,7 @@ export function AccessButtons({ user, onReassign }: { user: User; onReassign: ()
       hue: 'primary',
       title: t('users.reassignment.offerTitle', { count }),
       body: t('users.reassignment.offerBody', { name }),
-      confirmLabel: t('users.reassignment.confirm'),
+      confirmLabel: t('users.reassignment.choose'),
       cancelLabel: t('users.reassignment.later'),
     });
     if (isAccepted) onReassign();
@@ -45,7 +45,7 @@ export function AccessButtons({ user, onReassign }: { user: User; onReassign: ()
     if (!isConfirmed) return;
     await executeCommand('changeUser', { userId, changes: { active: false } });
     const openWorkCount = selectOpenWork(store.getState(), userId).length;
-    if (openWorkCount > 0) await offerReassignment(openWorkCount);
+    if (openWorkCount > 0) void offerReassignment(openWorkCount);
     else showSuccess(t('users.deactivation.done', { name }));
   }
 

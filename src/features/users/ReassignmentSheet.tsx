@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/OptionSheet';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useAppStore } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { changeProcess } from '@/redux/processThunks';
 
@@ -18,16 +19,27 @@ export function ReassignmentSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { showSuccess } = useToast();
-  const processes = useAppSelector((state) => selectOpenWork(state, userId));
+  const store = useAppStore();
+  const confirm = useConfirm();
+  const { showError, showSuccess } = useToast();
   const options = useAssigneeOptions().filter(({ id }) => id !== userId);
 
-  function reassignProcesses([selectedId]: string[]): void {
+  async function reassignProcesses([selectedId]: string[]): Promise<void> {
     const assignee = options.find(({ id }) => id === selectedId);
     if (!assignee) return;
-    for (const { id } of processes) dispatch(changeProcess(id, { type: 'assign', assigneeId: assignee.id }));
-    showSuccess(t('users.reassignment.done', { count: processes.length, name: assignee.label }));
+    const { id: assigneeId, label: name } = assignee;
+    const isConfirmed = await confirm({
+      icon: 'swap-horizontal',
+      hue: 'primary',
+      title: t('users.reassignment.confirmTitle', { name }),
+      body: t('users.reassignment.confirmBody'),
+      confirmLabel: t('users.reassignment.confirm'),
+    });
+    if (!isConfirmed) return;
+    // Read after the dialog, because a cycle may have closed a process while it was open.
+    const processes = selectOpenWork(store.getState(), userId);
+    for (const { id } of processes) store.dispatch(changeProcess(id, { type: 'assign', assigneeId }));
+    showSuccess(t('users.reassignment.done', { count: processes.length, name }));
   }
 
   return (
@@ -36,7 +48,7 @@ export function ReassignmentSheet({
       emptyText={t('users.reassignment.noColleague')}
       options={options}
       selectedIds={[]}
-      onChange={reassignProcesses}
+      onChange={(selectedIds) => void reassignProcesses(selectedIds).catch(showError)}
       onClose={onClose}
     />
   );
