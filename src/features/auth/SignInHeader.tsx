@@ -29,7 +29,11 @@ export function SignInHeader({ hasBackButton }: { hasBackButton: boolean }): Rea
             <Path d={BRAND_MARK_PATH} fill={colors.onHeader} fillRule="evenodd" />
           </Svg>
         )}
-        <AppText variant="screenTitle" color="onHeader" maxFontSizeMultiplier={1}>
+        <AppText
+          variant={hasBackButton ? 'compactTitle' : 'screenTitle'}
+          color="onHeader"
+          maxFontSizeMultiplier={1}
+        >
           Keyround
         </AppText>
       </Row>
