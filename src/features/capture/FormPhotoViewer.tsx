@@ -29,7 +29,10 @@ function PhotoDetails({ photo }: { photo: Attachment }): ReactElement {
     <Row>
       <Column isFlexible>
         <AppText variant="caption" color="secondaryText">
-          {`${formatDateTime(photo.createdAt)} · ${ownerName}`}
+          {ownerName}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {formatDateTime(photo.createdAt)}
         </AppText>
       </Column>
       <Tag {...UPLOAD_APPEARANCES[uploadState]} label={t(`capture.upload.${uploadState}`)} />

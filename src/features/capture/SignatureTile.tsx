@@ -106,10 +106,12 @@ export function SignatureTile({
       <Row gap="xs">
         <Column isFlexible>
           <AppText variant="rowTitle">{signature.signerName}</AppText>
-          <AppText
-            variant="caption"
-            color="secondaryText"
-          >{`${signature.signerRole} · ${formatDateTime(signature.signedAt)}`}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {signature.signerRole}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {formatDateTime(signature.signedAt)}
+          </AppText>
         </Column>
         {!isReadOnly && (
           <>

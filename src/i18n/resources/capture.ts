@@ -183,7 +183,7 @@ const de: typeof en = {
     name: 'Name',
     nameRequired: 'Geben Sie den Namen der Person ein.',
     role: 'Rolle',
-    roleRequired: 'Geben Sie eine Rolle ein, etwa Mieter.',
+    roleRequired: 'Geben Sie eine Rolle ein, etwa Mietpartei.',
     note: 'Vermerk',
     notePlaceholders: { refused: 'Welcher Grund wurde genannt?', absent: 'Zum Beispiel Ihre Wartezeit' },
     noteRequired: 'Vermerken Sie, warum die Unterschrift fehlt.',

@@ -29,10 +29,10 @@ test('without a matching contact, only the role is filled in', () => {
   expect(getDefaultSigner({ contacts: [] })).toEqual({ signerName: '', signerRole: 'Tenant' });
 });
 
-test('the key identifies the kind if the label is in another language', () => {
-  expect(getDefaultSigner({ field: { key: 'secondTenantSignature', label: 'Mieter' } }).signerName).toBe(
-    'Greta Lind',
-  );
+test('the key identifies the kind if the label does not', () => {
+  expect(
+    getDefaultSigner({ field: { key: 'secondTenantSignature', label: 'Second party' } }).signerName,
+  ).toBe('Greta Lind');
 });
 
 test('a field that may be declined defaults to a contact of any kind', () => {
@@ -46,6 +46,12 @@ test('any other field defaults to the user', () => {
     signerName: 'Jonas Weber',
     signerRole: 'Field worker',
   });
+});
+
+test('a German label identifies the kind for a user of any language', () => {
+  expect(getDefaultSigner({ field: { key: 'field1', label: 'Unterschrift Mieterin' } }).signerName).toBe(
+    'Greta Lind',
+  );
 });
 
 test('"Vermieter" is not taken for "Mieter"', () => {

@@ -19,13 +19,20 @@ export interface SignerSuggestions {
   defaultSigner: Signer;
 }
 
-/** Compares the start of each word, because "Vermieter" (landlord) contains "Mieter" (tenant). */
-function findNamedKind(t: TFunction, { key, label }: SignerSources['field']): ContactKind | undefined {
-  const words = `${key.replace(/[A-Z]/g, ' $&')} ${label}`.toLowerCase().split(/[\s/(]+/);
-  return CONTACT_KINDS.filter((kind) => kind !== 'other').find((kind) => {
-    const term = t(`terms.contactKind.${kind}`).toLowerCase();
-    return words.some((word) => word.startsWith(kind) || word.startsWith(term));
-  });
+/**
+ * A template's language is independent of the user's, so each pattern has both. It matches the start of a word,
+ * because "Vermieter" (landlord) contains "Mieter" (tenant).
+ */
+const KIND_PATTERNS: Partial<Record<ContactKind, RegExp>> = {
+  tenant: /\b(tenant|mieter|mietpartei|vormieter|nachmieter)/i,
+  contractor: /\b(contractor|auftragnehmer|fachbetrieb|handwerk|firma)/i,
+  owner: /\b(owner|eigentümer)/i,
+  authority: /\b(authority|behörde)/i,
+};
+
+function findNamedKind({ key, label }: SignerSources['field']): ContactKind | undefined {
+  const keyWords = key.replace(/[A-Z]/g, ' $&');
+  return CONTACT_KINDS.find((kind) => KIND_PATTERNS[kind]?.test(`${keyWords} ${label}`));
 }
 
 /**
@@ -42,7 +49,7 @@ export function suggestSigners(
   });
   const userSigner = { signerName: user.name, signerRole: t(`terms.role.${user.role}`) };
   const candidates = [...contacts.map(toSigner), userSigner];
-  const namedKind = findNamedKind(t, field);
+  const namedKind = findNamedKind(field);
   if (!namedKind && !field.canDecline) return { candidates, defaultSigner: userSigner };
   const contact = contacts.find(
     ({ name, kind }) => !usedNames.includes(name) && (!namedKind || kind === namedKind),
