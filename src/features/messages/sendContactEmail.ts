@@ -9,7 +9,8 @@ import { createMailOp } from './createMailOp';
 export function sendContactEmail(processId: string, email: ContactEmail): AppThunk {
   return (dispatch, getState, services) => {
     const contact = selectRow(getState(), 'contacts', email.contactId);
-    if (!contact) throw new RefusalError('not_found', `contactId (${email.contactId}) does not exist`);
+    if (!contact)
+      throw new RefusalError('recipient_unavailable', `contactId (${email.contactId}) does not exist`);
     const mailOp = createMailOp(getState(), services, {
       command: {
         name: 'sendContactEmail',
