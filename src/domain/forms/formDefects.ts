@@ -46,6 +46,12 @@ function listFieldDefects(
   });
 }
 
+export function canRecordDefects({ sections }: FormSchema): boolean {
+  return sections.some(({ fields }) =>
+    fields.some(({ type }) => type === 'checklist' || type === 'defect_list'),
+  );
+}
+
 /** Returns the defects of the visible fields in form order. */
 export function listFormDefects(schema: FormSchema, values: FormValues): FormDefect[] {
   return resolveForm(schema, values)

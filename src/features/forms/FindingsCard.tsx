@@ -5,7 +5,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { SectionCard } from '@/components/SectionCard';
-import { listFormDefects, sortBySeverity } from '@/domain/forms/formDefects';
+import { canRecordDefects, listFormDefects, sortBySeverity } from '@/domain/forms/formDefects';
 import { isImpreciseLocation, listFormWarnings, type FormWarning } from '@/domain/forms/formWarnings';
 import type { Process } from '@/domain/processes/process';
 import { formatGps } from '@/i18n/formatGps';
@@ -36,8 +36,8 @@ export function FindingsCard({ process }: { process: Process }): ReactElement | 
   }
 
   if (defects.length === 0 && warnings.length === 0 && !impreciseGps) {
-    // An unfinished form has no findings yet, which is not the same as none.
-    return submitGps ? (
+    // An unfinished form, or one that describes damage only as text, has no findings although it may have defects.
+    return submitGps && canRecordDefects(template.schema) ? (
       <Notice icon="checkmark-circle" hue="success" title={t('forms.findings.none')} />
     ) : null;
   }
