@@ -15,11 +15,17 @@ function readInteger(variableName: string, defaultValue: number): number {
 
 const SEED = readInteger('SEED', 1);
 const RUN_COUNT = readInteger('RUN_COUNT', 8);
+/** A long run is split into concurrent shards, which use consecutive seeds. */
+const SHARD_COUNT = Math.min(4, Math.ceil(RUN_COUNT / 25));
+const SHARDS = Array.from({ length: SHARD_COUNT }, (_, shardIndex) => ({
+  seed: SEED + shardIndex,
+  runCount: Math.floor((RUN_COUNT + shardIndex) / SHARD_COUNT),
+}));
 const TIMEOUT_PER_SCENARIO_MS = 60_000;
 const SHRINKING_TIMEOUT_MS = 600_000;
 
 const scenarioArbitrary = fc.array(fc.oneof(commandArbitrary, faultArbitrary), {
-  maxLength: 50,
+  maxLength: 60,
   size: 'max',
 });
 
@@ -32,12 +38,12 @@ async function runScenario(steps: Step[]): Promise<void> {
   await assertInvariants(simulation);
 }
 
-test(
-  `no saved change is lost in ${RUN_COUNT} fault scenarios from seed ${SEED}`,
-  () =>
+test.concurrent.each(SHARDS)(
+  'no saved change is lost in $runCount fault scenarios from seed $seed',
+  ({ seed, runCount }) =>
     fc.assert(fc.asyncProperty(scenarioArbitrary, runScenario), {
-      seed: SEED,
-      numRuns: RUN_COUNT,
+      seed,
+      numRuns: runCount,
       unbiased: true,
       includeErrorInReport: true,
     }),

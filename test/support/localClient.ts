@@ -1,0 +1,76 @@
+import type { Profile } from '@/domain/commands/sessionCommands';
+import type { Contact } from '@/domain/entities/contact';
+import { createProcess, type Process } from '@/domain/processes/process';
+import { rowsPulled } from '@/redux/database/actions';
+import { writeSettings } from '@/redux/persistence/settingsStorage';
+import { DEFAULT_SETTINGS } from '@/redux/settingsSlice';
+import type { KeyValueStorage } from '@/services/storage';
+import { openSession } from '@/sync/session';
+
+import { TestClient } from './testClient';
+import { createTestDevice } from './testDevice';
+
+const PROFILE: Profile = {
+  user: {
+    id: 'worker',
+    orgId: 'org',
+    authSubject: 'worker',
+    name: 'Jonas Weber',
+    email: 'jonas@lindenhof.example',
+    phone: null,
+    role: 'worker',
+    active: true,
+    firstSignInAt: 0,
+    deleted: false,
+  },
+  organization: {
+    id: 'org',
+    name: 'Lindenhof Housing',
+    language: 'en',
+    timeZone: 'Europe/Berlin',
+    createdAt: 0,
+    deleted: false,
+  },
+};
+
+export const LOCAL_KEY_PREFIX = 'keyround:users:worker:';
+
+export function createStartedProcess(id: string): Process {
+  const newProcess = {
+    id,
+    templateId: 'template',
+    templateVersion: 1,
+    propertyId: 'property',
+    unitId: null,
+    assigneeId: 'worker',
+    dueDate: '2027-02-01',
+    contactIds: [],
+  };
+  const metadata = { id: 'creation', actorId: 'manager', deviceTime: 0, serverTime: 0 };
+  return { ...createProcess(newProcess, 'org', metadata), status: 'in_progress' };
+}
+
+export function createContact(id: string): Contact {
+  return {
+    id,
+    orgId: 'org',
+    propertyId: null,
+    unitId: null,
+    name: 'Greta Lindqvist',
+    kind: 'tenant',
+    phone: '+49 30 23125 101',
+    email: 'greta@lindenhof.example',
+    updatedAt: 0,
+    deleted: false,
+  };
+}
+
+/** Returns a client that needs no backend. Its user is the assignee of a process with the ID `process`. */
+export async function createLocalClient(storage?: KeyValueStorage): Promise<TestClient> {
+  const device = Object.assign(createTestDevice(), storage && { storage });
+  await writeSettings(device.storage, { ...DEFAULT_SETTINGS, profile: PROFILE });
+  const client = new TestClient(device, await openSession(device));
+  client.dispatch(rowsPulled({ table: 'processes', rows: [createStartedProcess('process')] }));
+  await client.session.persistence.waitUntilStored();
+  return client;
+}
