@@ -23,8 +23,13 @@ service cloud.firestore {
         return isMember() && request.auth.uid == userId;
       }
 
+      // Trustworthy only together with isMember().
+      function hasManagerClaim() {
+        return request.auth.token.role in ['manager', 'admin'];
+      }
+
       function isManager() {
-        return isMember() && request.auth.token.role in ['manager', 'admin'];
+        return isMember() && hasManagerClaim();
       }
 
       function isId(value) {
@@ -100,18 +105,26 @@ service cloud.firestore {
         }
 
         function canReadProcess() {
-          return isManager() || (isMember() && getProcess().assigneeId == request.auth.uid);
+          return isMember() && (hasManagerClaim() || getProcess().assigneeId == request.auth.uid);
         }
 
+        function isThreadWritable(process) {
+          return process.deleted == false && (hasManagerClaim() || process.assigneeId == request.auth.uid);
+        }
+
+        function isFormEditable(process) {
+          return process.deleted == false
+            && process.assigneeId == request.auth.uid
+            && process.status in ['assigned', 'in_progress', 'returned'];
+        }
+
+        // A write calls get() twice, so a batch of 10 stays within the limit of 20 calls even without caching.
         function canWriteThread() {
-          return canReadProcess() && getProcess().deleted == false;
+          return isMember() && isThreadWritable(getProcess());
         }
 
         function canEditForm() {
-          return isMember()
-            && getProcess().assigneeId == request.auth.uid
-            && getProcess().deleted == false
-            && getProcess().status in ['assigned', 'in_progress', 'returned'];
+          return isMember() && isFormEditable(getProcess());
         }
 
         allow read: if isManager() || isUser(resource.data.assigneeId);
@@ -121,14 +134,23 @@ service cloud.firestore {
         }
 
         match /fieldValues/{key} {
+          function isScalar(value) {
+            return value == null || value is bool || value is number || isText(value, 10000);
+          }
+
+          // Rules have no loops, so the list is padded to the maximum of 8 properties.
+          function areScalars(values) {
+            let items = values.concat([null, null, null, null, null, null, null, null]);
+            return values.size() <= 8
+              && isScalar(items[0]) && isScalar(items[1]) && isScalar(items[2]) && isScalar(items[3])
+              && isScalar(items[4]) && isScalar(items[5]) && isScalar(items[6]) && isScalar(items[7]);
+          }
+
           // The server validates each value against its field on Submit. This only bounds its size.
           function isBoundedValue(value) {
-            return value == null || value is bool || value is number || isText(value, 10000)
+            return isScalar(value)
               || (value is list && value.size() <= 100 && isText(value.join(''), 20000))
-              || (value is map && value.size() <= 8
-                && isText(value.get('note', ''), 10000)
-                && isText(value.get('comment', ''), 10000)
-                && isText(value.get('description', ''), 10000));
+              || (value is map && isText(value.keys().join(''), 200) && areScalars(value.values()));
           }
 
           function isValidFieldValue(fieldValue) {
@@ -210,6 +232,7 @@ service cloud.firestore {
             && request.auth.uid == userId
             && isSyncedRow(request.resource.data, userId, ['processId', 'readThrough'])
             && request.resource.data.processId == processId
+            && request.resource.data.deleted == false
             && isTime(request.resource.data.readThrough);
         }
       }

@@ -1,12 +1,13 @@
 import type { Profile } from '@/domain/commands/sessionCommands';
 import type { Contact } from '@/domain/entities/contact';
-import { createProcess, type Process } from '@/domain/processes/process';
+import type { Process } from '@/domain/processes/process';
 import { rowsPulled } from '@/redux/database/actions';
 import { writeSettings } from '@/redux/persistence/settingsStorage';
 import { DEFAULT_SETTINGS } from '@/redux/settingsSlice';
 import type { KeyValueStorage } from '@/services/storage';
 import { openSession } from '@/sync/session';
 
+import { createTestProcess } from './domainFactories';
 import { TestClient } from './testClient';
 import { createTestDevice } from './testDevice';
 
@@ -36,18 +37,7 @@ const PROFILE: Profile = {
 export const LOCAL_KEY_PREFIX = 'keyround:users:worker:';
 
 export function createStartedProcess(id: string): Process {
-  const newProcess = {
-    id,
-    templateId: 'template',
-    templateVersion: 1,
-    propertyId: 'property',
-    unitId: null,
-    assigneeId: 'worker',
-    dueDate: '2027-02-01',
-    contactIds: [],
-  };
-  const metadata = { id: 'creation', actorId: 'manager', deviceTime: 0, serverTime: 0 };
-  return { ...createProcess(newProcess, 'org', metadata), status: 'in_progress' };
+  return createTestProcess({ id, status: 'in_progress' });
 }
 
 export function createContact(id: string): Contact {

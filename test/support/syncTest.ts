@@ -2,8 +2,9 @@ import type { ProcessChange } from '@/domain/processes/events';
 import type { ProcessStatus } from '@/domain/processes/process';
 
 import type { LoginName } from '../../dev/testLogins';
+import { sendChange } from './commandClient';
 import { fetchServerProcess, OPTIONAL_FORM, seedInspection, type SeededInspection } from './seedInspection';
-import { createTestClient, signInDevice, type TestClient } from './testClient';
+import { createTestClient, type TestClient } from './testClient';
 
 export interface SyncTest {
   seeded: SeededInspection;
@@ -21,16 +22,12 @@ export async function createSyncTest({
 }: { login?: LoginName; status?: ProcessStatus } = {}): Promise<SyncTest> {
   const seeded = await seedInspection({ status }, OPTIONAL_FORM);
   const processId = seeded.process.id;
-  const createChanger = (actor: LoginName) => async (change: ProcessChange) => {
-    const { commands } = await signInDevice(seeded.users[actor]);
-    await commands.execute('changeProcess', { processId, change, deviceTime: Date.now() });
-  };
   return {
     seeded,
     processId,
     client: await createTestClient(seeded.users[login]),
-    changeAsManager: createChanger('manager'),
-    changeAsWorker: createChanger('worker'),
+    changeAsManager: (change) => sendChange(seeded.users.manager, processId, change),
+    changeAsWorker: (change) => sendChange(seeded.users.worker, processId, change),
   };
 }
 
