@@ -61,7 +61,7 @@ async function recordCrashPoints(actions: Action[], failureInterval: number): Pr
         saveAnswers(processId, { count: actionIndex + 1, ...(type !== 'edit' && LONG_ANSWERS) }),
       );
     } else if (type === 'acknowledge') {
-      editNumbers.acknowledged[processId] = latest[processId] ?? 0;
+      if (ops.length > 0) editNumbers.acknowledged[processId] = latest[processId] ?? 0;
       client.dispatch(writesAcknowledged([...ops]));
     } else if (type === 'pull') {
       contactCount += 1;
@@ -137,7 +137,8 @@ test.each([
         fc.sample(actionArbitrary, { seed, numRuns: 60 }),
         failureInterval,
       );
-      for (const crashPoint of crashPoints) expect(await listViolations(crashPoint)).toEqual([]);
+      const violations = await Promise.all(crashPoints.map(listViolations));
+      expect(violations.flat()).toEqual([]);
       crashPointCount += crashPoints.length;
     }
   },
