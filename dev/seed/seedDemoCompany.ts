@@ -10,6 +10,7 @@ import { SMOKE_ALARM_TEMPLATE } from './demo/smokeAlarmTemplate';
 import { createProcessEntries, createShiftEntries } from './demo/timeEntries';
 import { seedOrganization, seedRows, type SeededOrganization } from './seedOrganization';
 import { seedTemplate } from './seedRecords';
+import { seedTimeEntries } from './seedTimeEntries';
 
 /** Seeds a week of a Berlin housing company, relative to today. */
 export async function seedDemoCompany(
@@ -39,7 +40,7 @@ export async function seedDemoCompany(
     seedRows(seeded, 'properties', portfolio.properties),
     seedRows(seeded, 'units', portfolio.units),
     seedRows(seeded, 'contacts', portfolio.contacts),
-    seedRows(seeded, 'timeEntries', [
+    seedTimeEntries(seeded, [
       ...createProcessEntries(processLists.flat()),
       ...createShiftEntries(users.worker.id),
       ...createShiftEntries(users.secondWorker.id),

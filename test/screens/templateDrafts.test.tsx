@@ -8,7 +8,7 @@ import { seedTemplate } from '../../dev/seed/seedRecords';
 import { admin } from '../support/admin';
 import { createField } from '../support/domainFactories';
 import { enterText, launchAppAs, navigateTo, press, renderApp, setConnected } from '../support/renderApp';
-import { createTemplateContent, fetchServerRows } from '../support/seedInspection';
+import { createTemplateContent } from '../support/seedInspection';
 import { confirmPublication, openBuilder, publishDraft } from '../support/templateSteps';
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
@@ -51,7 +51,7 @@ describe('the list', () => {
     await press('Back');
 
     expect(screen.getByRole('button', { name: /Stairs/ })).toHaveTextContent(
-      /Inspection.*Version 1.*Unpublished changes/,
+      /Inspection.*Version 1.*Draft changes/,
     );
   });
 
@@ -203,7 +203,7 @@ describe('publishing', () => {
     await confirmPublication();
 
     expect(await screen.findByText(UNREACHABLE_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByText('Unpublished changes')).toBeOnTheScreen();
+    expect(screen.getByText('Draft changes')).toBeOnTheScreen();
   });
 
   test('again after a lost response creates no further version', async () => {
@@ -230,7 +230,7 @@ describe('publishing', () => {
     sendRequest();
 
     expect(await screen.findByRole('button', { name: /Stairs and lift/ })).toHaveTextContent(
-      /Version 2.*Unpublished changes/,
+      /Version 2.*Draft changes/,
     );
   });
 

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import dayjs from 'dayjs';
 
-import type { TimeEntry } from '@/domain/entities/timeEntry';
 import type { Process } from '@/domain/processes/process';
+
+import type { TimeEntrySeed } from '../seedTimeEntries';
 
 /** Indexed by `dayjs().day()`. Nobody works a regular shift on Sunday or Saturday. */
 const SHIFT_NOTES = [
@@ -17,21 +16,15 @@ const SHIFT_NOTES = [
 ];
 const SHIFT_DAY_COUNT = 10;
 
-function createEntry(fields: Omit<TimeEntry, 'id' | 'updatedAt' | 'deleted'> & { end: number }): TimeEntry {
-  return { ...fields, id: randomUUID(), updatedAt: fields.end, deleted: false };
-}
-
 /** Returns a timer entry from Start to Submit for each process that was submitted. */
-export function createProcessEntries(processes: Process[]): TimeEntry[] {
+export function createProcessEntries(processes: Process[]): TimeEntrySeed[] {
   return processes.flatMap(({ id: processId, assigneeId: userId, startedAt: start, submittedAt: end }) =>
-    userId && start && end
-      ? createEntry({ userId, processId, start, end, breakMin: 0, note: null, source: 'timer' })
-      : [],
+    userId && start && end ? { userId, processId, start, end, source: 'timer' } : [],
   );
 }
 
 /** Returns a manual entry for each recent weekday. It starts after that day's process entry ends. */
-export function createShiftEntries(userId: string): TimeEntry[] {
+export function createShiftEntries(userId: string): TimeEntrySeed[] {
   const days = Array.from({ length: SHIFT_DAY_COUNT }, (_, index) =>
     dayjs()
       .subtract(index + 1, 'day')
@@ -45,6 +38,6 @@ export function createShiftEntries(userId: string): TimeEntry[] {
       .hour(17)
       .subtract(day.day() * 15, 'minute')
       .valueOf();
-    return createEntry({ userId, processId: null, start, end, breakMin: 30, note, source: 'manual' });
+    return { userId, start, end, breakMin: 30, note };
   });
 }

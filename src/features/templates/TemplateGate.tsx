@@ -25,6 +25,8 @@ export interface TemplateRouteParams {
 }
 
 export interface TemplateEditor extends TemplateEntry {
+  /** Reads the store, for a handler that runs after later renders, such as Undo. */
+  getCurrentEntry: () => TemplateEntry | undefined;
   updateContent: (changes: Partial<TemplateContent>) => void;
   /** Returns false, and tells the user why, if the result would have too many fields or sections. */
   updateSchema: (getSchema: (schema: FormSchema) => FormSchema) => boolean;
@@ -46,29 +48,28 @@ function useTemplateEditor({ templateId, starter }: TemplateRouteParams): Templa
   const { showWarning } = useToast();
   const store = useAppStore();
   const starterContent = useMemo(() => findStarterContent(starter, language), [starter, language]);
-  const entry = useTemplateEntries().find((candidate) => candidate.templateId === templateId);
-  const content = entry?.content ?? starterContent;
-  if (!content) return null;
+  const entries = useTemplateEntries();
+  const starterEntry = starterContent && { templateId, content: starterContent };
+  const entry = entries.find((candidate) => candidate.templateId === templateId) ?? starterEntry;
+  if (!entry) return null;
 
-  // Undo runs after later renders, so an update reads the store instead of `content`.
-  const getContent = (): TemplateContent | undefined =>
-    selectTemplateEntry(store.getState(), templateId)?.content ?? starterContent;
+  function getCurrentEntry(): TemplateEntry | undefined {
+    return selectTemplateEntry(store.getState(), templateId) ?? starterEntry;
+  }
 
   function updateContent(changes: Partial<TemplateContent>): void {
-    const currentContent = getContent();
-    if (currentContent)
-      store.dispatch(saveDraft(templateId, { ...currentContent, ...changes }, starterContent));
+    const content = getCurrentEntry()?.content;
+    if (content) store.dispatch(saveDraft(templateId, { ...content, ...changes }, starterContent));
   }
 
   return {
     ...entry,
-    templateId,
-    content,
+    getCurrentEntry,
     updateContent,
     updateSchema(getSchema) {
-      const currentContent = getContent();
-      if (!currentContent) return false;
-      const schema = getSchema(currentContent.schema);
+      const content = getCurrentEntry()?.content;
+      if (!content) return false;
+      const schema = getSchema(content.schema);
       const [errorCode] = listExceededCounts(schema);
       if (errorCode) showWarning(formatTemplateError(t, errorCode));
       else updateContent({ schema });

@@ -15,7 +15,7 @@ import { KIND_APPEARANCES } from '@/theme/appearances';
 import { RoleGate } from '../shell/RoleGate';
 import type { TemplateEntry } from './templateDrafts';
 import { TemplateTags } from './TemplateTags';
-import { formatTemplateTitle } from './templateTexts';
+import { formatFieldCount, formatTemplateTitle } from './templateTexts';
 import { useTemplateEntries } from './useTemplateEntries';
 
 function TemplateRow({ templateId, content, latest, draft }: TemplateEntry): ReactElement {
@@ -24,7 +24,7 @@ function TemplateRow({ templateId, content, latest, draft }: TemplateEntry): Rea
     <ListRow
       leading={<IconTile {...KIND_APPEARANCES[content.kind]} />}
       title={formatTemplateTitle(t, content)}
-      subtitle={t(`terms.kind.${content.kind}`)}
+      subtitle={`${t(`terms.kind.${content.kind}`)} · ${formatFieldCount(t, content.schema)}`}
       onPress={() => router.navigate(`/templates/${templateId}`)}
     >
       <TemplateTags latest={latest} draft={draft} />

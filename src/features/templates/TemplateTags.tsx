@@ -16,7 +16,7 @@ export function TemplateTags({ latest, draft }: Pick<TemplateEntry, 'latest' | '
         hue="success"
         label={t('templates.version', { version: latest.version })}
       />
-      {draft && <Tag icon="create-outline" hue="warning" label={t('templates.unpublishedChanges')} />}
+      {draft && <Tag icon="create-outline" hue="warning" label={t('templates.draftChanges')} />}
     </>
   );
 }

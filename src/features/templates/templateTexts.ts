@@ -21,8 +21,12 @@ export function formatCopyName(t: TFunction, name: string): string {
   return t('templates.copyName', { name }).slice(0, MAX_NAME_LENGTH);
 }
 
+export function formatFieldCount(t: TFunction, schema: FormSchema): string {
+  return t('templates.fieldCount', { count: listFields(schema).length });
+}
+
 /** "3 sections · 12 fields" */
 export function formatSchemaSize(t: TFunction, schema: FormSchema): string {
   const sectionCount = t('templates.sectionCount', { count: schema.sections.length });
-  return `${sectionCount} · ${t('templates.fieldCount', { count: listFields(schema).length })}`;
+  return `${sectionCount} · ${formatFieldCount(t, schema)}`;
 }

@@ -38,8 +38,10 @@ export function PublishButton({ editor, errors, onShowDetails }: PublishButtonPr
       body: t(latest ? 'templates.publish.nextBody' : 'templates.publish.firstBody'),
       confirmLabel: t('templates.publish.action'),
     });
-    if (!isConfirmed) return;
-    const { title, version } = await dispatch(publishTemplate(editor));
+    // The Undo of a toast stays available while the dialog is open.
+    const entry = editor.getCurrentEntry();
+    if (!isConfirmed || !entry) return;
+    const { title, version } = await dispatch(publishTemplate(entry));
     if (version > expectedVersion) showWarning(t('templates.publish.superseded', { version }));
     else showSuccess(t('templates.publish.done', { title, version }));
     if (navigation.isFocused()) router.dismissTo('/templates');
