@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { parseMediaKey, type Attachment } from '@/domain/entities/attachment';
 import { RefusalError } from '@/domain/refusal';
 import { getMediaPath } from '@/redux/persistence/filePaths';
@@ -8,6 +10,8 @@ import type { Session } from '@/sync/session';
 
 /** A photo is printed at most 60 mm long, where this gives 340 dpi. */
 const PRINT_EDGE_PX = 800;
+/** Hides the latency of downloads. Each photo takes 12 MB of memory while it is decoded. */
+const MAX_CONCURRENT_IMAGE_COUNT = 3;
 
 /** Returns null for a file that cannot be decoded, so that one such file does not prevent the report. */
 async function readDataUri(
@@ -42,19 +46,24 @@ export async function loadReportImages(
     if (!canDownload) return services.files.findUri(getMediaPath(userId, attachment));
     return media.ensureFile(attachment).catch((error: unknown) => {
       // A refusal concerns one file. After any other failure, each further download would wait for its timeout.
-      canDownload = error instanceof RefusalError;
+      if (!(error instanceof RefusalError)) canDownload = false;
       return null;
     });
   }
 
   const imagesById = new Map<string, string>();
-  // One at a time, because each decoded photo takes 12 MB of memory.
-  for (const [imageIndex, attachment] of attachments.entries()) {
-    if (signal.aborted) break;
+
+  async function loadImage(attachment: Attachment, imageIndex: number): Promise<void> {
+    if (signal.aborted) return;
     onProgress(imageIndex);
     const uri = await findFile(attachment);
     const dataUri = uri && (await readDataUri(services, attachment, uri));
     if (dataUri) imagesById.set(attachment.id, dataUri);
   }
+
+  const runLimited = pLimit(MAX_CONCURRENT_IMAGE_COUNT);
+  await Promise.all(
+    attachments.map((attachment, imageIndex) => runLimited(loadImage, attachment, imageIndex)),
+  );
   return imagesById;
 }

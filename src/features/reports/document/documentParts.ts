@@ -81,13 +81,18 @@ export function renderPairs(items: Html[]): Html[] {
   return splitIntoChunks(items, 2).map((pair) => html`<div class="pair">${pair}</div>`);
 }
 
-export function renderUnbreakable(...contents: HtmlContent[]): Html {
+function renderUnbreakable(...contents: HtmlContent[]): Html {
   return html`<div class="unbreakable">${contents}</div>`;
 }
 
 /** Joins `heading` to the first block, so that it never ends a page. iOS ignores `break-after: avoid`. */
 export function prependHeading(heading: Html, [firstBlock, ...otherBlocks]: Html[]): Html[] {
   return [renderUnbreakable(heading, firstBlock), ...otherBlocks];
+}
+
+/** Joins the last two blocks, so that the last one never starts a page. */
+export function joinLastBlocks(blocks: Html[]): Html[] {
+  return [...blocks.slice(0, -2), renderUnbreakable(blocks.slice(-2))];
 }
 
 export function prependIntroduction(text: string | undefined, blocks: Html[]): Html[] {
@@ -97,9 +102,9 @@ export function prependIntroduction(text: string | undefined, blocks: Html[]): H
 export function renderTable(columns: (TableColumn & { title: string })[], rows: HtmlContent[][]): Html[] {
   const titles = columns.map(({ title }) => renderCaption(title));
   const bodyRows = rows.map((cells) => renderRow(columns, cells));
-  return prependHeading(renderRow(columns, titles), bodyRows);
+  return prependHeading(renderRow(columns, titles), joinLastBlocks(bodyRows));
 }
 
 export function renderSection(title: string, blocks: Html[]): Html {
-  return html`<section>${prependHeading(html`<h2>${title}</h2>`, blocks)}</section>`;
+  return html`<section>${prependHeading(html`<h2>${title}</h2>`, joinLastBlocks(blocks))}</section>`;
 }

@@ -79,7 +79,7 @@ h4 { padding: 7pt 0 2pt; font-size: inherit; font-weight: 600; }
 .cell.numeric { text-align: right; font-variant-numeric: tabular-nums; }
 .pair { display: flex; justify-content: space-between; }
 .pair > * { width: 48%; }
-.pair > .row { justify-content: space-between; gap: 8pt; }
+.pair > .row { width: 45%; justify-content: space-between; gap: 8pt; }
 
 figure { padding-top: 3pt; }
 figure img { display: block; max-width: 100%; max-height: 60mm; border-radius: 4pt; }

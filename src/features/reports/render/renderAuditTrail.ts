@@ -10,7 +10,6 @@ import {
   renderSecondary,
   renderSection,
   renderTable,
-  renderUnbreakable,
 } from '../document/documentParts';
 import { formatTimestamp, getUserName, listLabelledFields, type ReportContext } from './reportContext';
 
@@ -68,8 +67,6 @@ export function renderTimestamps(context: ReportContext): Html {
     version: template.version,
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
-  const blocks = renderTable(columns, rows);
-  // The note stays with the last row, so that it never has a page to itself.
-  const lastBlock = renderUnbreakable(blocks.at(-1), html`<footer class="caption">${exportNote}</footer>`);
-  return renderSection(t('reports.pdf.timestamps.title'), [...blocks.slice(0, -1), lastBlock]);
+  const blocks = [...renderTable(columns, rows), html`<footer class="caption">${exportNote}</footer>`];
+  return renderSection(t('reports.pdf.timestamps.title'), blocks);
 }

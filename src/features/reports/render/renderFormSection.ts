@@ -5,6 +5,7 @@ import { formatAnswer } from '@/i18n/formatAnswer';
 import { RATING_APPEARANCES } from '@/theme/appearances';
 
 import {
+  joinLastBlocks,
   prependHeading,
   prependIntroduction,
   renderBanner,
@@ -19,7 +20,7 @@ import {
 } from '../document/documentParts';
 import { renderDefectDetails } from './renderDefects';
 import { renderRowWithPhotos } from './renderPhotos';
-import type { ReportContext } from './reportContext';
+import { joinParts, type ReportContext } from './reportContext';
 
 function renderRating({ t, values, defectsByKey }: ReportContext, itemKey: string): Html {
   const rating = parseValue(checklistItemSchema, values[itemKey])?.rating;
@@ -60,13 +61,16 @@ function renderAnswer({ t, formatters, values }: ReportContext, { field, valueKe
   return answer === null ? renderSecondary(t('reports.pdf.noEntry')) : renderMultiline(answer);
 }
 
-function renderField(context: ReportContext, resolvedField: ResolvedField): Html[] {
+function renderField(context: ReportContext, resolvedField: ResolvedField, instanceName?: string): Html[] {
   const { field, valueKey, itemKeys } = resolvedField;
   if (field.type === 'checklist') return renderChecklist(context, resolvedField);
   if (field.type === 'defect_list' && itemKeys.length > 0) {
     return prependHeading(html`<h4>${field.label}</h4>`, renderDefectDetails(context, itemKeys));
   }
-  if (context.photosByKey.has(valueKey)) return renderRowWithPhotos(context, valueKey, field.label);
+  if (context.photosByKey.has(valueKey)) {
+    // A photo often starts a page, where the heading of its instance is out of sight.
+    return renderRowWithPhotos(context, valueKey, joinParts(instanceName, field.label));
+  }
   const previousReading = field.type === 'meter_reading' && renderPreviousReading(context, valueKey);
   return [renderLabelledRow(field.label, [renderAnswer(context, resolvedField), previousReading])];
 }
@@ -78,8 +82,8 @@ function isSignature({ field }: ResolvedField): boolean {
 function renderGroup(context: ReportContext, { instance, fields }: FieldGroup): Html[] {
   const blocks = fields
     .filter((field) => !isSignature(field))
-    .flatMap((field) => renderField(context, field));
-  return instance ? prependHeading(html`<h3>${instance.name}</h3>`, blocks) : blocks;
+    .flatMap((field) => renderField(context, field, instance?.name));
+  return instance ? prependHeading(html`<h3>${instance.name}</h3>`, joinLastBlocks(blocks)) : blocks;
 }
 
 /** Signatures follow the sections. The description of a section with signatures is their declaration. */
