@@ -6,9 +6,11 @@ import { getMediaPath } from '@/redux/persistence/filePaths';
 import { changeProcess } from '@/redux/processThunks';
 import { selectPendingCount } from '@/redux/selectors/syncStatus';
 
-import { createPhotoUri } from '../support/sampleFiles';
+import { seedAttachment } from '../../dev/seed/seedProcess';
+import { createImageBytes, createPhotoUri } from '../support/sampleFiles';
 import { fetchServerRows } from '../support/seedInspection';
 import { createThreadClients } from '../support/threadClients';
+import { waitUntil } from '../support/waitUntil';
 
 const MINUTE_MS = 60_000;
 
@@ -84,4 +86,37 @@ test('a message that the server refused can be deleted after 15 minutes', async 
   await worker.dispatch(deleteMessage(message));
 
   expect(selectPendingCount(worker.state)).toBe(0);
+});
+
+test('the photo of a deleted message can no longer be downloaded', async () => {
+  const { seeded, worker, manager, processId, writeMessage } = await createThreadClients();
+  const message = await writeMessage(worker, 'Wrong photo', [createPhotoUri()]);
+  await worker.runCycle();
+
+  await worker.dispatch(deleteMessage(message));
+  await worker.runCycle();
+
+  const { remoteKey } = await waitUntil(async () =>
+    (await fetchServerRows(seeded, 'attachments', processId)).find(({ deleted }) => deleted),
+  );
+  await expect(manager.device.mediaStore.getUrl(remoteKey)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('a form photo and a photo of another user stay although they name a deleted message', async () => {
+  const { seeded, worker, processId, writeMessage, pushMessages } = await createThreadClients();
+  const message = await writeMessage(worker, 'Wrong thread');
+  for (const fields of [{ fieldKey: 'photo' }, { createdBy: seeded.users.manager.id }]) {
+    await seedAttachment(seeded, seeded.process, createImageBytes('jpg'), {
+      ...fields,
+      messageId: message.id,
+    });
+  }
+
+  await worker.dispatch(deleteMessage(message));
+  await pushMessages(worker);
+
+  expect(await fetchServerRows(seeded, 'attachments', processId)).toMatchObject([
+    { deleted: false },
+    { deleted: false },
+  ]);
 });
