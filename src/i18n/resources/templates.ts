@@ -5,6 +5,7 @@ const en = {
   title: 'Templates',
   search: 'Search templates',
   newTemplate: 'New template',
+  builderTitle: 'Template',
   untitled: 'Untitled template',
   draft: 'Draft',
   draftChanges: 'Draft changes',
@@ -48,7 +49,7 @@ const en = {
   },
   discardDialog: {
     title: 'Discard this draft?',
-    published: 'Your changes are deleted. Version {{version}} stays as it is.',
+    published: 'Your changes are deleted. Version {{version}} remains.',
     unpublished: 'This template was never published, so all of it is deleted.',
   },
   restoreDialog: {
@@ -100,6 +101,7 @@ const de: typeof en = {
   title: 'Vorlagen',
   search: 'Vorlagen suchen',
   newTemplate: 'Neue Vorlage',
+  builderTitle: 'Vorlage',
   untitled: 'Vorlage ohne Titel',
   draft: 'Entwurf',
   draftChanges: 'Mit Entwurf',

@@ -4,7 +4,7 @@ import type { Localize } from './localize';
 export function createVacantFlatTemplate(localize: Localize): TemplateContent {
   return {
     kind: 'refurbishment',
-    title: localize('Vacant flat refurbishment', 'Leerwohnungssanierung'),
+    title: localize('Vacant flat refurbishment', 'Sanierung Leerwohnung'),
     isGpsRequired: false,
     schema: {
       sections: [

@@ -64,7 +64,6 @@ function TemplateBuilder({ editor }: { editor: TemplateEditor }): ReactElement {
   ) : (
     <>
       <PillButton
-        isFlexible
         variant="tinted"
         label={t('templates.preview.action')}
         onPress={() => openScreen('preview')}
@@ -74,7 +73,8 @@ function TemplateBuilder({ editor }: { editor: TemplateEditor }): ReactElement {
   );
   return (
     <StackScreen
-      title={formatTemplateTitle(t, content)}
+      title={t('templates.builderTitle')}
+      subtitle={formatTemplateTitle(t, content)}
       headerActions={<TemplateMenu editor={editor} />}
       footer={footer}
     >
