@@ -81,7 +81,7 @@ export function renderPairs(items: Html[]): Html[] {
   return splitIntoChunks(items, 2).map((pair) => html`<div class="pair">${pair}</div>`);
 }
 
-function renderUnbreakable(...contents: HtmlContent[]): Html {
+export function renderUnbreakable(...contents: HtmlContent[]): Html {
   return html`<div class="unbreakable">${contents}</div>`;
 }
 

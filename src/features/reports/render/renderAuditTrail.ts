@@ -10,6 +10,7 @@ import {
   renderSecondary,
   renderSection,
   renderTable,
+  renderUnbreakable,
 } from '../document/documentParts';
 import { formatTimestamp, getUserName, listLabelledFields, type ReportContext } from './reportContext';
 
@@ -68,5 +69,6 @@ export function renderTimestamps(context: ReportContext): Html {
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
   const blocks = [...renderTable(columns, rows), html`<footer class="caption">${exportNote}</footer>`];
-  return renderSection(t('reports.pdf.timestamps.title'), blocks);
+  // Without the column titles above them, device and server time cannot be told apart.
+  return renderSection(t('reports.pdf.timestamps.title'), [renderUnbreakable(blocks)]);
 }
