@@ -15,3 +15,13 @@ export function toLocalDate(calendarDate: string): Date {
 export function addDays(calendarDate: string, dayCount: number): string {
   return dayjs(calendarDate).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
 }
+
+export function toCalendarDateIn(timeZone: string, instant: number): string {
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  return format.format(instant).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+}

@@ -11,3 +11,4 @@ export const MAX_PHOTO_COUNT = 30;
 export const MAX_PROCESS_CONTACT_COUNT = 20;
 export const MAX_UPLOAD_BYTES = 20_000_000;
 export const MAX_EMAILS_PER_HOUR = 100;
+export const MAX_ROUND_SITE_COUNT = 100;

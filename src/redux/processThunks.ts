@@ -56,13 +56,18 @@ export function saveAnswers(processId: string, values: Record<string, FormValue>
   };
 }
 
-export function submitProcess(processId: string, gps: GpsResult): AppThunk {
+export function submitProcess(processId: string, gps: GpsResult, deviceTime?: number): AppThunk {
   return (dispatch, getState, services) => {
     const state = getState();
     const startOps = createStartOps(state, services, processId);
     const [firstError] = selectValidationErrors(state, processId);
     if (firstError)
       throw new RefusalError('invalid_form', `key (${firstError.key}) has error code (${firstError.code})`);
-    dispatch(opsEnqueued([...startOps, createChangeOp(state, services, processId, { type: 'submit', gps })]));
+    dispatch(
+      opsEnqueued([
+        ...startOps,
+        createChangeOp(state, services, processId, { type: 'submit', gps }, deviceTime),
+      ]),
+    );
   };
 }

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchAppAs, press } from './renderApp';
+import { launchAppAs, navigateTo, press } from './renderApp';
 import { fetchServerProcess, type SeededInspection } from './seedInspection';
 import { createTestDevice, type TestDevice } from './testDevice';
 
@@ -8,7 +8,8 @@ export async function openFormAsWorker(
   seeded: SeededInspection,
   device = createTestDevice(),
 ): Promise<TestDevice> {
-  await launchAppAs(seeded.users.worker, `/processes/${seeded.process.id}/form`, device);
+  await launchAppAs(seeded.users.worker, `/processes/${seeded.process.id}`, device);
+  await navigateTo(`/processes/${seeded.process.id}/form`);
   await screen.findByRole('button', { name: 'Submit' });
   return device;
 }

@@ -10,7 +10,7 @@ import { readFormContent } from './readFormContent';
 import { validateSubmission } from './validateSubmission';
 
 /** The previous assignee's query would otherwise never report that the process has left it. */
-function prepareTombstones(
+export function prepareTombstones(
   { context, transaction, process }: ProcessTransaction,
   previous: Process,
 ): PreparedWrites {

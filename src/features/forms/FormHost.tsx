@@ -58,7 +58,7 @@ export function FormHost({ source, children }: { source: FormSource; children: R
   );
 }
 
-function FormScrollView(scrollProps: ScrollViewProps): ReactElement {
+export function FormScrollView(scrollProps: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView {...scrollProps} bottomOffset={KEYBOARD_CLEARANCE} />;
 }
 

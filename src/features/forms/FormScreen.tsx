@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Column } from '@/components/Layout';
 import { PillButton } from '@/components/PillButton';
-import { StackScreen } from '@/components/StackScreen';
+import { goBack, StackScreen } from '@/components/StackScreen';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { saveAnswers } from '@/redux/processThunks';
@@ -39,14 +38,13 @@ function useFooter({ process, template }: LoadedProcess): ReactElement | null {
   const { t } = useTranslation();
   const { revealErrors } = useFormController();
   const { canEdit, canExport, canRequest } = useProcessPermissions(process);
-  const returnToDetail = (): void => router.dismissTo(`/processes/${process.id}`);
   const submitForm = useSubmitProcess({
     process,
     template,
     onInvalid: revealErrors,
-    onSubmitted: returnToDetail,
+    onSubmitted: goBack,
   });
-  if (canRequest('approve')) return <ReviewButtons process={process} onDecided={returnToDetail} />;
+  if (canRequest('approve')) return <ReviewButtons process={process} onDecided={goBack} />;
   if (!canEdit) return canExport ? <ExportButton processId={process.id} /> : null;
   return (
     <>

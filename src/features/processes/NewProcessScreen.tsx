@@ -4,49 +4,60 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/Notice';
 import { PillButton } from '@/components/PillButton';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionCard } from '@/components/SectionCard';
 import { SelectField } from '@/components/SelectField';
-import { StackScreen } from '@/components/StackScreen';
+import { goBack, StackScreen } from '@/components/StackScreen';
+import { SwitchRow } from '@/components/SwitchRow';
 import { addDays } from '@/domain/calendarDate';
+import { scheduleSettingsSchema } from '@/domain/entities/schedule';
 import { newProcessSchema } from '@/domain/processes/process';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import { createProcesses } from '@/redux/processThunks';
-import { selectProcess } from '@/redux/selectors/processes';
+import { selectProcess, selectSiteLabel } from '@/redux/selectors/processes';
 import { useServices } from '@/services/ServicesContext';
 
+import { SchedulesLink } from '../schedules/SchedulesLink';
+import { useLatestTemplate } from '../schedules/useLatestTemplate';
 import { RoleGate } from '../shell/RoleGate';
 import { AssignmentCard } from './AssignmentCard';
-import {
-  selectLatestTemplates,
-  selectPropertyOptions,
-  useTemplateOptions,
-  useUnitOptions,
-} from './processOptions';
+import { PropertiesField, TemplateField } from './ProcessFields';
+import { useUnitOptions } from './processOptions';
 
-const formSchema = newProcessSchema.omit({ id: true, templateVersion: true });
+const formSchema = newProcessSchema
+  .omit({ id: true, templateVersion: true, propertyId: true })
+  .extend({ propertyIds: scheduleSettingsSchema.shape.propertyIds });
 
 export interface NewProcessScreenProps {
   /** Preselects the site. */
   propertyId?: string;
   unitId?: string;
+  /** Makes the process a follow-up, whose site is fixed. */
+  followUpDefectIds?: string[];
 }
 
-function NewProcessForm({ propertyId = '', unitId }: NewProcessScreenProps): ReactElement {
+function NewProcessForm({ propertyId, unitId, followUpDefectIds }: NewProcessScreenProps): ReactElement {
   const { t } = useTranslation();
+  const { createId } = useServices();
+  const { showSuccess } = useToast();
   const store = useAppStore();
   const today = useToday();
-  const templates = useAppSelector(selectLatestTemplates);
-  // One ID per visit, so that a double tap cannot create two processes.
-  const [processId] = useState(useServices().createId);
+  const initialSiteLabel = useAppSelector((state) =>
+    selectSiteLabel(state, { propertyId: propertyId ?? '', unitId: unitId ?? null }),
+  );
+  // One ID per visit, so that a double tap cannot create the processes twice.
+  const [firstProcessId] = useState(createId);
+  const [isMultiple, setIsMultiple] = useState(false);
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       templateId: '',
-      propertyId,
+      propertyIds: propertyId ? [propertyId] : [],
       unitId: unitId ?? null,
       assigneeId: null,
       dueDate: addDays(today, 1),
@@ -55,24 +66,39 @@ function NewProcessForm({ propertyId = '', unitId }: NewProcessScreenProps): Rea
   });
   const { allowLeaving } = useDiscardPrompt(form.formState.isDirty);
   const template = useController({ control: form.control, name: 'templateId' });
-  const property = useController({ control: form.control, name: 'propertyId' });
+  const properties = useController({ control: form.control, name: 'propertyIds' });
   const unit = useController({ control: form.control, name: 'unitId' });
-  const templateOptions = useTemplateOptions();
-  const propertyOptions = useAppSelector(selectPropertyOptions);
-  const unitOptions = useUnitOptions(property.field.value);
+  const templateVersion = useLatestTemplate(template.field.value)?.version;
+  const singlePropertyId = isMultiple ? null : (properties.field.value[0] ?? null);
+  const unitOptions = useUnitOptions(singlePropertyId);
 
-  function changeProperty(selectedId: string | null): void {
-    property.field.onChange(selectedId);
+  function changeProperties(propertyIds: string[]): void {
+    properties.field.onChange(propertyIds);
     form.setValue('unitId', null);
     form.setValue('contactIds', []);
   }
 
-  const submitForm = form.handleSubmit((values) => {
-    const templateVersion = templates.find(({ templateId }) => templateId === values.templateId)?.version;
-    if (!templateVersion || selectProcess(store.getState(), processId)) return;
-    store.dispatch(createProcesses([{ ...values, id: processId, templateVersion }]));
+  function changeIsMultiple(isNowMultiple: boolean): void {
+    setIsMultiple(isNowMultiple);
+    changeProperties(properties.field.value.slice(0, 1));
+  }
+
+  const submitForm = form.handleSubmit(({ propertyIds, ...values }) => {
+    if (!templateVersion || selectProcess(store.getState(), firstProcessId)) return;
+    const newProcesses = propertyIds.map((id, index) => ({
+      ...values,
+      id: index === 0 ? firstProcessId : createId(),
+      propertyId: id,
+      templateVersion,
+    }));
+    store.dispatch(createProcesses(newProcesses, followUpDefectIds));
     allowLeaving();
-    router.replace(`/processes/${processId}`);
+    if (newProcesses.length === 1) {
+      router.replace(`/processes/${firstProcessId}`);
+    } else {
+      goBack();
+      showSuccess(t('processes.editor.created', { processCount: newProcesses.length }));
+    }
   });
 
   return (
@@ -83,37 +109,48 @@ function NewProcessForm({ propertyId = '', unitId }: NewProcessScreenProps): Rea
     >
       <ScrollBody>
         <SectionCard isRaised icon="clipboard-outline" title={t('processes.editor.whatAndWhere')}>
-          <SelectField
-            label={t('processes.fields.template')}
-            isRequired
-            error={template.fieldState.error && t('processes.editor.chooseTemplate')}
-            emptyText={t('processes.editor.noTemplates')}
-            options={templateOptions}
-            selectedId={template.field.value}
+          <TemplateField
+            templateId={template.field.value}
+            isInvalid={template.fieldState.invalid}
             onChange={template.field.onChange}
           />
-          <SelectField
-            label={t('processes.fields.property')}
-            isRequired
-            error={property.fieldState.error && t('processes.editor.chooseProperty')}
-            emptyText={t('processes.editor.noProperties')}
-            options={propertyOptions}
-            selectedId={property.field.value}
-            onChange={changeProperty}
-          />
-          {unitOptions.length > 0 && (
-            <SelectField
-              label={t('processes.fields.unit')}
-              placeholder={t('processes.editor.wholeProperty')}
-              options={unitOptions}
-              selectedId={unit.field.value}
-              onChange={unit.field.onChange}
+          {followUpDefectIds ? (
+            <Notice
+              icon="flag-outline"
+              hue="navy"
+              title={t('processes.editor.followUp', { count: followUpDefectIds.length })}
+              body={initialSiteLabel}
             />
+          ) : (
+            <>
+              <PropertiesField
+                isMultiple={isMultiple}
+                propertyIds={properties.field.value}
+                isInvalid={properties.fieldState.invalid}
+                onChange={changeProperties}
+              />
+              {unitOptions.length > 0 && (
+                <SelectField
+                  label={t('processes.fields.unit')}
+                  placeholder={t('processes.editor.wholeProperty')}
+                  options={unitOptions}
+                  selectedId={unit.field.value}
+                  onChange={unit.field.onChange}
+                />
+              )}
+              <SwitchRow
+                label={t('processes.editor.severalProperties')}
+                hint={t('processes.editor.severalPropertiesHint')}
+                isOn={isMultiple}
+                onChange={changeIsMultiple}
+              />
+            </>
           )}
         </SectionCard>
         <FormProvider {...form}>
-          <AssignmentCard propertyId={property.field.value} unitId={unit.field.value} />
+          <AssignmentCard propertyId={singlePropertyId} unitId={unit.field.value} />
         </FormProvider>
+        {!followUpDefectIds && <SchedulesLink />}
       </ScrollBody>
     </StackScreen>
   );

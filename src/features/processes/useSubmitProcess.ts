@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
@@ -27,6 +28,7 @@ export function useSubmitProcess({
   const services = useServices();
   const { store, persistence } = useSession();
   const confirm = useConfirm();
+  const navigation = useNavigation();
 
   return async () => {
     Keyboard.dismiss();
@@ -54,7 +56,8 @@ export function useSubmitProcess({
     store.dispatch(submitProcess(process.id, gps));
     await persistence.waitUntilStored();
     services.haptics.play('success');
-    onSubmitted?.();
+    // The user may have left the screen while the location was being determined.
+    if (navigation.isFocused()) onSubmitted?.();
     await confirm({
       icon: 'checkmark',
       hue: 'success',

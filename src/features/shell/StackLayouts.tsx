@@ -8,6 +8,8 @@ import { useTheme } from '@/theme';
 
 import { usePendingPhotoRecovery } from '../capture/usePendingPhotoRecovery';
 import { useRouteDiagnostics } from '../diagnostics/useRouteDiagnostics';
+import { useDeferredSubmitRecovery } from '../rounds/useDeferredSubmitRecovery';
+import { useScheduleGeneration } from '../schedules/useScheduleGeneration';
 import { useTimerConflictResolution } from '../time/useTimerConflictResolution';
 
 function useScreenOptions(): NativeStackNavigationOptions {
@@ -37,8 +39,20 @@ export function SignedOutLayout(): ReactElement {
   return <Stack screenOptions={useScreenOptions()} />;
 }
 
-export function SignedInLayout(): ReactElement {
+/** A component of its own, so that its store subscriptions never render the screens. */
+function BackgroundTasks(): null {
   usePendingPhotoRecovery();
+  useDeferredSubmitRecovery();
   useTimerConflictResolution();
-  return <Stack screenOptions={useScreenOptions()} />;
+  useScheduleGeneration();
+  return null;
+}
+
+export function SignedInLayout(): ReactElement {
+  return (
+    <>
+      <BackgroundTasks />
+      <Stack screenOptions={useScreenOptions()} />
+    </>
+  );
 }

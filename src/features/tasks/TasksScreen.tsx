@@ -17,12 +17,13 @@ import { useToday } from '@/hooks/useToday';
 import { selectProcesses } from '@/redux/selectors/processes';
 import { selectHasRole } from '@/redux/selectors/session';
 
+import { RoundStarters } from '../rounds/RoundStarters';
+import { TaskOrRoundRow } from '../rounds/TaskOrRoundRow';
 import { FirstSyncGate } from '../shell/FirstSyncGate';
 import { TabScreen } from '../shell/TabScreen';
 import { TaskCounts } from './TaskCounts';
 import { TaskFilterPanel } from './TaskFilterPanel';
 import { hasActiveFilter, NO_FILTERS, TASK_VIEWS, type TaskView } from './taskFilters';
-import { TaskRow } from './TaskRow';
 import { useTaskGroups } from './useTaskGroups';
 
 type TaskListItem =
@@ -89,7 +90,7 @@ export function TasksScreen(): ReactElement {
         getItemType={({ type }) => type}
         renderItem={({ item }) =>
           item.type === 'task' ? (
-            <TaskRow process={item.process} today={today} />
+            <TaskOrRoundRow process={item.process} today={today} />
           ) : (
             <ListHeading
               title={t(`tasks.groups.${item.id}`)}
@@ -109,6 +110,7 @@ export function TasksScreen(): ReactElement {
                 filter={{ isActive: hasActiveFilter(filters), onPress: () => setIsFilterPanelOpen(true) }}
               />
             )}
+            {!isFiltered && view !== 'review' && <RoundStarters />}
           </Column>
         }
         ListEmptyComponent={

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { formatAddress } from '@/domain/entities/property';
 import { getTemplateVersionId } from '@/domain/entities/template';
 import { groupTasks } from '@/domain/processes/taskGroups';
+import { collapseRounds } from '@/domain/schedules/rounds';
 import { createSearch } from '@/domain/searchText';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
@@ -55,6 +56,8 @@ export function useTaskGroups(
       .filter(({ process }) => isInView(process, view, userId) || localCopyIds.includes(process.id))
       .filter(({ process, template }) => matchesFilters(process, template?.kind ?? 'custom', filters))
       .map(({ process }) => process);
-    return groupTasks(processes, today, localCopyIds);
+    const localCopies = processes.filter(({ id }) => localCopyIds.includes(id));
+    const tasks = collapseRounds(processes.filter((process) => !localCopies.includes(process)));
+    return groupTasks([...localCopies, ...tasks], today, localCopyIds);
   }, [searchTasks, query, view, userId, filters, today, localCopyIds]);
 }

@@ -5,6 +5,7 @@ const en = {
   fields: {
     template: 'Form',
     property: 'Property',
+    properties: 'Properties',
     unit: 'Unit',
     assignee: 'Assignee',
     dueDate: 'Due date',
@@ -23,6 +24,12 @@ const en = {
     noProperties: 'There are no properties yet. An admin adds them on the Properties tab.',
     noContactsAvailable: 'This property has no contacts yet. Add them on the Properties tab.',
     create: 'Create',
+    created: '{{processCount}} processes created',
+    severalProperties: 'Several properties',
+    severalPropertiesHint: 'Creates one process for each.',
+    tooManyProperties: 'Choose up to {{maxCount}} properties.',
+    followUp_one: 'Follow-up for 1 defect',
+    followUp_other: 'Follow-up for {{count}} defects',
     tooManyContacts: 'Choose up to {{maxCount}} contacts.',
   },
   actions: {
@@ -101,6 +108,7 @@ const de: typeof en = {
   fields: {
     template: 'Formular',
     property: 'Objekt',
+    properties: 'Objekte',
     unit: 'Einheit',
     assignee: 'Zuständig',
     dueDate: 'Fällig am',
@@ -119,6 +127,12 @@ const de: typeof en = {
     noProperties: 'Es gibt noch keine Objekte. Ein Admin legt sie unter Objekte an.',
     noContactsAvailable: 'Dieses Objekt hat noch keine Kontakte. Legen Sie sie unter Objekte an.',
     create: 'Anlegen',
+    created: '{{processCount}} Vorgänge angelegt',
+    severalProperties: 'Mehrere Objekte',
+    severalPropertiesHint: 'Legt je Objekt einen Vorgang an.',
+    tooManyProperties: 'Wählen Sie bis zu {{maxCount}} Objekte.',
+    followUp_one: 'Folgevorgang für 1 Mangel',
+    followUp_other: 'Folgevorgang für {{count}} Mängel',
     tooManyContacts: 'Wählen Sie bis zu {{maxCount}} Kontakte.',
   },
   actions: {

@@ -42,9 +42,9 @@ function getSyncState(ops: readonly SyncOp[]): RowSyncState {
   return statesByPriority.find((state) => ops.some((syncOp) => syncOp.state === state)) ?? 'synced';
 }
 
-/** Covers the process with its answers and attachments. */
-export function selectProcessSyncState(state: RootState, processId: string): RowSyncState {
-  return getSyncState(selectProcessAggregate(state, processId).ops);
+/** Covers the processes with their answers and attachments. */
+export function selectProcessSyncState(state: RootState, ...processIds: string[]): RowSyncState {
+  return getSyncState(processIds.flatMap((processId) => selectProcessAggregate(state, processId).ops));
 }
 
 export function selectRowOps(state: RootState, location: RowLocation): SyncOp[] {

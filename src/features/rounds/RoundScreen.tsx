@@ -1,0 +1,177 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardList } from '@/components/CardList';
+import { ChipGroup, ChoiceChip } from '@/components/ChoiceChip';
+import { EmptyState } from '@/components/EmptyState';
+import { FieldFrame } from '@/components/FieldFrame';
+import { HeaderProgress } from '@/components/HeaderProgress';
+import { Column } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
+import { PillButton } from '@/components/PillButton';
+import { SectionCard } from '@/components/SectionCard';
+import { goBack, StackScreen } from '@/components/StackScreen';
+import type { FormTemplate } from '@/domain/entities/template';
+import type { Process } from '@/domain/processes/process';
+import { getSharedSchema } from '@/domain/schedules/roundForm';
+import { getRoundProgress } from '@/domain/schedules/rounds';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import { draftSaved } from '@/redux/draftsSlice';
+import { selectEditRefusal, selectTemplateOf } from '@/redux/selectors/processes';
+
+import { useSnapshot } from '../forms/FormContext';
+import { FormHost, FormScrollView } from '../forms/FormHost';
+import type { FormSource } from '../forms/formSnapshot';
+import { FormRowView } from '../forms/rows/FormRowView';
+import { SessionNotice } from '../shell/SessionNotice';
+import {
+  getSharedDraftKey,
+  selectReceivedCount,
+  selectRoundSites,
+  selectSharedValues,
+} from './roundSelectors';
+import { SiteRow } from './SiteRow';
+import { useSiteActions, type SiteActions } from './useSiteActions';
+
+interface RoundProps {
+  roundId: string;
+  template: FormTemplate;
+  sites: readonly Process[];
+}
+
+/** The shared sections of the form, and the choice of what a tap records. */
+function RoundSetup({
+  actions: { choice, answerText, selectAnswer },
+}: {
+  actions: SiteActions;
+}): ReactElement {
+  const { t } = useTranslation();
+  const rows = useSnapshot((snapshot) => snapshot.rows);
+  return (
+    <Column>
+      {rows.map((row) => (
+        <FormRowView key={row.key} row={row} />
+      ))}
+      {choice && (
+        <SectionCard title={t('schedules.round.tapAnswer')}>
+          <FieldFrame label={choice.label}>
+            <ChipGroup role="radiogroup">
+              {choice.answerTexts.map((text) => (
+                <ChoiceChip
+                  key={text}
+                  label={text}
+                  isSelected={text === answerText}
+                  onPress={() => selectAnswer(text)}
+                />
+              ))}
+            </ChipGroup>
+          </FieldFrame>
+        </SectionCard>
+      )}
+    </Column>
+  );
+}
+
+function RoundReceipt({ roundId, siteCount }: { roundId: string; siteCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const receivedCount = useAppSelector((state) => selectReceivedCount(state, roundId));
+  const isReceived = receivedCount >= siteCount;
+  return (
+    <Column isFlexible gap="md">
+      <Notice
+        icon={isReceived ? 'cloud-done-outline' : 'cloud-upload-outline'}
+        hue={isReceived ? 'success' : 'warning'}
+        title={t('schedules.round.received', { receivedCount, siteCount })}
+        body={isReceived ? undefined : t('schedules.round.remainder')}
+      />
+      <PillButton label={t('common.done')} onPress={goBack} />
+    </Column>
+  );
+}
+
+function RoundSites({ roundId, template, sites }: RoundProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatLongDay } = useFormatters();
+  const listRef = useRef<FlashListRef<Process>>(null);
+  const actions = useSiteActions(roundId, template.schema, () =>
+    listRef.current?.scrollToTop({ animated: true }),
+  );
+  const hasEditableSite = useAppSelector((state) =>
+    sites.some(({ id }) => selectEditRefusal(state, id) === null),
+  );
+  const { doneCount, siteCount } = getRoundProgress(sites);
+  const isComplete = siteCount > 0 && doneCount === siteCount;
+  return (
+    <StackScreen
+      title={template.title}
+      subtitle={sites[0] && formatLongDay(sites[0].dueDate)}
+      headerContent={
+        <HeaderProgress
+          label={
+            isComplete
+              ? t('schedules.round.complete')
+              : t('schedules.round.progress', { doneCount, siteCount })
+          }
+          value={doneCount}
+          maxValue={siteCount}
+        />
+      }
+      footer={isComplete && <RoundReceipt roundId={roundId} siteCount={siteCount} />}
+    >
+      <SessionNotice />
+      <CardList
+        ref={listRef}
+        data={sites}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <SiteRow process={item} actions={actions} />}
+        renderScrollComponent={FormScrollView}
+        ListHeaderComponent={hasEditableSite ? <RoundSetup actions={actions} /> : null}
+      />
+    </StackScreen>
+  );
+}
+
+function Round(roundProps: RoundProps): ReactElement {
+  const { roundId, template } = roundProps;
+  const store = useAppStore();
+  const source = useMemo((): FormSource => {
+    const selectValues: FormSource['selectValues'] = (state) =>
+      selectSharedValues(state, roundId, template.schema);
+    return {
+      template: { ...template, schema: getSharedSchema(template.schema) },
+      processId: null,
+      isReadOnly: false,
+      selectValues,
+      saveValues: (values) =>
+        store.dispatch(
+          draftSaved({
+            key: getSharedDraftKey(roundId),
+            value: { ...selectValues(store.getState()), ...values },
+          }),
+        ),
+    };
+  }, [roundId, template, store]);
+  return (
+    <FormHost source={source}>
+      <RoundSites {...roundProps} />
+    </FormHost>
+  );
+}
+
+export function RoundScreen({ roundId }: { roundId: string }): ReactElement {
+  const { t } = useTranslation();
+  const sites = useAppSelector((state) => selectRoundSites(state, roundId));
+  const template = useAppSelector((state) => selectTemplateOf(state, sites[0]));
+  if (template) return <Round roundId={roundId} template={template} sites={sites} />;
+  return (
+    <StackScreen title={t('schedules.round.title')}>
+      <EmptyState
+        icon="trail-sign-outline"
+        title={t('schedules.round.missing.title')}
+        body={t('schedules.round.missing.body')}
+      />
+    </StackScreen>
+  );
+}

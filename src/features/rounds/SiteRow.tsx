@@ -1,0 +1,166 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Column, Row } from '@/components/Layout';
+import { StatusTag } from '@/components/Tag';
+import { Touchable } from '@/components/Touchable';
+import type { Process } from '@/domain/processes/process';
+import { isSiteDone } from '@/domain/schedules/rounds';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { PressAction } from '@/hooks/usePressAction';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectEditRefusal, selectSiteLabel } from '@/redux/selectors/processes';
+import { selectProcessSyncState } from '@/redux/selectors/syncStatus';
+import { createStylesHook } from '@/theme';
+import { STATUS_APPEARANCES, type IconName } from '@/theme/appearances';
+
+import { SyncTag } from '../shell/SyncTag';
+import { selectDeferredSubmit } from './deferredSubmit';
+import type { SiteActions } from './useSiteActions';
+
+/** Large enough for a gloved finger, and the same in every state, so that no row moves under it. */
+const SITE_ROW_HEIGHT = 88;
+
+interface SiteRowProps {
+  process: Process;
+  actions: SiteActions;
+}
+
+function SideButton({
+  icon,
+  label,
+  accessibilityLabel,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  accessibilityLabel: string;
+  onPress: PressAction;
+}): ReactElement {
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={useStyles().sideButton}>
+      <Icon name={icon} size={22} color="text" />
+      <AppText variant="caption" maxFontSizeMultiplier={1.2}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function SiteStatus({ process, site }: { process: Process; site: string }): ReactElement {
+  const { formatTime } = useFormatters();
+  const styles = useStyles();
+  const syncState = useAppSelector((state) => selectProcessSyncState(state, process.id));
+  const submitTime = process.history.findLast(({ type }) => type === 'submit')?.deviceTime;
+  const isDone = isSiteDone(process);
+  return (
+    <Touchable
+      onPress={() => router.navigate(`/processes/${process.id}`)}
+      style={[styles.card, styles.content]}
+    >
+      <IconTile
+        {...(isDone ? { icon: 'checkmark', hue: 'success' } : STATUS_APPEARANCES[process.status])}
+        isRound
+      />
+      <Column isFlexible gap="xs">
+        <AppText variant="rowTitle">{site}</AppText>
+        <Row isWrapping gap="xs">
+          <StatusTag status={process.status} />
+          <SyncTag syncState={syncState} />
+        </Row>
+      </Column>
+      {isDone && submitTime !== undefined && (
+        <AppText variant="label" color="secondaryText">
+          {formatTime(submitTime)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+export function SiteRow({ process, actions }: SiteRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const site = useAppSelector((state) => selectSiteLabel(state, process));
+  const canEdit = useAppSelector((state) => selectEditRefusal(state, process.id) === null);
+  const isRecorded = useAppSelector((state) => selectDeferredSubmit(state, process.id) !== undefined);
+  const { answerText } = actions;
+  // A returned site has a comment to read first.
+  if (!canEdit || process.returnComment !== null) return <SiteStatus process={process} site={site} />;
+
+  if (isRecorded) {
+    return (
+      <Row style={[styles.card, styles.recorded]}>
+        <Row style={styles.content}>
+          <Icon name="checkmark-circle" size={44} color="success" />
+          <Column isFlexible>
+            <AppText variant="rowTitle">{site}</AppText>
+            <AppText color="success">{answerText}</AppText>
+          </Column>
+        </Row>
+        <SideButton
+          icon="arrow-undo-outline"
+          label={t('common.undo')}
+          accessibilityLabel={t('schedules.round.undoAt', { site })}
+          onPress={() => actions.undoSite(process.id)}
+        />
+      </Row>
+    );
+  }
+
+  const actionText = answerText ?? t('processes.actions.openForm');
+  return (
+    <Row style={styles.card}>
+      <Touchable
+        aria-label={t('schedules.round.record', { site, answer: actionText })}
+        onPress={() => (answerText ? actions.recordSite(process.id) : actions.openForm(process.id))}
+        style={styles.content}
+      >
+        <Icon
+          name={answerText ? 'ellipse-outline' : 'arrow-forward-circle-outline'}
+          size={44}
+          color="primary"
+        />
+        <Column isFlexible>
+          <AppText variant="rowTitle">{site}</AppText>
+          <AppText color="primary">{actionText}</AppText>
+        </Column>
+      </Touchable>
+      {answerText !== null && (
+        <SideButton
+          icon="create-outline"
+          label={t('schedules.round.exception')}
+          accessibilityLabel={t('schedules.round.exceptionAt', { site })}
+          onPress={() => actions.openForm(process.id)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, radius, shadows, spacing }) => ({
+  card: { gap: 0, borderRadius: radius.card, backgroundColor: colors.card, boxShadow: shadows.row },
+  recorded: { backgroundColor: colors.tint.success },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: SITE_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  sideButton: {
+    width: 84,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
+  },
+}));

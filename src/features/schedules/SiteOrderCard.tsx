@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Layout';
+import { RoundIconButton } from '@/components/RoundIconButton';
+import { SectionCard } from '@/components/SectionCard';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectRow } from '@/redux/selectors/rows';
+
+interface SiteOrderCardProps {
+  propertyIds: string[];
+  onChange: (propertyIds: string[]) => void;
+}
+
+function SiteOrderRow({
+  propertyId,
+  propertyIds,
+  onChange,
+}: SiteOrderCardProps & { propertyId: string }): ReactElement {
+  const { t } = useTranslation();
+  const name = useAppSelector((state) => selectRow(state, 'properties', propertyId)?.street ?? '');
+  const siteIndex = propertyIds.indexOf(propertyId);
+
+  function moveSite(targetIndex: number): void {
+    const otherIds = propertyIds.filter((id) => id !== propertyId);
+    onChange([...otherIds.slice(0, targetIndex), propertyId, ...otherIds.slice(targetIndex)]);
+  }
+
+  return (
+    <Row gap="xs">
+      <Column isFlexible>
+        <AppText variant="input">{`${siteIndex + 1}. ${name}`}</AppText>
+      </Column>
+      <RoundIconButton
+        icon="arrow-up"
+        label={t('schedules.editor.moveUp', { name })}
+        isDisabled={siteIndex === 0}
+        onPress={() => moveSite(siteIndex - 1)}
+      />
+      <RoundIconButton
+        icon="arrow-down"
+        label={t('schedules.editor.moveDown', { name })}
+        isDisabled={siteIndex === propertyIds.length - 1}
+        onPress={() => moveSite(siteIndex + 1)}
+      />
+    </Row>
+  );
+}
+
+export function SiteOrderCard(cardProps: SiteOrderCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SectionCard icon="trail-sign-outline" title={t('schedules.editor.order')}>
+      <Column>
+        {cardProps.propertyIds.map((propertyId) => (
+          <SiteOrderRow key={propertyId} {...cardProps} propertyId={propertyId} />
+        ))}
+      </Column>
+    </SectionCard>
+  );
+}
