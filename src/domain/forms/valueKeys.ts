@@ -20,9 +20,3 @@ export function getParentKey(valueKey: string): string | null {
   const separatorIndex = valueKey.lastIndexOf(SEPARATOR);
   return separatorIndex === -1 ? null : valueKey.slice(0, separatorIndex);
 }
-
-/** Returns the key of the field or repeatable section that `valueKey` belongs to. */
-export function getRootKey(valueKey: string): string {
-  const separatorIndex = valueKey.indexOf(SEPARATOR);
-  return separatorIndex === -1 ? valueKey : valueKey.slice(0, separatorIndex);
-}

@@ -1,32 +1,19 @@
 import type { FieldDef, FormSchema } from '../forms/schema';
 import { validateForm } from '../forms/validateForm';
-import { getRootKey } from '../forms/valueKeys';
 import type { FormValue, FormValues } from '../forms/values';
 
-/** A photo, a signature and a position are evidence of one site, also inside a shared section. */
-function isShareable({ type }: FieldDef): boolean {
-  return type !== 'photo' && type !== 'signature' && type !== 'gps_stamp';
-}
-
-/** Returns the part of `schema` that is entered once for a round. */
+/** Returns the part of `schema` that is entered once for a round. It has only fields with a single value. */
 export function getSharedSchema({ sections }: FormSchema): FormSchema {
-  return {
-    sections: sections
-      .filter(({ isSharedByRound }) => isSharedByRound)
-      .map((section) => ({ ...section, fields: section.fields.filter(isShareable) })),
-  };
+  return { sections: sections.filter(({ isSharedByRound }) => isSharedByRound) };
 }
 
-function createSharedKeyFilter(schema: FormSchema): (valueKey: string) => boolean {
-  const rootKeys = new Set(
-    getSharedSchema(schema).sections.flatMap((section) => [section, ...section.fields].map(({ key }) => key)),
-  );
-  return (valueKey) => rootKeys.has(getRootKey(valueKey));
+function listSharedKeys(schema: FormSchema): string[] {
+  return getSharedSchema(schema).sections.flatMap(({ fields }) => fields.map(({ key }) => key));
 }
 
 export function pickSharedValues(schema: FormSchema, values: FormValues): Record<string, FormValue> {
-  const sharedKeys = Object.keys(values).filter(createSharedKeyFilter(schema));
-  return Object.fromEntries(sharedKeys.map((key) => [key, values[key] ?? null]));
+  const answeredKeys = listSharedKeys(schema).filter((key) => key in values);
+  return Object.fromEntries(answeredKeys.map((key) => [key, values[key] ?? null]));
 }
 
 /** A field, and those of its answers that leave nothing else to fill in at a site. */
@@ -36,11 +23,11 @@ export interface CompletingChoice {
 }
 
 export function findCompletingChoice(schema: FormSchema, sharedValues: FormValues): CompletingChoice | null {
-  const isSharedKey = createSharedKeyFilter(schema);
+  const sharedKeys = listSharedKeys(schema);
   const listMissingKeys = (values: FormValues): string[] =>
     validateForm(schema, values)
       .map(({ key }) => key)
-      .filter((key) => !isSharedKey(key));
+      .filter((key) => !sharedKeys.includes(key));
 
   const [missingKey] = listMissingKeys(sharedValues);
   const field = schema.sections.flatMap(({ fields }) => fields).find(({ key }) => key === missingKey);

@@ -1,5 +1,6 @@
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { Schedule } from '@/domain/entities/schedule';
+import { describeSiteProcess } from '@/domain/schedules/rounds';
 import { opsEnqueued } from '@/redux/database/actions';
 import { createProcessCreationOp } from '@/redux/database/createProcessOps';
 import { draftRemoved } from '@/redux/draftsSlice';
