@@ -51,7 +51,7 @@ export function createImportRun(
     isSending = false;
     const areAllSent = state.phase === 'syncing';
     // The rows are on the server, so a later cycle pulls them if this one fails.
-    await sync.requestCycle();
+    if (batches.length > 0) await sync.requestCycle();
     if (areAllSent) setState({ ...state, phase: 'completed' });
   }
 

@@ -1,0 +1,48 @@
+import { STAIRWELL_INSPECTION } from '../../seed/inspectionTemplate';
+import { seedDemoCompany } from '../../seed/seedDemoCompany';
+import { seedProcess } from '../../seed/seedProcess';
+import { seedTemplate } from '../../seed/seedRecords';
+import type { ScenarioContext } from '../scenarioContext';
+
+export default async function captureProperties(context: ScenarioContext): Promise<void> {
+  const { admin, page, t, signIn, openApp, setOffline, press, capture } = context;
+  const seeded = await seedDemoCompany(admin);
+  const template = await seedTemplate(seeded, STAIRWELL_INSPECTION);
+  for (const status of ['approved', 'approved', 'cancelled'] as const)
+    await seedProcess(seeded, { template, propertyId: 'muehlen', status });
+  const scrollToCard = (name: string): Promise<void> =>
+    page
+      .getByRole('heading', { name, exact: true })
+      .filter({ visible: true })
+      .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+
+  await signIn(seeded.users.admin);
+  await press(t('common.tabs.properties'), 'tab');
+  await capture('list');
+  await page.getByLabel(t('properties.search')).fill('no such street');
+  await capture('no-match');
+  await page.getByLabel(t('properties.search')).fill('muhlenstr 4');
+  await press(/Mühlenstraße 4/);
+  await capture('detail');
+  await scrollToCard(t('properties.history.title'));
+  await capture('detail-cards');
+  await press(t('properties.history.showAll'));
+  await capture('history');
+  await press(t('common.back'));
+
+  await press(t('properties.showAllUnits', { unitCount: 10 }));
+  await capture('units');
+  await press(/^Flat 3/);
+  await capture('unit');
+  await scrollToCard(t('properties.history.title'));
+  await capture('unit-cards');
+  await press(t('common.back'));
+
+  await setOffline(true);
+  await press(/^Flat 2/);
+  await scrollToCard(t('properties.history.title'));
+  await capture('unit-offline');
+  await openApp('/properties/unknown');
+  await page.getByText(t('properties.missingRecord.title')).waitFor();
+  await capture('missing');
+}
