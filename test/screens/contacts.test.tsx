@@ -74,7 +74,7 @@ test('a worker adds a contact to a property', async () => {
 
   await press('Save');
 
-  expect(await screen.findByText('Owner · Florastraße 27')).toBeOnTheScreen();
+  expect(await screen.findByText('Owner Florastraße 27')).toBeOnTheScreen();
   await waitForServerContact({
     name: 'Helga Reuter',
     kind: 'owner',
@@ -85,7 +85,7 @@ test('a worker adds a contact to a property', async () => {
 });
 
 test('moving a contact to another property removes their unit', async () => {
-  await press(/Tenant · Mühlenstraße 4 · Flat 3/);
+  await press(/Tenant · Flat 3/);
   await press('Edit contact');
 
   await selectOption('Property', 'Florastraße 27');

@@ -40,6 +40,7 @@ export default async function captureImport(context: ScenarioContext): Promise<v
   await press(t('importing.mapping.discardFile'));
 
   await chooseFile('Bestand 2027.csv', FILE_TEXT);
+  await page.getByText(t('importing.mapping.missingFields.city')).waitFor({ state: 'hidden' });
   await capture('mapping');
   await press(t('importing.fields.street'));
   await capture('columns');

@@ -1,15 +1,22 @@
+import { toCalendarDate } from '@/domain/calendarDate';
+
 import { STAIRWELL_INSPECTION } from '../../seed/inspectionTemplate';
 import { seedDemoCompany } from '../../seed/seedDemoCompany';
 import { seedProcess } from '../../seed/seedProcess';
 import { seedTemplate } from '../../seed/seedRecords';
 import type { ScenarioContext } from '../scenarioContext';
 
+const DAY_MS = 86_400_000;
+
 export default async function captureProperties(context: ScenarioContext): Promise<void> {
   const { admin, page, t, signIn, openApp, setOffline, press, capture } = context;
   const seeded = await seedDemoCompany(admin);
   const template = await seedTemplate(seeded, STAIRWELL_INSPECTION);
-  for (const status of ['approved', 'approved', 'cancelled'] as const)
-    await seedProcess(seeded, { template, propertyId: 'muehlen', status });
+  for (const daysAgo of [30, 60, 90]) {
+    const createdAt = Date.now() - daysAgo * DAY_MS;
+    const dueDate = toCalendarDate(createdAt);
+    await seedProcess(seeded, { template, propertyId: 'muehlen', status: 'approved', createdAt, dueDate });
+  }
   const scrollToCard = (name: string): Promise<void> =>
     page
       .getByRole('heading', { name, exact: true })

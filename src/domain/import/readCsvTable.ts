@@ -11,6 +11,8 @@ export const MAX_IMPORT_COLUMN_COUNT = 1_000;
 
 const LINE_FEED = 0x0a;
 const DIGIT_ZERO = 0x30;
+/** No field accepts a value this long, so a truncated cell is still reported as invalid. */
+const MAX_CELL_LENGTH = 500;
 const DELIMITERS = [';', ',', '\t', '|'];
 /** The header is expected among this many leading rows. */
 const HEADER_SEARCH_ROW_COUNT = 50;
@@ -79,7 +81,7 @@ function decodeText(bytes: Uint8Array): string {
 
 function cleanCell(cell: string): string {
   const text = IRREGULAR_TEXT_PATTERN.test(cell) ? normalizeCell(cell) : cell;
-  return EMPTY_VALUE_PATTERN.test(text) ? '' : text;
+  return EMPTY_VALUE_PATTERN.test(text) ? '' : text.slice(0, MAX_CELL_LENGTH);
 }
 
 function normalizeCell(cell: string): string {
@@ -186,7 +188,7 @@ export function readCsvTable(bytes: Uint8Array, columnMapping?: ColumnMapping): 
     throw new ImportFileError('workbook', 'The file has the signature of a workbook, not of a CSV file');
   assertRowCount(countLinesWithDigit(bytes) - HEADER_SEARCH_ROW_COUNT);
   const text = decodeText(bytes)
-    .replace(/\r+\n?/g, '\n')
+    .replace(/\r\r\n|\r\n?/g, '\n')
     // Papa Parse recognizes an opening quote only directly after the delimiter.
     .replace(/(^|[\n;,\t|]) +"(?!"[^\s;,|])/g, '$1"');
   if (text.includes('\0')) throw new ImportFileError('not_text', 'The file contains NUL characters');

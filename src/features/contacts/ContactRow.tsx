@@ -26,17 +26,14 @@ export function ContactRow({ contact, site, variant, onOpen }: ContactRowProps):
   const property = useAppSelector((state) => selectRow(state, 'properties', contact.propertyId));
   const unit = useAppSelector((state) => selectRow(state, 'units', contact.unitId, contact.propertyId));
   const syncState = useAppSelector((state) => selectRowSyncState(state, getRowLocation('contacts', contact)));
-  const subtitleParts = [
-    t(`terms.contactKind.${contact.kind}`),
-    !site.propertyId && property?.street,
-    !site.unitId && unit?.label,
-  ];
+  const kindLabel = t(`terms.contactKind.${contact.kind}`);
+  const kindAndUnit = unit && !site.unitId ? `${kindLabel} · ${unit.label}` : kindLabel;
   return (
     <ListRow
       variant={variant}
       leading={<InitialsTile name={contact.name} />}
       title={contact.name}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={property && !site.propertyId ? `${kindAndUnit}\n${property.street}` : kindAndUnit}
       trailing={<ContactButtons {...contact} />}
       onPress={() => onOpen(contact.id)}
     >

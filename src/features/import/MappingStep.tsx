@@ -78,8 +78,7 @@ export function MappingStep({
     setIsSubmitted(true);
     const [missingField] = missingFields;
     // The field may be scrolled out of view.
-    if (missingField)
-      showWarning(t('importing.mapping.missingField', { field: t(`importing.fields.${missingField}`) }));
+    if (missingField) showWarning(t(`importing.mapping.missingFields.${missingField}`));
     else await onConfirm();
   }
 

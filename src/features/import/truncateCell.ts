@@ -1,6 +1,5 @@
 const MAX_SHOWN_LENGTH = 60;
 
-/** A cell can be as long as its file. */
 export function truncateCell(text: string): string {
   return text.length > MAX_SHOWN_LENGTH ? `${text.slice(0, MAX_SHOWN_LENGTH)}…` : text;
 }

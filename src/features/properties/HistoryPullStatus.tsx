@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Notice } from '@/components/Notice';
+import { useAppSelector } from '@/hooks/useStore';
 
 import type { SiteProcesses } from './useSiteProcesses';
 
 /** Shows that a list of past processes is still loading, or may be incomplete. */
 export function HistoryPullStatus({ pullState, retryPull }: SiteProcesses): ReactElement | null {
   const { t } = useTranslation();
+  const isNetworkConnected = useAppSelector((state) => state.connection.isNetworkConnected);
   if (pullState === 'pulled') return null;
   if (pullState === 'pulling') return <ActivityIndicator aria-label={t('common.loading')} />;
   return (
@@ -16,7 +18,7 @@ export function HistoryPullStatus({ pullState, retryPull }: SiteProcesses): Reac
       icon="cloud-offline-outline"
       hue="neutral"
       body={t('properties.history.incomplete')}
-      actions={[{ label: t('common.retry'), onPress: retryPull }]}
+      actions={isNetworkConnected ? [{ label: t('common.retry'), onPress: retryPull }] : []}
     />
   );
 }

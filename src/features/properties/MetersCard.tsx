@@ -14,7 +14,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectMeters } from '@/redux/selectors/processes';
 import { METER_APPEARANCES } from '@/theme/appearances';
 
-/** The last approved reading of each meter. Few properties have meters of their own, so there it can be absent. */
+/** Lists the last approved reading of each meter. A property without meters of its own gets no card. */
 export function MetersCard({ site }: { site: Site }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate, formatDecimal } = useFormatters();

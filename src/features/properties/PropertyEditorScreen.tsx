@@ -40,8 +40,7 @@ const formSchema = propertyDetailsSchema
     lng: optionalNumberInput.pipe(shape.lng),
   })
   .refine(({ lat, lng }) => lat !== null || lng === null, { path: ['lat'] })
-  .refine(({ lat, lng }) => lng !== null || lat === null, { path: ['lng'] })
-  .transform((values): PropertyDetails => ({ ...values, name: values.name ?? values.street }));
+  .refine(({ lat, lng }) => lng !== null || lat === null, { path: ['lng'] });
 
 function PropertyForm({ property }: { property: Property | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -51,10 +50,12 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
   const properties = useAppSelector(selectProperties);
   const { form, submitForm, getNextKeyProps } = useRecordEditor({
     record: property,
-    schema: formSchema.refine(({ externalId }) => isExternalIdAvailable(externalId, property, properties), {
-      path: ['externalId'],
-      error: t('properties.errors.duplicateExternalId'),
-    }),
+    schema: formSchema
+      .refine(({ externalId }) => isExternalIdAvailable(externalId, property, properties), {
+        path: ['externalId'],
+        error: t('properties.errors.duplicateExternalId'),
+      })
+      .transform((values): PropertyDetails => ({ ...values, name: values.name ?? values.street })),
     defaultValues: {
       street: property?.street ?? '',
       postcode: property?.postcode ?? '',

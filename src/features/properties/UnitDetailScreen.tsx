@@ -30,6 +30,7 @@ function UnitSummaryCard({ property, unit }: { property: Property; unit: Unit })
         leading={<IconTile icon="home-outline" hue="navy" size={52} />}
         title={property.street}
         subtitle={`${property.postcode} ${property.city}`}
+        onPress={() => router.navigate(`/properties/${property.id}`)}
       >
         <UnitTags unit={unit} />
       </ListRow>

@@ -9,30 +9,30 @@ import { Column } from '@/components/Layout';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackScreen } from '@/components/StackScreen';
-import { groupBy } from '@/domain/collections';
 import type { Property } from '@/domain/entities/property';
 import { createSearch } from '@/domain/searchText';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectContacts, selectRow } from '@/redux/selectors/rows';
+import { selectRow } from '@/redux/selectors/rows';
 import { selectHasRole } from '@/redux/selectors/session';
 
 import { MissingRecordScreen } from './MissingRecordScreen';
-import { selectSortedUnits } from './propertySelectors';
+import { selectSortedUnits, selectTenantNamesByUnitId } from './propertySelectors';
 import { UnitRow } from './UnitRow';
 
 function UnitList({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation();
   const isAdmin = useAppSelector((state) => selectHasRole(state, 'admin'));
   const units = useAppSelector((state) => selectSortedUnits(state, property.id));
-  const contacts = useAppSelector(selectContacts);
+  const tenantNamesByUnitId = useAppSelector(selectTenantNamesByUnitId);
   const [query, setQuery] = useState('');
   const [isVacantOnly, setIsVacantOnly] = useState(false);
-  const searchUnits = useMemo(() => {
-    const contactsByUnitId = groupBy(contacts, ({ unitId }) => unitId);
-    return createSearch(units, ({ id, label, externalId }) =>
-      [label, externalId, ...(contactsByUnitId.get(id) ?? []).map(({ name }) => name)].join(' '),
-    );
-  }, [units, contacts]);
+  const searchUnits = useMemo(
+    () =>
+      createSearch(units, ({ id, label, externalId }) =>
+        [label, externalId, tenantNamesByUnitId.get(id)].join(' '),
+      ),
+    [units, tenantNamesByUnitId],
+  );
 
   function resetFilters(): void {
     setQuery('');

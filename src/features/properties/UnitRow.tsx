@@ -11,15 +11,17 @@ import { getRowLocation } from '@/redux/database/aggregate';
 import { selectRowSyncState } from '@/redux/selectors/syncStatus';
 
 import { SyncTag } from '../shell/SyncTag';
+import { selectTenantNamesByUnitId } from './propertySelectors';
 import { useUnitFormatters } from './useUnitFormatters';
 
-export function UnitTags({ unit }: { unit: Unit }): ReactElement {
+/** An occupied unit is tagged with its `tenantNames` if they are given. */
+export function UnitTags({ unit, tenantNames }: { unit: Unit; tenantNames?: string }): ReactElement {
   const { t } = useTranslation();
   const syncState = useAppSelector((state) => selectRowSyncState(state, getRowLocation('units', unit)));
   return (
     <>
       {unit.occupied ? (
-        <Tag icon="person-outline" label={t('properties.fields.occupied')} />
+        <Tag icon="person-outline" label={tenantNames ?? t('properties.fields.occupied')} />
       ) : (
         <Tag icon="key-outline" hue="indigo" label={t('properties.vacant')} />
       )}
@@ -31,6 +33,7 @@ export function UnitTags({ unit }: { unit: Unit }): ReactElement {
 export function UnitRow({ unit, variant }: { unit: Unit; variant?: 'card' | 'plain' }): ReactElement {
   const { formatFloorAndArea } = useUnitFormatters();
   const { id, propertyId, label } = unit;
+  const tenantNames = useAppSelector((state) => selectTenantNamesByUnitId(state).get(id));
   return (
     <ListRow
       variant={variant}
@@ -39,7 +42,7 @@ export function UnitRow({ unit, variant }: { unit: Unit; variant?: 'card' | 'pla
       subtitle={formatFloorAndArea(unit)}
       onPress={() => router.navigate(`/properties/${propertyId}/units/${id}`)}
     >
-      <UnitTags unit={unit} />
+      <UnitTags unit={unit} tenantNames={tenantNames} />
     </ListRow>
   );
 }

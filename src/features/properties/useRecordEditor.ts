@@ -47,8 +47,9 @@ export function useRecordEditor<Values extends FieldValues, Details extends Fiel
 }: RecordEditorOptions<Values, Details>): RecordEditor<Values, Details> {
   const { t } = useTranslation();
   const { createId } = useServices();
-  // A comparison with the current record would revert a colleague's edit that arrives while the form is open.
-  const [initialRecord] = useState(record);
+  // A comparison with `record` would revert a colleague's edit that arrives while the form is open, and would
+  // report a number that its input shows rounded.
+  const [initialDetails] = useState(() => record && (schema.safeParse(defaultValues).data ?? record));
   const isSavedRef = useRef(false);
   const form = useForm<Values, unknown, Details>({
     defaultValues,
@@ -61,9 +62,9 @@ export function useRecordEditor<Values extends FieldValues, Details extends Fiel
   async function saveDetails(details: Details): Promise<void> {
     // The button stays pressable while the screen slides out.
     if (isSavedRef.current) return;
-    const recordId = initialRecord?.id ?? createId();
+    const recordId = record?.id ?? createId();
     if (confirmSave && !(await confirmSave(details))) return;
-    const changes = getChangedFields(initialRecord, details);
+    const changes = getChangedFields(initialDetails, details);
     if (Object.keys(changes).length > 0) saveChanges(recordId, changes);
     isSavedRef.current = true;
     allowLeaving();
