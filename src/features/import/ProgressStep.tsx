@@ -1,5 +1,4 @@
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from 'react-native-paper';
@@ -14,7 +13,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { StackScreen } from '@/components/StackScreen';
 import { sumCounts } from '@/domain/import/importCounts';
 import type { ImportPreview } from '@/domain/import/importPreview';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useSession } from '@/hooks/useSession';
 import { useServices } from '@/services/ServicesContext';
 import { getErrorCode } from '@/sync/syncContext';
@@ -32,24 +31,6 @@ const PHASE_APPEARANCES: Record<ImportRunState['phase'], Appearance> = {
   completed: { icon: 'checkmark', hue: 'success' },
 };
 
-function useStopPrompt(hasUnsentRows: boolean): void {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  usePreventRemove(hasUnsentRows, ({ data }) => {
-    void confirm({
-      icon: 'stop-circle-outline',
-      hue: 'warning',
-      title: t('importing.stopPrompt.title'),
-      body: t('importing.stopPrompt.body'),
-      confirmLabel: t('importing.stopPrompt.confirm'),
-      cancelLabel: t('importing.stopPrompt.cancel'),
-    }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
-}
-
 interface ProgressStepProps {
   fileName: string;
   preview: ImportPreview;
@@ -65,7 +46,14 @@ export function ProgressStep({ fileName, preview: { batches, rows } }: ProgressS
   const state = useSyncExternalStore(run.subscribe, run.getState);
   const { phase, batchResults } = state;
   const progress = batches.length === 0 ? 1 : batchResults.length / batches.length;
-  useStopPrompt(progress < 1);
+  useDiscardPrompt(progress < 1, {
+    icon: 'stop-circle-outline',
+    hue: 'warning',
+    title: t('importing.stopPrompt.title'),
+    body: t('importing.stopPrompt.body'),
+    confirmLabel: t('importing.stopPrompt.confirm'),
+    cancelLabel: t('importing.stopPrompt.cancel'),
+  });
   useEffect(() => {
     void run.resume();
     return run.pause;

@@ -27,7 +27,7 @@ export function SiteHistoryScreen(site: Site): ReactElement {
       <CardList
         data={history.processes}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <TaskRow process={item} today={today} />}
+        renderItem={({ item }) => <TaskRow isPropertyImplied process={item} today={today} />}
         ListHeaderComponent={<HistoryPullStatus {...history} />}
         ListEmptyComponent={
           history.pullState === 'pulled' ? (

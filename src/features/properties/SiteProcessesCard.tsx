@@ -26,7 +26,7 @@ export function SiteProcessesCard({ site }: { site: Site }): ReactElement {
       icon="time-outline"
       title={t('properties.history.title')}
       items={history.processes}
-      renderItem={(process) => <TaskRow process={process} today={today} variant="plain" />}
+      renderItem={(process) => <TaskRow isPropertyImplied process={process} today={today} variant="plain" />}
       emptyText={history.pullState === 'pulled' ? emptyText : undefined}
       showAllAction={{
         label: t('properties.history.showAll'),
