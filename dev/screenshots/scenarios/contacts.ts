@@ -13,7 +13,7 @@ export default async function captureContacts(context: ScenarioContext): Promise
   await press(t('common.tabs.properties'), 'tab');
   await press(t('contacts.title'));
   await capture('list');
-  await press(/^Amara Albrecht|^Amara Haddad/);
+  await press(/^Amara Albrecht.*Flat/);
   await capture('sheet');
   await press(t('contacts.editContact'));
   await capture('editor');

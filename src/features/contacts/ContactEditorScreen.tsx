@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup, ChoiceChip } from '@/components/ChoiceChip';
 import { ControlledTextField } from '@/components/ControlledTextField';
 import { FieldFrame } from '@/components/FieldFrame';
-import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
 import { SectionCard } from '@/components/SectionCard';
 import { SelectField } from '@/components/SelectField';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { goBack } from '@/components/StackScreen';
 import {
   CONTACT_KINDS,
   contactDetailsSchema,
@@ -23,6 +21,7 @@ import { selectRow } from '@/redux/selectors/rows';
 
 import { selectPropertyOptions, useUnitOptions } from '../processes/processOptions';
 import { optionalTextInput } from '../properties/editorInputs';
+import { EditorScreen } from '../properties/EditorScreen';
 import { MissingRecordScreen } from '../properties/MissingRecordScreen';
 import { useRecordEditor } from '../properties/useRecordEditor';
 import { saveContact } from './contactThunks';
@@ -71,73 +70,67 @@ function ContactForm({ contact, site }: ContactFormProps): ReactElement {
   }
 
   return (
-    <StackScreen
-      title={t(contact ? 'contacts.editContact' : 'contacts.newContact')}
-      hasOverlap
-      footer={<PillButton isFlexible label={t('common.save')} onPress={submitForm} />}
-    >
-      <ScrollBody>
-        <SectionCard isRaised>
-          <ControlledTextField
-            control={form.control}
-            name="name"
-            label={t('contacts.fields.name')}
-            isRequired
-            autoCapitalize="words"
-            autoCorrect={false}
-            {...getNextKeyProps('phone')}
-          />
-          <ControlledTextField
-            control={form.control}
-            name="phone"
-            label={t('contacts.fields.phone')}
-            maxLength={MAX_PHONE_LENGTH}
-            keyboardType="phone-pad"
-            {...getNextKeyProps('email')}
-          />
-          <ControlledTextField
-            control={form.control}
-            name="email"
-            label={t('contacts.fields.email')}
-            keyboardType="email-address"
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="done"
-          />
-          <FieldFrame label={t('contacts.fields.kind')}>
-            <ChipGroup role="radiogroup" aria-label={t('contacts.fields.kind')}>
-              {CONTACT_KINDS.map((value) => (
-                <ChoiceChip
-                  key={value}
-                  label={t(`terms.contactKind.${value}`)}
-                  isSelected={value === kind.value}
-                  onPress={() => kind.onChange(value)}
-                />
-              ))}
-            </ChipGroup>
-          </FieldFrame>
-        </SectionCard>
-        <SectionCard icon="business-outline" title={t('contacts.linkedTo')}>
+    <EditorScreen title={t(contact ? 'contacts.editContact' : 'contacts.newContact')} onSave={submitForm}>
+      <SectionCard isRaised>
+        <ControlledTextField
+          control={form.control}
+          name="name"
+          label={t('contacts.fields.name')}
+          isRequired
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...getNextKeyProps('phone')}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="phone"
+          label={t('contacts.fields.phone')}
+          maxLength={MAX_PHONE_LENGTH}
+          keyboardType="phone-pad"
+          {...getNextKeyProps('email')}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="email"
+          label={t('contacts.fields.email')}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <FieldFrame label={t('contacts.fields.kind')}>
+          <ChipGroup role="radiogroup" aria-label={t('contacts.fields.kind')}>
+            {CONTACT_KINDS.map((value) => (
+              <ChoiceChip
+                key={value}
+                label={t(`terms.contactKind.${value}`)}
+                isSelected={value === kind.value}
+                onPress={() => kind.onChange(value)}
+              />
+            ))}
+          </ChipGroup>
+        </FieldFrame>
+      </SectionCard>
+      <SectionCard icon="business-outline" title={t('contacts.linkedTo')}>
+        <SelectField
+          label={t('properties.property')}
+          placeholder={t('contacts.noProperty')}
+          emptyText={t('processes.editor.noProperties')}
+          options={propertyOptions}
+          selectedId={property.value}
+          onChange={changeProperty}
+        />
+        {unitOptions.length > 0 && (
           <SelectField
-            label={t('properties.property')}
-            placeholder={t('contacts.noProperty')}
-            emptyText={t('processes.editor.noProperties')}
-            options={propertyOptions}
-            selectedId={property.value}
-            onChange={changeProperty}
+            label={t('properties.unit')}
+            placeholder={t('processes.editor.wholeProperty')}
+            options={unitOptions}
+            selectedId={unit.value}
+            onChange={unit.onChange}
           />
-          {unitOptions.length > 0 && (
-            <SelectField
-              label={t('properties.unit')}
-              placeholder={t('processes.editor.wholeProperty')}
-              options={unitOptions}
-              selectedId={unit.value}
-              onChange={unit.onChange}
-            />
-          )}
-        </SectionCard>
-      </ScrollBody>
-    </StackScreen>
+        )}
+      </SectionCard>
+    </EditorScreen>
   );
 }
 

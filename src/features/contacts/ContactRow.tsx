@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ContactButtons } from '@/components/ContactButtons';
 import { InitialsTile } from '@/components/InitialsTile';
@@ -13,6 +14,9 @@ import { selectRowSyncState } from '@/redux/selectors/syncStatus';
 
 import { SyncTag } from '../shell/SyncTag';
 
+/** On a narrower screen, or with large text, the initials and both buttons leave too little width for the name. */
+const MIN_WIDTH_WITH_INITIALS = 350;
+
 interface ContactRowProps {
   contact: Contact;
   /** The site that the screen already names, and the row therefore omits. */
@@ -23,6 +27,7 @@ interface ContactRowProps {
 
 export function ContactRow({ contact, site, variant, onOpen }: ContactRowProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const property = useAppSelector((state) => selectRow(state, 'properties', contact.propertyId));
   const unit = useAppSelector((state) => selectRow(state, 'units', contact.unitId, contact.propertyId));
   const syncState = useAppSelector((state) => selectRowSyncState(state, getRowLocation('contacts', contact)));
@@ -31,7 +36,7 @@ export function ContactRow({ contact, site, variant, onOpen }: ContactRowProps):
   return (
     <ListRow
       variant={variant}
-      leading={<InitialsTile name={contact.name} />}
+      leading={width / fontScale >= MIN_WIDTH_WITH_INITIALS && <InitialsTile name={contact.name} />}
       title={contact.name}
       subtitle={property && !site.propertyId ? `${kindAndUnit}\n${property.street}` : kindAndUnit}
       trailing={<ContactButtons {...contact} />}

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ControlledTextField } from '@/components/ControlledTextField';
-import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
 import { SectionCard } from '@/components/SectionCard';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { goBack } from '@/components/StackScreen';
 import {
   formatAddress,
   getAddressKey,
@@ -27,6 +25,7 @@ import {
   optionalTextInput,
   SIGNED_NUMBER_KEYBOARD,
 } from './editorInputs';
+import { EditorScreen } from './EditorScreen';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { saveProperty } from './propertyThunks';
 import { useRecordEditor } from './useRecordEditor';
@@ -84,78 +83,75 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
   });
 
   return (
-    <StackScreen
+    <EditorScreen
       title={t(property ? 'properties.editProperty' : 'properties.newProperty')}
-      hasOverlap
-      footer={<PillButton isFlexible label={t('common.save')} onPress={submitForm} />}
+      onSave={submitForm}
     >
-      <ScrollBody>
-        <SectionCard isRaised icon="location-outline" title={t('properties.address')}>
-          <ControlledTextField
-            control={form.control}
-            name="street"
-            label={t('properties.fields.street')}
-            isRequired
-            autoCapitalize="words"
-            autoCorrect={false}
-            {...getNextKeyProps('postcode')}
-          />
-          <ControlledTextField
-            control={form.control}
-            name="postcode"
-            label={t('properties.fields.postcode')}
-            isRequired
-            maxLength={MAX_POSTCODE_LENGTH}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            keyboardType="numbers-and-punctuation"
-            {...getNextKeyProps('city')}
-          />
-          <ControlledTextField
-            control={form.control}
-            name="city"
-            label={t('properties.fields.city')}
-            isRequired
-            autoCapitalize="words"
-            {...getNextKeyProps('name')}
-          />
-        </SectionCard>
-        <SectionCard icon="business-outline" title={t('properties.details')}>
-          <ControlledTextField
-            control={form.control}
-            name="name"
-            label={t('properties.fields.name')}
-            hint={t('properties.hints.name')}
-            autoCapitalize="words"
-            {...getNextKeyProps('externalId')}
-          />
-          <ControlledTextField
-            control={form.control}
-            name="externalId"
-            label={t('properties.fields.propertyExternalId')}
-            hint={t('properties.hints.externalId')}
-            autoCapitalize="none"
-            autoCorrect={false}
-            {...getNextKeyProps('lat')}
-          />
-          <ControlledTextField
-            control={form.control}
-            name="lat"
-            label={t('properties.fields.lat')}
-            keyboardType={SIGNED_NUMBER_KEYBOARD}
-            {...getNextKeyProps('lng')}
-          />
-          <ControlledTextField
-            control={form.control}
-            name="lng"
-            label={t('properties.fields.lng')}
-            hint={t('properties.hints.coordinates')}
-            keyboardType={SIGNED_NUMBER_KEYBOARD}
-            returnKeyType="done"
-          />
-        </SectionCard>
-      </ScrollBody>
-    </StackScreen>
+      <SectionCard isRaised icon="location-outline" title={t('properties.address')}>
+        <ControlledTextField
+          control={form.control}
+          name="street"
+          label={t('properties.fields.street')}
+          isRequired
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...getNextKeyProps('postcode')}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="postcode"
+          label={t('properties.fields.postcode')}
+          isRequired
+          maxLength={MAX_POSTCODE_LENGTH}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          keyboardType="numbers-and-punctuation"
+          {...getNextKeyProps('city')}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="city"
+          label={t('properties.fields.city')}
+          isRequired
+          autoCapitalize="words"
+          {...getNextKeyProps('name')}
+        />
+      </SectionCard>
+      <SectionCard icon="business-outline" title={t('properties.details')}>
+        <ControlledTextField
+          control={form.control}
+          name="name"
+          label={t('properties.fields.name')}
+          hint={t('properties.hints.name')}
+          autoCapitalize="words"
+          {...getNextKeyProps('externalId')}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="externalId"
+          label={t('properties.fields.propertyExternalId')}
+          hint={t('properties.hints.externalId')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...getNextKeyProps('lat')}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="lat"
+          label={t('properties.fields.lat')}
+          keyboardType={SIGNED_NUMBER_KEYBOARD}
+          {...getNextKeyProps('lng')}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="lng"
+          label={t('properties.fields.lng')}
+          hint={t('properties.hints.coordinates')}
+          keyboardType={SIGNED_NUMBER_KEYBOARD}
+          returnKeyType="done"
+        />
+      </SectionCard>
+    </EditorScreen>
   );
 }
 

@@ -3,10 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ControlledTextField } from '@/components/ControlledTextField';
-import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
 import { SectionCard } from '@/components/SectionCard';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { goBack } from '@/components/StackScreen';
 import { SwitchRow } from '@/components/SwitchRow';
 import {
   DEFAULT_OCCUPIED,
@@ -29,6 +27,7 @@ import {
   optionalTextInput,
   SIGNED_NUMBER_KEYBOARD,
 } from './editorInputs';
+import { EditorScreen } from './EditorScreen';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { saveUnit } from './propertyThunks';
 import { useRecordEditor } from './useRecordEditor';
@@ -82,55 +81,52 @@ function UnitForm({ property, unit }: { property: Property; unit: Unit | undefin
   const occupied = useController({ control: form.control, name: 'occupied' }).field;
 
   return (
-    <StackScreen
+    <EditorScreen
       title={t(unit ? 'properties.editUnit' : 'properties.newUnit')}
       subtitle={property.street}
-      hasOverlap
-      footer={<PillButton isFlexible label={t('common.save')} onPress={submitForm} />}
+      onSave={submitForm}
     >
-      <ScrollBody>
-        <SectionCard isRaised>
-          <ControlledTextField
-            control={form.control}
-            name="label"
-            label={t('properties.fields.unitLabel')}
-            hint={t('properties.hints.unitLabel')}
-            isRequired
-            autoCorrect={false}
-            {...getNextKeyProps('floor')}
-          />
-          <ControlledTextField
-            control={form.control}
-            name="floor"
-            label={t('properties.fields.floor')}
-            hint={t('properties.hints.floor')}
-            keyboardType={SIGNED_NUMBER_KEYBOARD}
-            {...getNextKeyProps('areaM2')}
-          />
-          <ControlledTextField
-            control={form.control}
-            name="areaM2"
-            label={t('properties.fields.areaM2')}
-            keyboardType="decimal-pad"
-            {...getNextKeyProps('externalId')}
-          />
-          <ControlledTextField
-            control={form.control}
-            name="externalId"
-            label={t('properties.fields.unitExternalId')}
-            hint={t('properties.hints.externalId')}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="done"
-          />
-          <SwitchRow
-            label={t('properties.fields.occupied')}
-            isOn={occupied.value}
-            onChange={occupied.onChange}
-          />
-        </SectionCard>
-      </ScrollBody>
-    </StackScreen>
+      <SectionCard isRaised>
+        <ControlledTextField
+          control={form.control}
+          name="label"
+          label={t('properties.fields.unitLabel')}
+          hint={t('properties.hints.unitLabel')}
+          isRequired
+          autoCorrect={false}
+          {...getNextKeyProps('floor')}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="floor"
+          label={t('properties.fields.floor')}
+          hint={t('properties.hints.floor')}
+          keyboardType={SIGNED_NUMBER_KEYBOARD}
+          {...getNextKeyProps('areaM2')}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="areaM2"
+          label={t('properties.fields.areaM2')}
+          keyboardType="decimal-pad"
+          {...getNextKeyProps('externalId')}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="externalId"
+          label={t('properties.fields.unitExternalId')}
+          hint={t('properties.hints.externalId')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <SwitchRow
+          label={t('properties.fields.occupied')}
+          isOn={occupied.value}
+          onChange={occupied.onChange}
+        />
+      </SectionCard>
+    </EditorScreen>
   );
 }
 
