@@ -10,7 +10,8 @@ import { readRequiredRow } from '../database/readRows';
 import { prepareProcessCreation } from '../processes/prepareProcessCreation';
 import { createEventMetadata } from '../processes/processTransaction';
 import { generateProcesses } from './generateProcesses';
-import { getRevisionRef, storeSchedule } from './storeSchedule';
+import { getRevisionRef } from './scheduleRevisions';
+import { storeSchedule } from './storeSchedule';
 
 async function fetchSchedule({ database }: CommandContext, scheduleId: string): Promise<Schedule> {
   const schedule = (await database.getCollection('schedules').doc(scheduleId).get()).data();
@@ -47,7 +48,10 @@ export const scheduleHandlers: CommandHandlers<typeof scheduleCommands> = {
 
   createRoundProcess: (context, { scheduleId, revision, site, deviceTime }) =>
     runOnce(context, async (transaction) => {
-      const schedule = await readRequiredRow(transaction, getRevisionRef(context, scheduleId, revision));
+      const schedule = await readRequiredRow(
+        transaction,
+        getRevisionRef(context.database, scheduleId, revision),
+      );
       if (!canStartRound(schedule, context.caller.id) || !schedule.propertyIds.includes(site.propertyId)) {
         throw new RefusalError(
           'forbidden',

@@ -1,5 +1,3 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
-
 import { addDays, toCalendarDateIn } from '@/domain/calendarDate';
 import type { Frequency, Schedule, ScheduleSettings } from '@/domain/entities/schedule';
 import type { Language } from '@/domain/primitives';
@@ -10,6 +8,7 @@ import { readRequiredRow } from '../database/readRows';
 import { enqueueMail } from '../mail/mailOutbox';
 import { generateProcesses } from './generateProcesses';
 import { readLatestTemplate } from './prepareDate';
+import { getRevisionRef } from './scheduleRevisions';
 
 interface MailFields {
   actorName: string;
@@ -46,17 +45,6 @@ const MAIL_COMPOSERS: Record<Language, (fields: MailFields) => { subject: string
     };
   },
 };
-
-/** Each revision is retained, because a round started offline is valid under the revision that its device had. */
-export function getRevisionRef(
-  { database }: Pick<CommandContext, 'database'>,
-  scheduleId: string,
-  revision: number,
-): DocumentReference<Schedule> {
-  return database
-    .getPrivateCollection('scheduleRevisions')
-    .doc(`${scheduleId}_${revision}`) as DocumentReference<Schedule>;
-}
 
 /** Stores the next revision, and applies it to the dates after today; a new schedule includes today. */
 export async function storeSchedule(
@@ -108,7 +96,7 @@ export async function storeSchedule(
       if (assignee.id !== caller.id) enqueueMail(context, transaction, context.opId, mail);
     }
     transaction.set(scheduleRef, schedule);
-    transaction.create(getRevisionRef(context, scheduleId, schedule.revision), schedule);
+    transaction.create(getRevisionRef(database, scheduleId, schedule.revision), schedule);
     return null;
   });
   await generateProcesses(context, scheduleId);
