@@ -116,10 +116,7 @@ const en = {
   },
   run: {
     sending: { title: 'Importing', body: 'Keep Keyround open until the import is complete.' },
-    syncing: {
-      title: 'Almost done',
-      body: 'The records are being saved on this phone for use without signal.',
-    },
+    syncing: { title: 'Almost done', body: 'Saving the records on this phone for use without signal.' },
     paused: { title: 'Import paused', body: 'What has been imported so far is kept.' },
     failed: {
       title: 'Import interrupted',
@@ -269,10 +266,7 @@ const de: typeof en = {
   },
   run: {
     sending: { title: 'Import läuft', body: 'Lassen Sie Keyround geöffnet, bis der Import fertig ist.' },
-    syncing: {
-      title: 'Fast fertig',
-      body: 'Die Einträge werden für die Arbeit ohne Empfang auf diesem Telefon gespeichert.',
-    },
+    syncing: { title: 'Fast fertig', body: 'Die Einträge werden auf diesem Telefon gespeichert.' },
     paused: { title: 'Import pausiert', body: 'Was bereits importiert ist, bleibt erhalten.' },
     failed: {
       title: 'Import unterbrochen',
