@@ -50,6 +50,28 @@ function isPermanentRejection(error: unknown): boolean {
   return responseCode >= 500 && code !== 'EAUTH';
 }
 
+/** Rejects if a later attempt can succeed. */
+export async function deliverQueuedMail(
+  dependencies: Dependencies,
+  orgId: string,
+  mailRef: DocumentReference,
+): Promise<void> {
+  const queuedMail = await acquireLease(mailRef);
+  if (!queuedMail?.mail) return;
+  try {
+    await sendMail(dependencies, orgId, queuedMail.senderName, queuedMail.mail);
+  } catch (error) {
+    if (!isPermanentRejection(error)) {
+      await mailRef.update({ leaseExpiresAt: 0 });
+      throw error;
+    }
+    await mailRef.update({ state: 'failed', mail: null });
+    logError(`The SMTP server rejected the mail at path (${mailRef.path})`, error);
+    return;
+  }
+  await mailRef.update({ state: 'sent', mail: null });
+}
+
 /** Sends each mail of the outbox. A thrown error makes the platform retry with backoff for up to 24 hours. */
 export function createMailTrigger(dependencies: Dependencies): unknown {
   return onDocumentCreated(
@@ -60,22 +82,7 @@ export function createMailTrigger(dependencies: Dependencies): unknown {
       memory: '1GiB',
       concurrency: 8,
     },
-    async (event) => {
-      const mailRef = dependencies.firestore.doc(event.document);
-      const queuedMail = await acquireLease(mailRef);
-      if (!queuedMail?.mail) return;
-      try {
-        await sendMail(dependencies, event.params.orgId, queuedMail.senderName, queuedMail.mail);
-      } catch (error) {
-        if (!isPermanentRejection(error)) {
-          await mailRef.update({ leaseExpiresAt: 0 });
-          throw error;
-        }
-        await mailRef.update({ state: 'failed', mail: null });
-        logError(`The SMTP server rejected the mail at path (${mailRef.path})`, error);
-        return;
-      }
-      await mailRef.update({ state: 'sent', mail: null });
-    },
+    ({ params, document }) =>
+      deliverQueuedMail(dependencies, params.orgId, dependencies.firestore.doc(document)),
   );
 }
