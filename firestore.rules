@@ -138,19 +138,22 @@ service cloud.firestore {
             return value == null || value is bool || value is number || isText(value, 10000);
           }
 
-          // Rules have no loops, so the list is padded to the maximum of 8 properties.
-          function areScalars(values) {
-            let items = values.concat([null, null, null, null, null, null, null, null]);
-            return values.size() <= 8
+          function isBoundedList(options) {
+            return options.size() <= 100 && isText(options.join(''), 20000);
+          }
+
+          // Rules have no loops, so the values are padded to the maximum of 8 properties.
+          function isBoundedMap(properties) {
+            let items = properties.values().concat([null, null, null, null, null, null, null, null]);
+            return properties.size() <= 8
+              && isText(properties.keys().join(''), 200)
               && isScalar(items[0]) && isScalar(items[1]) && isScalar(items[2]) && isScalar(items[3])
               && isScalar(items[4]) && isScalar(items[5]) && isScalar(items[6]) && isScalar(items[7]);
           }
 
           // The server validates each value against its field on Submit. This only bounds its size.
           function isBoundedValue(value) {
-            return isScalar(value)
-              || (value is list && value.size() <= 100 && isText(value.join(''), 20000))
-              || (value is map && isText(value.keys().join(''), 200) && areScalars(value.values()));
+            return isScalar(value) || (value is list && isBoundedList(value)) || (value is map && isBoundedMap(value));
           }
 
           function isValidFieldValue(fieldValue) {

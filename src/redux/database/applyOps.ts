@@ -9,20 +9,22 @@ import type { Aggregate, RowsById } from './aggregate';
 import { isInHistory, type LocalTable, type SyncOp } from './syncOp';
 
 /** Memoized, so that a row keeps its reference while other rows of its aggregate change. */
-const applyOp = weakMapMemoize((syncOp: SyncOp, row: SyncedRow | undefined): SyncedRow | undefined => {
-  const { id, actorId, command, payload, logEntry, createdAt } = syncOp;
-  const process = syncOp.table === 'processes' ? (row as Process | undefined) : undefined;
-  if (isInHistory(syncOp, process)) return process;
-  if (process && logEntry) {
-    const event = { ...logEntry, id, actorId, deviceTime: createdAt, serverTime: null };
-    return { ...process, history: [...process.history, event] } as Process;
-  }
-  if (command?.name !== 'changeProcess') return { ...row, ...payload } as SyncedRow;
+const applyOp = weakMapMemoize(
+  (syncOp: SyncOp, row: SyncedRow | undefined): SyncedRow | Process | undefined => {
+    const { id, actorId, command, payload, logEntry, createdAt } = syncOp;
+    const process = syncOp.table === 'processes' ? (row as Process | undefined) : undefined;
+    if (isInHistory(syncOp, process)) return process;
+    if (process && logEntry) {
+      const event = { ...logEntry, id, actorId, deviceTime: createdAt, serverTime: null };
+      return { ...process, history: [...process.history, event] };
+    }
+    if (command?.name !== 'changeProcess') return { ...row, ...payload } as SyncedRow;
 
-  const { change, deviceTime } = command.input;
-  if (!process || getStateRefusal(process, change)) return process;
-  return applyChange(process, change, { id, actorId, deviceTime, serverTime: null });
-});
+    const { change, deviceTime } = command.input;
+    if (!process || getStateRefusal(process, change)) return process;
+    return applyChange(process, change, { id, actorId, deviceTime, serverTime: null });
+  },
+);
 
 /** Returns the server row with the queued ops applied, also if it is deleted. */
 export function getRow<Table extends LocalTable>(
