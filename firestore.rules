@@ -152,8 +152,10 @@ service cloud.firestore {
           }
 
           // The server validates each value against its field on Submit. This only bounds its size.
-          function isBoundedValue(value) {
-            return isScalar(value) || (value is list && isBoundedList(value)) || (value is map && isBoundedMap(value));
+          function hasBoundedValue(fieldValue) {
+            return isScalar(fieldValue.value)
+              || (fieldValue.value is list && isBoundedList(fieldValue.value))
+              || (fieldValue.value is map && isBoundedMap(fieldValue.value));
           }
 
           function isValidFieldValue(fieldValue) {
@@ -165,7 +167,7 @@ service cloud.firestore {
               && fieldValue.deleted == false
               && (fieldValue.capturedLat == null || fieldValue.capturedLat is number)
               && (fieldValue.capturedLng == null || fieldValue.capturedLng is number)
-              && isBoundedValue(fieldValue.value);
+              && hasBoundedValue(fieldValue);
           }
 
           allow read: if canReadProcess();
