@@ -40,9 +40,10 @@ export function createChangeOp(
   services: Services,
   processId: string,
   change: ProcessChange,
+  deviceTime: number = services.clock.getTime(),
 ): SyncOp {
   return createCommandOp(state, services, {
-    command: { name: 'changeProcess', input: { processId, change, deviceTime: services.clock.getTime() } },
+    command: { name: 'changeProcess', input: { processId, change, deviceTime } },
     table: 'processes',
     payload: { id: processId },
     dependsOn: change.type === 'set_contacts' ? change.contactIds : [],
