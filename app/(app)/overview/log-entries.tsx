@@ -1,0 +1,1 @@
+export { LogEntriesRoute as default } from '@/features/overview/log/LogRoutes';

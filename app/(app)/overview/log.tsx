@@ -1,0 +1,1 @@
+export { LogQueryRoute as default } from '@/features/overview/log/LogRoutes';
