@@ -5,6 +5,7 @@ import { listStarterTemplates } from '@/domain/templates/starters';
 import type { AdminServices } from '../../functions/src/initializeAdmin';
 import { createPortfolio } from './demo/portfolio';
 import { PROCESS_PLANS, type DemoTemplateId } from './demo/processPlans';
+import { seedDemoDefects } from './demo/seedDemoDefects';
 import { seedPlannedProcess } from './demo/seedPlannedProcess';
 import { SMOKE_ALARM_TEMPLATE } from './demo/smokeAlarmTemplate';
 import { createProcessEntries, createShiftEntries } from './demo/timeEntries';
@@ -46,5 +47,6 @@ export async function seedDemoCompany(
       ...createShiftEntries(users.secondWorker.id),
     ]),
   ]);
+  await seedDemoDefects(seeded, processLists.flat());
   return seeded;
 }

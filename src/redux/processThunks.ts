@@ -43,7 +43,11 @@ export function changeProcess(
     const refusal = process ? getChangeRefusal(process, change, selectCurrentUser(state)) : 'not_found';
     if (refusal)
       throw new RefusalError(refusal, `change.type (${change.type}) is invalid for processId (${processId})`);
-    dispatch(opsEnqueued([createChangeOp(state, services, processId, change)]));
+    const ops =
+      change.type === 'start'
+        ? createStartOps(state, services, processId)
+        : [createChangeOp(state, services, processId, change)];
+    dispatch(opsEnqueued(ops));
   };
 }
 

@@ -1,9 +1,10 @@
+import { createChecklistItem } from '@/domain/forms/values';
 import type { ProcessStatus } from '@/domain/processes/process';
 import type { StarterId } from '@/domain/templates/starters';
 
 import type { LoginName } from '../../testLogins';
 import type { PictureFile } from '../pictures';
-import type { SampleValues } from '../samples/sample';
+import { createDefectItem, type SampleValues } from '../samples/sample';
 import type { DemoPartnerId, DemoPropertyId } from './portfolio';
 
 export type DemoTemplateId = StarterId | 'smokeAlarms';
@@ -34,6 +35,11 @@ export interface ProcessPlan {
 const MOVE_IN_VALUES: SampleValues = {
   occasion: 'Move-in',
   forwardingAddress: null,
+  'rooms.kitchen.roomCondition.2': createDefectItem('cosmetic', 'One cracked tile in front of the oven'),
+  'rooms.bathroom.roomCondition.9': createChecklistItem('ok'),
+  'rooms.livingRoom.roomCondition.0': createChecklistItem('ok'),
+  'keys.letterbox.keyCount': 2,
+  'keys.letterbox.missingKeyCount': 0,
   tenantWork: null,
   tenantWorkDeadline: null,
   tenantObjections: null,

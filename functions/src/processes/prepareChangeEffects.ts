@@ -1,7 +1,11 @@
 import type { ProcessChange } from '@/domain/processes/events';
 import type { Process } from '@/domain/processes/process';
 
-import { prepareApprovalRecords, prepareDangerMail } from '../defects/processHooks';
+import {
+  prepareApprovalRecords,
+  prepareConditionWithdrawal,
+  prepareDangerMail,
+} from '../defects/processHooks';
 import { prepareAssigneeMail } from './prepareAssigneeMail';
 import { prepareMeterReadings } from './prepareMeterReadings';
 import { validateAssignee, validateContacts } from './prepareProcessCreation';
@@ -59,6 +63,8 @@ export async function prepareChangeEffects(
       return [
         await prepareAssigneeMail(processTransaction, { type: 'returned', comment: change.comment }, opId),
       ];
+    case 'delete':
+      return [await prepareConditionWithdrawal(processTransaction)];
     default:
       return [];
   }

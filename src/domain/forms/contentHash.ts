@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
+import { listDefectChecks } from '../defects/defectChecks';
 import type { Attachment } from '../entities/attachment';
 import { listFormPhotos } from './formAttachments';
 import { resolveForm, type FieldGroup } from './resolveForm';
@@ -21,8 +22,8 @@ function canonicalizeValue(value: FormValue | undefined): unknown {
 }
 
 /**
- * Returns the SHA-256 of what a signature confirms: the visible non-signature answers and photos. Stored
- * signatures hold this hash, so its input format must not change.
+ * Returns the SHA-256 of what a signature confirms: the visible non-signature answers, the checks of earlier
+ * defects, and the photos. Stored signatures hold this hash, so its input format must not change.
  */
 export function computeContentHash(
   schema: FormSchema,
@@ -31,6 +32,7 @@ export function computeContentHash(
 ): string {
   const answers = resolveForm(schema, values)
     .flatMap(({ groups }) => groups.flatMap(listHashedKeys))
+    .concat(listDefectChecks(values).map(({ valueKey }) => valueKey))
     .filter((valueKey) => !isEmptyValue(values[valueKey]))
     .map((valueKey) => [valueKey, canonicalizeValue(values[valueKey])]);
   const photos = listFormPhotos(schema, values, attachments).map((photo) => [

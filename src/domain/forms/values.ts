@@ -39,6 +39,14 @@ export const defectRowSchema = z.object({
 });
 export type DefectRow = z.infer<typeof defectRowSchema>;
 
+export const DEFECT_OUTCOMES = ['still_there', 'fixed'] as const;
+
+/** The answer about an earlier defect. It repeats the defect as shown on site, whose record can change later. */
+export const defectCheckSchema = defectRowSchema
+  .pick({ description: true, severity: true })
+  .extend({ outcome: z.enum(DEFECT_OUTCOMES), location: textSchema, reportedAt: timestampSchema });
+export type DefectCheck = z.infer<typeof defectCheckSchema>;
+
 export const meterReadingSchema = z.object({
   meterType: z.enum(METER_TYPES),
   serialNumber: shortTextSchema,
@@ -79,6 +87,7 @@ export type FormValue =
   | SectionInstance
   | ChecklistItem
   | DefectRow
+  | DefectCheck
   | MeterReading
   | Signature
   | GpsResult;

@@ -5,6 +5,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { SectionCard } from '@/components/SectionCard';
+import { listDefectChecks } from '@/domain/defects/defectChecks';
 import { canRecordDefects, listFormDefects, sortBySeverity } from '@/domain/forms/formDefects';
 import { isImpreciseLocation, listFormWarnings, type FormWarning } from '@/domain/forms/formWarnings';
 import type { Process } from '@/domain/processes/process';
@@ -27,6 +28,7 @@ export function FindingsCard({ process }: { process: Process }): ReactElement | 
   const values = useSnapshot((snapshot) => snapshot.values);
   const defects = sortBySeverity(listFormDefects(template.schema, values));
   const warnings = listFormWarnings(template.schema, values);
+  const hasRemainingDefects = listDefectChecks(values).some(({ outcome }) => outcome === 'still_there');
   const submitGps = process.history.findLast((event) => event.type === 'submit')?.gps;
   const impreciseGps = submitGps && isImpreciseLocation(submitGps) ? submitGps : null;
 
@@ -37,7 +39,7 @@ export function FindingsCard({ process }: { process: Process }): ReactElement | 
 
   if (defects.length === 0 && warnings.length === 0 && !impreciseGps) {
     // An unfinished form, or one that describes damage only as text, has no findings although it may have defects.
-    return submitGps && canRecordDefects(template.schema) ? (
+    return submitGps && canRecordDefects(template.schema) && !hasRemainingDefects ? (
       <Notice icon="checkmark-circle" hue="success" title={t('forms.findings.none')} />
     ) : null;
   }

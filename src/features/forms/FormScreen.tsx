@@ -10,6 +10,7 @@ import { useToast } from '@/hooks/useToast';
 import { saveAnswers } from '@/redux/processThunks';
 import { selectFormValues, selectSiteLabel } from '@/redux/selectors/processes';
 
+import { PreviousConditionNotice } from '../previousCondition/PreviousAnswers';
 import { ExportButton } from '../processes/ExportButton';
 import { ProcessGate, type LoadedProcess } from '../processes/ProcessGate';
 import { ProcessNotices } from '../processes/ProcessNotices';
@@ -74,6 +75,7 @@ function FormLayout({ process, template, startsAtErrors }: ProcessFormProps): Re
           <Column gap="md">
             <ProcessNotices process={process} />
             {isReadOnly && <FindingsCard process={process} />}
+            <PreviousConditionNotice />
             {/* Adds one gap below the header, and none if the header is empty. */}
             <View />
           </Column>

@@ -1,3 +1,5 @@
+import { getDefectCheckKey, listDefectChecks } from '@/domain/defects/defectChecks';
+import type { OpenDefect } from '@/domain/entities/processContext';
 import { resolveForm, type FieldGroup, type ResolvedField } from '@/domain/forms/resolveForm';
 import type { FieldDef, FormSchema, SectionDef } from '@/domain/forms/schema';
 import type { FormValues } from '@/domain/forms/values';
@@ -30,7 +32,7 @@ export type FormRow =
       cardTitle: string;
     }
   | { type: 'cardHeader'; key: string; section: SectionDef; cardTitle: string }
-  | { type: 'cardFooter'; key: string }
+  | { type: 'cardFooter' | 'defectCheckHeader' | 'defectCheck'; key: string }
   | {
       type: 'repeatableHeader' | 'repeatableFooter';
       key: string;
@@ -84,8 +86,26 @@ function listCardRows(section: SectionDef, { instance, fields }: FieldGroup): Fo
   ];
 }
 
-export function listFormRows(schema: FormSchema, values: FormValues): FormRow[] {
-  return resolveForm(schema, values).flatMap(({ section, groups }): FormRow[] => {
+/** An answered defect keeps its row after it has left `openDefects`, because the answer is signed and printed. */
+function listDefectCheckRows(values: FormValues, openDefects: readonly OpenDefect[]): FormRow[] {
+  const valueKeys = new Set([
+    ...openDefects.map(({ id }) => getDefectCheckKey(id)),
+    ...listDefectChecks(values).map(({ valueKey }) => valueKey),
+  ]);
+  if (valueKeys.size === 0) return [];
+  return [
+    { type: 'defectCheckHeader', key: '/defectChecks' },
+    ...[...valueKeys].map((key): FormRow => ({ type: 'defectCheck', key })),
+    { type: 'cardFooter', key: '/defectChecks/footer' },
+  ];
+}
+
+export function listFormRows(
+  schema: FormSchema,
+  values: FormValues,
+  openDefects: readonly OpenDefect[] = [],
+): FormRow[] {
+  const sectionRows = resolveForm(schema, values).flatMap(({ section, groups }): FormRow[] => {
     const cardRows = groups.flatMap((group) => listCardRows(section, group));
     if (!section.isRepeatable) return cardRows;
     return [
@@ -94,4 +114,5 @@ export function listFormRows(schema: FormSchema, values: FormValues): FormRow[] 
       { type: 'repeatableFooter', key: `${section.key}/footer`, section, instanceCount: groups.length },
     ];
   });
+  return [...listDefectCheckRows(values, openDefects), ...sectionRows];
 }

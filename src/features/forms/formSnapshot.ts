@@ -3,12 +3,13 @@ import { shallowEqual } from 'react-redux';
 
 import type { Attachment } from '@/domain/entities/attachment';
 import type { Meter } from '@/domain/entities/meter';
+import type { ProcessContext } from '@/domain/entities/processContext';
 import type { TemplateContent } from '@/domain/entities/template';
 import type { ValidationCode } from '@/domain/forms/validateAnswer';
 import { validateForm } from '@/domain/forms/validateForm';
 import type { FormValue, FormValues } from '@/domain/forms/values';
 import type { RootState } from '@/redux/rootReducer';
-import { selectMeters, selectProcess } from '@/redux/selectors/processes';
+import { selectMeters, selectProcess, selectProcessContext } from '@/redux/selectors/processes';
 import { selectChildRows } from '@/redux/selectors/rows';
 
 import { listCardProgress, type CardProgress } from './formProgress';
@@ -27,6 +28,7 @@ export interface FormSource {
 export interface FormSnapshot {
   values: FormValues;
   meters: readonly Meter[];
+  context: ProcessContext | undefined;
   errors: ReadonlyMap<string, ValidationCode>;
   /** `rows` and `progress` keep their reference while their content is unchanged. */
   rows: readonly FormRow[];
@@ -49,15 +51,20 @@ export function createSnapshotSelector({
   const getRows = lruMemoize(listFormRows, { resultEqualityCheck: haveEqualItems });
   const getProgress = lruMemoize(listCardProgress, { resultEqualityCheck: haveEqualItems });
   const getSnapshot = lruMemoize(
-    (values: FormValues, attachments: readonly Attachment[], meters: readonly Meter[]) => {
-      const rows = getRows(schema, values);
+    (
+      values: FormValues,
+      attachments: readonly Attachment[],
+      meters: readonly Meter[],
+      context?: ProcessContext,
+    ) => {
+      const rows = getRows(schema, values, context?.openDefects);
       const errors = new Map(
         validateForm(schema, values, { attachments, meters, isGpsRequired }).map(({ key, code }) => [
           key,
           code,
         ]),
       );
-      return { values, meters, errors, rows, progress: getProgress(rows, errors) };
+      return { values, meters, context, errors, rows, progress: getProgress(rows, errors) };
     },
   );
   return (state) => {
@@ -67,6 +74,7 @@ export function createSnapshotSelector({
       selectValues(state),
       selectChildRows(state, 'attachments', process.id),
       selectMeters(state, process),
+      selectProcessContext(state, process.id),
     );
   };
 }

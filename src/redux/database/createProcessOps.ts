@@ -1,12 +1,13 @@
 import type { CommandCall } from '@/domain/commands';
 import type { FormValue } from '@/domain/forms/values';
+import { createInstanceValues } from '@/domain/previousCondition/previousCondition';
 import type { ProcessChange } from '@/domain/processes/events';
 import { createProcess, type NewProcess, type Process } from '@/domain/processes/process';
 import { RefusalError } from '@/domain/refusal';
 import type { Services } from '@/services';
 
 import type { RootState } from '../rootReducer';
-import { selectEditRefusal, selectProcess } from '../selectors/processes';
+import { selectEditRefusal, selectInitialCondition, selectProcess } from '../selectors/processes';
 import { selectCurrentUser } from '../selectors/session';
 import { createCommandOp, createWriteOp } from './createOps';
 import type { SyncOp } from './syncOp';
@@ -51,14 +52,21 @@ export function createChangeOp(
 }
 
 /**
- * Returns the Start op that must precede an edit or a Submit, unless the process is in progress. Throws
+ * Returns the ops of the Start that must precede an edit or a Submit, unless the process is in progress. Throws
  * `RefusalError` if the user cannot edit the process.
  */
 export function createStartOps(state: RootState, services: Services, processId: string): SyncOp[] {
   const refusal = selectEditRefusal(state, processId);
   if (refusal) throw new RefusalError(refusal, `processId (${processId}) is not editable`);
-  const isStarted = selectProcess(state, processId)?.status === 'in_progress';
-  return isStarted ? [] : [createChangeOp(state, services, processId, { type: 'start' })];
+  if (selectProcess(state, processId)?.status === 'in_progress') return [];
+  const condition = selectInitialCondition(state, processId);
+  return [
+    createChangeOp(state, services, processId, { type: 'start' }),
+    ...createValueOps(state, services, processId, condition ? createInstanceValues(condition) : {}).map(
+      // The earliest `updatedAt` loses against any edit, such as the removal of a room on another device.
+      (syncOp) => ({ ...syncOp, payload: { ...syncOp.payload, updatedAt: 0 } }),
+    ),
+  ];
 }
 
 export function createValueOps(

@@ -1,9 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Meter } from '@/domain/entities/meter';
+import { PROCESS_CONTEXT_ID, type ProcessContext } from '@/domain/entities/processContext';
 import { getTemplateVersionId, type FormTemplate } from '@/domain/entities/template';
 import { validateForm, type ValidationError } from '@/domain/forms/validateForm';
 import { toFormValues, type FormValues } from '@/domain/forms/values';
+import { createInstanceValues, type PreviousCondition } from '@/domain/previousCondition/previousCondition';
 import type { Process } from '@/domain/processes/process';
 import { getEditRefusal, type EditRefusal } from '@/domain/processes/transitions';
 
@@ -65,10 +67,28 @@ export function selectContentState(state: RootState, processId: string): 'curren
   return contentSyncedAt === undefined && serverProcess.startedAt !== null ? 'missing' : 'outdated';
 }
 
+export function selectProcessContext(state: RootState, processId: string): ProcessContext | undefined {
+  return selectRow(state, 'context', PROCESS_CONTEXT_ID, processId);
+}
+
+/** Until a process starts, its form shows the section instances of this condition. Starting stores them. */
+export function selectInitialCondition(state: RootState, processId: string): PreviousCondition | undefined {
+  const condition = selectProcessContext(state, processId)?.previousCondition;
+  return condition && selectProcess(state, processId)?.startedAt === null ? condition : undefined;
+}
+
 const getFormValues = weakMapMemoize(toFormValues);
+const addInitialInstances = weakMapMemoize(
+  (values: FormValues, condition: PreviousCondition): FormValues => ({
+    ...createInstanceValues(condition),
+    ...values,
+  }),
+);
 
 export function selectFormValues(state: RootState, processId: string): FormValues {
-  return getFormValues(selectChildRows(state, 'fieldValues', processId));
+  const values = getFormValues(selectChildRows(state, 'fieldValues', processId));
+  const condition = selectInitialCondition(state, processId);
+  return condition ? addInitialInstances(values, condition) : values;
 }
 
 const filterMetersByUnit = weakMapMemoize((meters: readonly Meter[], unitId: string | null) =>

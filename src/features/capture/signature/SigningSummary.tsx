@@ -19,6 +19,7 @@ import { FindingsCard } from '../../forms/FindingsCard';
 import { useSnapshot } from '../../forms/FormContext';
 import { FormHost, FormList } from '../../forms/FormHost';
 import type { FormSource } from '../../forms/formSnapshot';
+import { PreviousConditionNotice } from '../../previousCondition/PreviousAnswers';
 import type { LoadedField } from '../FieldGate';
 
 interface SigningSummaryProps extends LoadedField {
@@ -71,6 +72,7 @@ function SummaryHeader({ process, template, hasChanged }: SigningSummaryProps): 
         />
       )}
       <FindingsCard process={process} />
+      <PreviousConditionNotice />
     </Column>
   );
 }

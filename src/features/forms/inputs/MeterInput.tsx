@@ -16,6 +16,7 @@ import {
 } from '@/domain/forms/values';
 import { useFormatters } from '@/hooks/useFormatters';
 
+import { usePreviousAnswers } from '../../previousCondition/usePreviousAnswers';
 import { useSnapshot } from '../FormContext';
 import type { InputProps } from './inputProps';
 import { findImpliedMeter, MeterChoice } from './MeterChoice';
@@ -27,9 +28,11 @@ export function MeterInput({ row, frame, value, onChange }: InputProps): ReactEl
   const { t } = useTranslation();
   const { formatDate, formatDecimal } = useFormatters();
   const meters = useSnapshot((snapshot) => snapshot.meters);
-  const impliedMeter = findImpliedMeter(row.cardTitle, meters);
+  const [previousAnswer] = usePreviousAnswers(row);
+  const impliedMeter =
+    parseValue(meterReadingSchema, previousAnswer?.value) ?? findImpliedMeter(row.cardTitle, meters);
   const answer =
-    parseValue(meterReadingSchema, value) ?? (impliedMeter && { ...UNREAD_METER, ...impliedMeter });
+    parseValue(meterReadingSchema, value) ?? (impliedMeter && { ...impliedMeter, ...UNREAD_METER });
   const previousMeter = answer && findPreviousMeter(meters, answer);
   const isLower =
     answer !== null && isLowerReading({ ...answer, previousReading: previousMeter?.reading ?? null });

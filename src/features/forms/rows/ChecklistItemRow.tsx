@@ -20,6 +20,7 @@ import { useServices } from '@/services/ServicesContext';
 import { createStylesHook } from '@/theme';
 import { RATING_APPEARANCES } from '@/theme/appearances';
 
+import { PreviousAnswers } from '../../previousCondition/PreviousAnswers';
 import { useAnswer, useFormController, useVisibleError } from '../FormContext';
 import type { AnswerRow } from '../formRows';
 import { FormPhotos } from '../inputs/MediaInputs';
@@ -112,6 +113,7 @@ export function ChecklistItemRow({ row }: { row: AnswerRow }): ReactElement {
           <RatingControls row={row} item={item} onChange={saveValue} />
         )}
       </Row>
+      <PreviousAnswers row={row} value={value} />
       {item?.rating === 'defect' ? (
         <Column gap="md" style={styles.defect}>
           {isReadOnly ? (

@@ -10,6 +10,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { formatAnswer } from '@/i18n/formatAnswer';
 import { SIZES } from '@/theme/spacing';
 
+import { PreviousAnswers } from '../../previousCondition/PreviousAnswers';
 import { useAnswer, useFormController, useVisibleError } from '../FormContext';
 import type { AnswerRow } from '../formRows';
 import { DateInput, TextInput, YesNoInput } from '../inputs/BasicInputs';
@@ -74,12 +75,15 @@ export function FieldRow({ row }: { row: AnswerRow }): ReactElement {
   const error = useVisibleError(row.field, row.key);
   const FieldComponent = FIELD_COMPONENTS[row.field.type][isReadOnly ? 'readOnly' : 'editable'];
   return (
-    <FieldComponent
-      row={row}
-      frame={{ label: row.label, isRequired: row.field.required && !isReadOnly, error }}
-      value={value}
-      onChange={saveValue}
-    />
+    <>
+      <FieldComponent
+        row={row}
+        frame={{ label: row.label, isRequired: row.field.required && !isReadOnly, error }}
+        value={value}
+        onChange={saveValue}
+      />
+      <PreviousAnswers row={row} value={value} />
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { createStylesHook } from '@/theme';
 
+import { DefectCheckHeader, DefectCheckRow } from '../../defects/DefectCheckRow';
 import type { FormRow } from '../formRows';
 import { CardHeader } from './CardHeader';
 import { ChecklistItemRow } from './ChecklistItemRow';
@@ -20,6 +21,18 @@ function UnmemoizedRowView({ row }: { row: FormRow }): ReactElement {
       return (
         <View style={[styles.cardPart, styles.cardTop]}>
           <CardHeader cardKey={row.key} title={row.cardTitle} section={row.section} />
+        </View>
+      );
+    case 'defectCheckHeader':
+      return (
+        <View style={[styles.cardPart, styles.cardTop]}>
+          <DefectCheckHeader />
+        </View>
+      );
+    case 'defectCheck':
+      return (
+        <View style={styles.cardPart}>
+          <DefectCheckRow valueKey={row.key} />
         </View>
       );
     case 'field':
