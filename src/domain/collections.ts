@@ -20,3 +20,18 @@ export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) =
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((candidate) => candidate !== item) : [...items, item];
 }
+
+/** Of rows with the same ID, the last one is kept. The key type allows a lookup by a nullable reference. */
+export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string | null, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export function insertItem<Item>(items: readonly Item[], index: number, item: Item): Item[] {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}
+
+/** Returns a copy in which `item` has `targetIndex`. */
+export function moveItem<Item>(items: readonly Item[], item: Item, targetIndex: number): Item[] {
+  const otherItems = items.filter((candidate) => candidate !== item);
+  return insertItem(otherItems, targetIndex, item);
+}

@@ -1,11 +1,10 @@
-import { MAX_EMAILS_PER_HOUR } from '@/domain/limits';
 import type { ProcessEvent } from '@/domain/processes/events';
 import { canReadProcess } from '@/domain/processes/process';
 import { RefusalError } from '@/domain/refusal';
 
 import { runOnce, type CommandContext } from '../commands/commandContext';
-import { consumeRateLimit } from '../database/rateLimit';
 import { readRequiredRow } from '../database/readRows';
+import { consumeMailLimit } from '../mail/consumeMailLimit';
 import { enqueueMail, type Mail, type MailAddress } from '../mail/mailOutbox';
 import { createEventMetadata, type ProcessTransaction } from '../processes/processTransaction';
 
@@ -35,7 +34,7 @@ export function mailProcessContacts(
   { processId, contactIds, deviceTime }: { processId: string; contactIds: string[]; deviceTime: number },
   composeMail: (processTransaction: ProcessTransaction) => Promise<ContactMail>,
 ): Promise<null> {
-  const { firestore, database, caller, opId } = context;
+  const { database, caller, opId } = context;
   return runOnce(context, async (transaction) => {
     const processRef = database.getCollection('processes').doc(processId);
     const process = await readRequiredRow(transaction, processRef);
@@ -49,11 +48,7 @@ export function mailProcessContacts(
       [...new Set(contactIds)].map((contactId) => readRecipient(processTransaction, contactId)),
     );
     const { mail, logEntry } = await composeMail(processTransaction);
-    await consumeRateLimit(firestore, transaction, {
-      subject: `mail:${caller.id}`,
-      maxCountPerHour: MAX_EMAILS_PER_HOUR,
-      requestedCount: recipients.length,
-    });
+    await consumeMailLimit(context, transaction, recipients.length);
 
     const replyTo = { name: caller.name, address: caller.email };
     for (const [recipientIndex, to] of recipients.entries()) {

@@ -50,7 +50,7 @@ const de: typeof en = {
   openApp: 'Keyround öffnen',
 };
 
-export const PASSWORD_PAGE_TEXTS: Record<Language, typeof en> = { en, de };
+const PASSWORD_PAGE_TEXTS: Record<Language, typeof en> = { en, de };
 
 function renderPasswordInput(name: string, label: string): Html {
   return html`<label>

@@ -1,25 +1,17 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserChanges, userCommands } from '@/domain/commands/userCommands';
-import { MAX_EMAILS_PER_HOUR } from '@/domain/limits';
 import { RefusalError } from '@/domain/refusal';
 import { isActiveAdmin, isLastActiveAdmin } from '@/domain/userStatus';
 
 import { runOnce, type CommandContext, type CommandHandlers } from '../commands/commandContext';
-import { consumeRateLimit } from '../database/rateLimit';
 import { readRequiredRow, readRows } from '../database/readRows';
+import { consumeMailLimit } from '../mail/consumeMailLimit';
 import { setClaims } from '../session/setClaims';
 import { getBindingRef } from './identityBindings';
 import { revokePasswordTokens } from './passwordLinks';
 import { enqueuePasswordMail } from './passwordMail';
 import { prepareInvitation } from './prepareInvitation';
-
-function consumeMailLimit({ firestore, caller }: CommandContext, transaction: Transaction): Promise<void> {
-  return consumeRateLimit(firestore, transaction, {
-    subject: `mail:${caller.id}`,
-    maxCountPerHour: MAX_EMAILS_PER_HOUR,
-  });
-}
 
 async function applyUserChanges(
   { firestore, database }: CommandContext,

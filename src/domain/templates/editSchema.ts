@@ -1,12 +1,9 @@
+import { insertItem } from '../collections';
 import type { FieldDef, FormSchema, SectionDef } from '../forms/schema';
 
 // Each function returns a new schema. None changes an existing key, so keys are stable across versions.
 
 export type Direction = -1 | 1;
-
-export function insertItem<Item>(items: readonly Item[], index: number, item: Item): Item[] {
-  return [...items.slice(0, index), item, ...items.slice(index)];
-}
 
 /** Replaces the item with the same key, or else appends `item`. */
 function upsertItem<Item extends { key: string }>(items: readonly Item[], item: Item): Item[] {

@@ -7,7 +7,7 @@ import { canReadSection, isPossibleAnswer, type Condition } from './conditions';
 import { hasOptions, listFields } from './templateContent';
 
 /** A version is one Firestore document and one record in device storage. */
-export const MAX_TEMPLATE_BYTES = 250_000;
+const MAX_TEMPLATE_BYTES = 250_000;
 
 /** The other types record evidence of one site. */
 const SHAREABLE_TYPES: readonly FieldType[] = [

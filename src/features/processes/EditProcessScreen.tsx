@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { EditorScreen } from '@/components/EditorScreen';
+import { goBack } from '@/components/StackScreen';
 import type { ProcessChange } from '@/domain/processes/events';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -49,29 +48,20 @@ function EditProcessForm({ process, template }: LoadedProcess): ReactElement {
   });
 
   return (
-    <StackScreen
+    <EditorScreen
       title={t('processes.actions.edit')}
       subtitle={template.title}
-      hasOverlap
-      footer={
-        <PillButton
-          isFlexible
-          label={t('common.save')}
-          isDisabled={isSubmitSuccessful}
-          onPress={submitForm}
-        />
-      }
+      isSubmitDisabled={isSubmitSuccessful}
+      onSubmit={submitForm}
     >
-      <ScrollBody>
-        <FormProvider {...form}>
-          <AssignmentCard
-            propertyId={process.propertyId}
-            unitId={process.unitId}
-            isAssigneeRequired={process.assigneeId !== null}
-          />
-        </FormProvider>
-      </ScrollBody>
-    </StackScreen>
+      <FormProvider {...form}>
+        <AssignmentCard
+          propertyId={process.propertyId}
+          unitId={process.unitId}
+          isAssigneeRequired={process.assigneeId !== null}
+        />
+      </FormProvider>
+    </EditorScreen>
   );
 }
 

@@ -4,12 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EditorScreen } from '@/components/EditorScreen';
 import { Notice } from '@/components/Notice';
-import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
 import { SectionCard } from '@/components/SectionCard';
 import { SelectField } from '@/components/SelectField';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { goBack } from '@/components/StackScreen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { addDays } from '@/domain/calendarDate';
 import { scheduleSettingsSchema } from '@/domain/entities/schedule';
@@ -102,57 +101,55 @@ function NewProcessForm({ propertyId, unitId, followUpDefectIds }: NewProcessScr
   });
 
   return (
-    <StackScreen
+    <EditorScreen
       title={t('processes.newProcess')}
-      hasOverlap
-      footer={<PillButton isFlexible label={t('processes.editor.create')} onPress={submitForm} />}
+      submitLabel={t('processes.editor.create')}
+      onSubmit={submitForm}
     >
-      <ScrollBody>
-        <SectionCard isRaised icon="clipboard-outline" title={t('processes.editor.whatAndWhere')}>
-          <TemplateField
-            templateId={template.field.value}
-            isInvalid={template.fieldState.invalid}
-            onChange={template.field.onChange}
+      <SectionCard isRaised icon="clipboard-outline" title={t('processes.editor.whatAndWhere')}>
+        <TemplateField
+          templateId={template.field.value}
+          isInvalid={template.fieldState.invalid}
+          onChange={template.field.onChange}
+        />
+        {followUpDefectIds ? (
+          <Notice
+            icon="flag-outline"
+            hue="navy"
+            title={t('processes.editor.followUp', { count: followUpDefectIds.length })}
+            body={initialSiteLabel}
           />
-          {followUpDefectIds ? (
-            <Notice
-              icon="flag-outline"
-              hue="navy"
-              title={t('processes.editor.followUp', { count: followUpDefectIds.length })}
-              body={initialSiteLabel}
+        ) : (
+          <>
+            <PropertiesField
+              isMultiple={isMultiple}
+              propertyIds={properties.field.value}
+              isInvalid={properties.fieldState.invalid}
+              onChange={changeProperties}
             />
-          ) : (
-            <>
-              <PropertiesField
-                isMultiple={isMultiple}
-                propertyIds={properties.field.value}
-                isInvalid={properties.fieldState.invalid}
-                onChange={changeProperties}
+            {unitOptions.length > 0 && (
+              <SelectField
+                label={t('processes.fields.unit')}
+                placeholder={t('processes.editor.wholeProperty')}
+                options={unitOptions}
+                selectedId={unit.field.value}
+                onChange={unit.field.onChange}
               />
-              {unitOptions.length > 0 && (
-                <SelectField
-                  label={t('processes.fields.unit')}
-                  placeholder={t('processes.editor.wholeProperty')}
-                  options={unitOptions}
-                  selectedId={unit.field.value}
-                  onChange={unit.field.onChange}
-                />
-              )}
-              <SwitchRow
-                label={t('processes.editor.severalProperties')}
-                hint={t('processes.editor.severalPropertiesHint')}
-                isOn={isMultiple}
-                onChange={changeIsMultiple}
-              />
-            </>
-          )}
-        </SectionCard>
-        <FormProvider {...form}>
-          <AssignmentCard propertyId={singlePropertyId} unitId={unit.field.value} />
-        </FormProvider>
-        {!followUpDefectIds && <SchedulesLink />}
-      </ScrollBody>
-    </StackScreen>
+            )}
+            <SwitchRow
+              label={t('processes.editor.severalProperties')}
+              hint={t('processes.editor.severalPropertiesHint')}
+              isOn={isMultiple}
+              onChange={changeIsMultiple}
+            />
+          </>
+        )}
+      </SectionCard>
+      <FormProvider {...form}>
+        <AssignmentCard propertyId={singlePropertyId} unitId={unit.field.value} />
+      </FormProvider>
+      {!followUpDefectIds && <SchedulesLink />}
+    </EditorScreen>
   );
 }
 

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Layout';
 import { SectionCard } from '@/components/SectionCard';
+import { joinLabels } from '@/domain/joinLabels';
 import type { ProcessEvent } from '@/domain/processes/events';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUserName } from '@/hooks/useUserName';
@@ -83,7 +84,7 @@ function TimelineEntry({ event, isLast }: { event: ProcessEvent; isLast: boolean
       <Column isFlexible style={!isLast && styles.spacedText}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" color="secondaryText">
-          {facts.filter(Boolean).join(' · ')}
+          {joinLabels(...facts)}
         </AppText>
         {detail ? <AppText style={styles.detail}>{detail}</AppText> : null}
       </Column>

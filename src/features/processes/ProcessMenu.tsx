@@ -2,10 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { ActionSheet } from '@/components/ActionSheet';
 import { RoundIconButton } from '@/components/RoundIconButton';
-import { Sheet } from '@/components/Sheet';
 import { goBack } from '@/components/StackScreen';
 import { TextPromptDialog } from '@/components/TextPromptDialog';
 import type { Process } from '@/domain/processes/process';
@@ -24,18 +22,12 @@ export function ProcessMenu({ process }: { process: Process }): ReactElement | n
   const [openOverlay, setOpenOverlay] = useState<'menu' | 'cancelDialog' | null>(null);
   if (!canRequest('delete')) return null;
 
-  function openEditor(): void {
-    setOpenOverlay(null);
-    router.navigate(`/processes/${process.id}/edit`);
-  }
-
   function cancelProcess(comment: string): void {
     dispatch(changeProcess(process.id, { type: 'cancel', comment }));
     setOpenOverlay(null);
   }
 
   async function deleteProcess(): Promise<void> {
-    setOpenOverlay(null);
     const isConfirmed = await confirm({
       icon: 'trash-outline',
       hue: 'danger',
@@ -57,30 +49,33 @@ export function ProcessMenu({ process }: { process: Process }): ReactElement | n
         onPress={() => setOpenOverlay('menu')}
       />
       {openOverlay === 'menu' && (
-        <Sheet title={t('processes.actions.more')} onClose={() => setOpenOverlay(null)}>
-          {canRequest('assign') && (
-            <ListRow
-              variant="plain"
-              leading={<IconTile icon="create-outline" hue="primary" />}
-              title={t('processes.actions.edit')}
-              onPress={openEditor}
-            />
-          )}
-          {canRequest('cancel') && (
-            <ListRow
-              variant="plain"
-              leading={<IconTile icon="close-circle-outline" hue="warning" />}
-              title={t('processes.actions.cancel')}
-              onPress={() => setOpenOverlay('cancelDialog')}
-            />
-          )}
-          <ListRow
-            variant="plain"
-            leading={<IconTile icon="trash-outline" hue="danger" />}
-            title={t('processes.actions.delete')}
-            onPress={deleteProcess}
-          />
-        </Sheet>
+        <ActionSheet
+          title={t('processes.actions.more')}
+          onClose={() => setOpenOverlay(null)}
+          actions={[
+            {
+              icon: 'create-outline',
+              hue: 'primary',
+              title: t('processes.actions.edit'),
+              isHidden: !canRequest('assign'),
+              onPress: () => router.navigate(`/processes/${process.id}/edit`),
+            },
+            {
+              icon: 'close-circle-outline',
+              hue: 'warning',
+              title: t('processes.actions.cancel'),
+              isHidden: !canRequest('cancel'),
+              isSubmenu: true,
+              onPress: () => setOpenOverlay('cancelDialog'),
+            },
+            {
+              icon: 'trash-outline',
+              hue: 'danger',
+              title: t('processes.actions.delete'),
+              onPress: deleteProcess,
+            },
+          ]}
+        />
       )}
       {openOverlay === 'cancelDialog' && (
         <TextPromptDialog

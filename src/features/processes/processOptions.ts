@@ -3,8 +3,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Option } from '@/components/OptionSheet';
+import { indexById } from '@/domain/collections';
 import { formatPropertySubtitle } from '@/domain/entities/property';
 import { listLatestVersions } from '@/domain/entities/template';
+import { joinLabels } from '@/domain/joinLabels';
 import { sortByText } from '@/domain/searchText';
 import { useAppSelector } from '@/hooks/useStore';
 import {
@@ -67,7 +69,7 @@ export function useContactOptions(propertyId: string | null, unitId: string | nu
   const contacts = useAppSelector(selectContacts);
   const unitOptions = useUnitOptions(propertyId);
   return useMemo(() => {
-    const unitLabels = new Map<string | null, string>(unitOptions.map(({ id, label }) => [id, label]));
+    const unitsById = indexById(unitOptions);
     const candidates = sortByText(
       contacts.filter((contact) => contact.propertyId === null || contact.propertyId === propertyId),
       ({ name }) => name,
@@ -79,9 +81,7 @@ export function useContactOptions(propertyId: string | null, unitId: string | nu
     ].map((contact) => ({
       id: contact.id,
       label: contact.name,
-      detail: [t(`terms.contactKind.${contact.kind}`), unitLabels.get(contact.unitId)]
-        .filter(Boolean)
-        .join(' · '),
+      detail: joinLabels(t(`terms.contactKind.${contact.kind}`), unitsById.get(contact.unitId)?.label),
       tile: 'initials',
     }));
   }, [contacts, propertyId, unitId, unitOptions, t]);

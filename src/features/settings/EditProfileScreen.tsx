@@ -5,19 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ControlledTextField } from '@/components/ControlledTextField';
-import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
+import { EditorScreen } from '@/components/EditorScreen';
+import { getNextKeyProps } from '@/components/getNextKeyProps';
 import { SectionCard } from '@/components/SectionCard';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { goBack } from '@/components/StackScreen';
 import { profileFieldsSchema } from '@/domain/commands/sessionCommands';
+import { optionalTextInput } from '@/domain/inputSchemas';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 
 import { selectProfileFields, updateProfile } from './profile';
 
-const profileFormSchema = z
-  .object({ name: z.string(), phone: z.string().transform((phone) => phone.trim() || null) })
-  .pipe(profileFieldsSchema);
+const profileFormSchema = z.object({ name: z.string(), phone: optionalTextInput }).pipe(profileFieldsSchema);
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,42 +38,31 @@ export function EditProfileScreen(): ReactElement {
   });
 
   return (
-    <StackScreen
+    <EditorScreen
       title={t('settings.profile.edit')}
-      hasOverlap
-      footer={
-        <PillButton
-          isFlexible
-          label={t('common.save')}
-          isDisabled={isSubmitSuccessful}
-          onPress={submitForm}
-        />
-      }
+      isSubmitDisabled={isSubmitSuccessful}
+      onSubmit={submitForm}
     >
-      <ScrollBody>
-        <SectionCard isRaised>
-          <ControlledTextField
-            control={control}
-            name="name"
-            label={t('settings.profile.name')}
-            hint={t('settings.profile.nameHint')}
-            isRequired
-            autoCapitalize="words"
-            autoComplete="name"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('phone')}
-          />
-          <ControlledTextField
-            control={control}
-            name="phone"
-            label={t('settings.profile.phone')}
-            keyboardType="phone-pad"
-            autoComplete="tel"
-            returnKeyType="done"
-          />
-        </SectionCard>
-      </ScrollBody>
-    </StackScreen>
+      <SectionCard isRaised>
+        <ControlledTextField
+          control={control}
+          name="name"
+          label={t('settings.profile.name')}
+          hint={t('settings.profile.nameHint')}
+          isRequired
+          autoCapitalize="words"
+          autoComplete="name"
+          {...getNextKeyProps(setFocus, 'phone')}
+        />
+        <ControlledTextField
+          control={control}
+          name="phone"
+          label={t('settings.profile.phone')}
+          keyboardType="phone-pad"
+          autoComplete="tel"
+          returnKeyType="done"
+        />
+      </SectionCard>
+    </EditorScreen>
   );
 }

@@ -11,8 +11,9 @@ import { useFormController } from '../forms/FormContext';
 import { FormHost, FormList } from '../forms/FormHost';
 import { FormProgressBar, SectionChips } from '../forms/FormNavigation';
 import type { FormSource } from '../forms/formSnapshot';
-import { TemplateGate, type TemplateRouteParams } from './TemplateGate';
+import { TemplateGate } from './TemplateGate';
 import { formatTemplateTitle } from './templateTexts';
+import type { TemplateRouteParams } from './useTemplateEditor';
 
 function ValidateButton(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/StackScreen';
-import type { Invitation, UserChanges } from '@/domain/commands/userCommands';
+import { getChangedFields } from '@/domain/changedFields';
+import type { Invitation } from '@/domain/commands/userCommands';
 import type { User } from '@/domain/entities/user';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useAppSelector } from '@/hooks/useStore';
@@ -13,15 +14,6 @@ import { selectCurrentUser } from '@/redux/selectors/session';
 import { UserForm } from './UserForm';
 import { UserGate } from './UserGate';
 import { useUserCommands } from './useUserCommands';
-
-/** Omits unchanged fields, so that correcting a name never undoes another admin's role change. */
-function getChanges(initialUser: User, { name, phone, role }: Invitation): UserChanges {
-  return {
-    ...(name !== initialUser.name && { name }),
-    ...(phone !== initialUser.phone && { phone }),
-    ...(role !== initialUser.role && { role }),
-  };
-}
 
 function EditUserForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
@@ -41,8 +33,9 @@ function EditUserForm({ user }: { user: User }): ReactElement {
     });
   }
 
-  async function saveUser(values: Invitation): Promise<boolean> {
-    const changes = getChanges(initialUser, values);
+  async function saveUser({ name, phone, role }: Invitation): Promise<boolean> {
+    // Unchanged fields are omitted, so that correcting a name never undoes another admin's role change.
+    const changes = getChangedFields(initialUser, { name, phone, role });
     if (isCurrentUser && changes.role && !(await confirmOwnDemotion())) return false;
     await executeCommand('changeUser', { userId: user.id, changes });
     showSuccess(t('users.saved'));

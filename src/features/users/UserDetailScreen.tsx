@@ -24,10 +24,10 @@ import { selectCurrentUser } from '@/redux/selectors/session';
 
 import { TaskRow } from '../tasks/TaskRow';
 import { AccessButtons } from './AccessButtons';
-import { ConnectionNotice } from './ConnectionNotice';
 import { selectOpenWork } from './openWork';
 import { ReassignmentSheet } from './ReassignmentSheet';
 import { UserGate } from './UserGate';
+import { UsersOfflineNotice } from './UsersOfflineNotice';
 import { OpenWorkTag, ROLE_APPEARANCES, UserStatusTag } from './UserTags';
 
 const MAX_LISTED_TASK_COUNT = 5;
@@ -102,7 +102,7 @@ function UserDetail({ user }: { user: User }): ReactElement {
     >
       <ScrollBody>
         <UserSummaryCard user={user} />
-        <ConnectionNotice />
+        <UsersOfflineNotice />
         {getUserStatus(user) === 'invited' && (
           <Notice
             icon="mail-unread-outline"

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ControlledTextField } from '@/components/ControlledTextField';
+import { EditorScreen } from '@/components/EditorScreen';
+import { getNextKeyProps } from '@/components/getNextKeyProps';
 import { Notice } from '@/components/Notice';
-import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
 import { SectionCard } from '@/components/SectionCard';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { goBack } from '@/components/StackScreen';
 import { invitationSchema, type Invitation } from '@/domain/commands/userCommands';
 import { roleSchema, type User } from '@/domain/entities/user';
+import { optionalTextInput } from '@/domain/inputSchemas';
 import { isRefusal } from '@/domain/refusal';
 import { isLastActiveAdmin } from '@/domain/userStatus';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
@@ -20,8 +21,8 @@ import { selectUsers } from '@/redux/selectors/rows';
 import { selectIsOffline } from '@/redux/selectors/syncStatus';
 
 import { createEmailSchema, EMAIL_INPUT_PROPS } from '../auth/emailField';
-import { ConnectionNotice } from './ConnectionNotice';
 import { RolePicker } from './RolePicker';
+import { UsersOfflineNotice } from './UsersOfflineNotice';
 
 interface UserFormProps {
   title: string;
@@ -53,10 +54,10 @@ export function UserForm({
       .trim()
       .refine((name) => nameSchema.safeParse(name).success, t('common.required')),
     email: createEmailSchema(t('users.form.invalidEmail')),
-    phone: z
-      .string()
-      .transform((phone) => phone.trim() || null)
-      .refine((phone) => phoneSchema.safeParse(phone).success, t('users.form.invalidPhone')),
+    phone: optionalTextInput.refine(
+      (phone) => phoneSchema.safeParse(phone).success,
+      t('users.form.invalidPhone'),
+    ),
     role: roleSchema,
   });
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
@@ -88,58 +89,53 @@ export function UserForm({
   });
 
   return (
-    <StackScreen
+    <EditorScreen
       title={title}
       subtitle={user?.email}
-      hasOverlap
-      footer={<PillButton isFlexible label={submitLabel} isDisabled={isOffline} onPress={submitForm} />}
+      submitLabel={submitLabel}
+      isSubmitDisabled={isOffline}
+      onSubmit={submitForm}
     >
-      <ScrollBody>
-        <ConnectionNotice />
-        <SectionCard isRaised>
+      <UsersOfflineNotice />
+      <SectionCard isRaised>
+        <ControlledTextField
+          control={control}
+          name="name"
+          label={t('users.form.name')}
+          isRequired
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...getNextKeyProps(setFocus, user ? 'phone' : 'email')}
+        />
+        {!user && (
           <ControlledTextField
+            {...EMAIL_INPUT_PROPS}
             control={control}
-            name="name"
-            label={t('users.form.name')}
+            name="email"
+            label={t('auth.email')}
+            hint={t('users.form.emailHint')}
             isRequired
-            autoCapitalize="words"
-            autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus(user ? 'phone' : 'email')}
+            {...getNextKeyProps(setFocus, 'phone')}
           />
-          {!user && (
-            <ControlledTextField
-              {...EMAIL_INPUT_PROPS}
-              control={control}
-              name="email"
-              label={t('auth.email')}
-              hint={t('users.form.emailHint')}
-              isRequired
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => setFocus('phone')}
-            />
+        )}
+        <ControlledTextField
+          control={control}
+          name="phone"
+          label={t('users.form.phone')}
+          inputMode="tel"
+          returnKeyType="done"
+        />
+      </SectionCard>
+      <SectionCard icon="key-outline" title={t('users.role')}>
+        {isRoleLocked && <Notice icon="lock-closed-outline" hue="navy" body={t('users.form.lastAdmin')} />}
+        <Controller
+          control={control}
+          name="role"
+          render={({ field }) => (
+            <RolePicker selectedRole={field.value} onChange={field.onChange} isLocked={isRoleLocked} />
           )}
-          <ControlledTextField
-            control={control}
-            name="phone"
-            label={t('users.form.phone')}
-            inputMode="tel"
-            returnKeyType="done"
-          />
-        </SectionCard>
-        <SectionCard icon="key-outline" title={t('users.role')}>
-          {isRoleLocked && <Notice icon="lock-closed-outline" hue="navy" body={t('users.form.lastAdmin')} />}
-          <Controller
-            control={control}
-            name="role"
-            render={({ field }) => (
-              <RolePicker selectedRole={field.value} onChange={field.onChange} isLocked={isRoleLocked} />
-            )}
-          />
-        </SectionCard>
-      </ScrollBody>
-    </StackScreen>
+        />
+      </SectionCard>
+    </EditorScreen>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { StackScreen } from '@/components/StackScreen';
+import { EmptyStateScreen } from '@/components/EmptyStateScreen';
 import type { User } from '@/domain/entities/user';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRow } from '@/redux/selectors/rows';
@@ -24,9 +23,12 @@ export function UserGate({
       {user ? (
         children(user)
       ) : (
-        <StackScreen title={t('users.detailTitle')}>
-          <EmptyState icon="person-outline" title={t('users.notFound')} body={t('common.notFound.body')} />
-        </StackScreen>
+        <EmptyStateScreen
+          screenTitle={t('users.detailTitle')}
+          icon="person-outline"
+          title={t('users.notFound')}
+          body={t('common.notFound.body')}
+        />
       )}
     </RoleGate>
   );

@@ -19,7 +19,7 @@ import { selectUsers } from '@/redux/selectors/rows';
 import { selectCurrentUser, selectOrganization } from '@/redux/selectors/session';
 
 import { RoleGate } from '../shell/RoleGate';
-import { ConnectionNotice } from './ConnectionNotice';
+import { UsersOfflineNotice } from './UsersOfflineNotice';
 import { OpenWorkTag, RoleTag } from './UserTags';
 
 type ListItem = { type: 'heading'; status: UserStatus; userCount: number } | { type: 'user'; user: User };
@@ -79,7 +79,7 @@ function UserList(): ReactElement {
         }
         ListHeaderComponent={
           <Column gap="md">
-            <ConnectionNotice />
+            <UsersOfflineNotice />
             <SearchField placeholder={t('users.search')} query={query} onChange={setQuery} />
           </Column>
         }

@@ -16,8 +16,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { createStylesHook } from '@/theme';
 
 import { FIELD_TYPE_APPEARANCES } from '../fieldTypeOptions';
-import type { TemplateEditor } from '../TemplateGate';
 import { formatTemplateError } from '../templateTexts';
+import type { TemplateEditor } from '../useTemplateEditor';
 import type { FieldRow, OutlineRow, SectionRow } from './outlineRows';
 
 interface RowProps<RowType extends OutlineRow> {

@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { PillButton } from '@/components/PillButton';
 import type { TemplateError } from '@/domain/templates/validateTemplate';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -9,9 +10,8 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 
 import { publishTemplate } from '../templateDrafts';
-import type { TemplateEditor } from '../TemplateGate';
 import { formatTemplateError, formatTemplateTitle } from '../templateTexts';
-import { ActionSheet, type SheetAction } from './ActionSheet';
+import type { TemplateEditor } from '../useTemplateEditor';
 
 interface PublishButtonProps {
   editor: TemplateEditor;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionSheet } from '@/components/ActionSheet';
 import { OptionSheet } from '@/components/OptionSheet';
 import type { FieldDef, SectionDef } from '@/domain/forms/schema';
 import {
@@ -14,9 +15,8 @@ import {
 import { useToast } from '@/hooks/useToast';
 import { useServices } from '@/services/ServicesContext';
 
-import type { TemplateEditor } from '../TemplateGate';
 import { formatCopyName } from '../templateTexts';
-import { ActionSheet } from './ActionSheet';
+import type { TemplateEditor } from '../useTemplateEditor';
 import { FieldTypeSheet } from './FieldTypeSheet';
 import type { OutlineRow } from './outlineRows';
 

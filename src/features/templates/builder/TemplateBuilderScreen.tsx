@@ -10,8 +10,9 @@ import { StackScreen } from '@/components/StackScreen';
 import { validateTemplate } from '@/domain/templates/validateTemplate';
 
 import { SessionNotice } from '../../shell/SessionNotice';
-import { TemplateGate, type TemplateEditor, type TemplateRouteParams } from '../TemplateGate';
+import { TemplateGate } from '../TemplateGate';
 import { formatSchemaSize, formatTemplateError, formatTemplateTitle } from '../templateTexts';
+import type { TemplateEditor, TemplateRouteParams } from '../useTemplateEditor';
 import { listOutlineRows, type OutlineRow } from './outlineRows';
 import { OutlineRowView } from './OutlineRowView';
 import { PublishButton } from './PublishButton';

@@ -8,13 +8,12 @@ import { SelectField } from '@/components/SelectField';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { PROCESS_KINDS } from '@/domain/entities/template';
-import { useAppSelector } from '@/hooks/useStore';
 import { useUserName } from '@/hooks/useUserName';
-import { selectIsOffline } from '@/redux/selectors/syncStatus';
 import { KIND_APPEARANCES } from '@/theme/appearances';
 
-import type { TemplateEditor } from '../TemplateGate';
+import { OfflineNotice } from '../../shell/OfflineNotice';
 import { TemplateTags } from '../TemplateTags';
+import type { TemplateEditor } from '../useTemplateEditor';
 
 interface TemplateDetailsProps {
   editor: TemplateEditor;
@@ -25,7 +24,6 @@ interface TemplateDetailsProps {
 export function TemplateDetails({ editor, titleError }: TemplateDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { content, latest, draft, updateContent } = editor;
-  const isOffline = useAppSelector(selectIsOffline);
   const publisherName = useUserName(latest?.publishedBy ?? null);
   return (
     <>
@@ -37,7 +35,7 @@ export function TemplateDetails({ editor, titleError }: TemplateDetailsProps): R
           body={t('templates.outdated.body')}
         />
       )}
-      {isOffline && <Notice icon="cloud-offline-outline" hue="navy" body={t('templates.offline')} />}
+      <OfflineNotice hue="navy" body={t('templates.offline')} />
       <SectionCard>
         <Row isWrapping>
           <TemplateTags latest={latest} draft={draft} />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionSheet } from '@/components/ActionSheet';
 import { RoundIconButton } from '@/components/RoundIconButton';
 import { goBack } from '@/components/StackScreen';
 import type { FormTemplate } from '@/domain/entities/template';
@@ -13,9 +14,8 @@ import { selectTemplateVersions, selectUsers } from '@/redux/selectors/rows';
 import { useServices } from '@/services/ServicesContext';
 
 import { discardDraft, saveDraft } from '../templateDrafts';
-import type { TemplateEditor } from '../TemplateGate';
 import { formatCopyName, formatTemplateTitle } from '../templateTexts';
-import { ActionSheet } from './ActionSheet';
+import type { TemplateEditor } from '../useTemplateEditor';
 
 function VersionSheet({ editor, onClose }: { editor: TemplateEditor; onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { EditorScreen } from '@/components/EditorScreen';
+import { goBack } from '@/components/StackScreen';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useToast } from '@/hooks/useToast';
 
@@ -41,13 +40,8 @@ export function EditorFrame<Values extends FieldValues>({
 
   const submitForm = form.handleSubmit(saveValues, () => showWarning(t('templates.checkInputs')));
   return (
-    <StackScreen
-      title={title}
-      subtitle={subtitle}
-      hasOverlap
-      footer={<PillButton isFlexible label={t('common.save')} onPress={submitForm} />}
-    >
-      <ScrollBody>{children}</ScrollBody>
-    </StackScreen>
+    <EditorScreen title={title} subtitle={subtitle} onSubmit={submitForm}>
+      {children}
+    </EditorScreen>
   );
 }

@@ -14,8 +14,9 @@ import { saveSection } from '@/domain/templates/editSchema';
 import { useServices } from '@/services/ServicesContext';
 
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
-import { TemplateGate, type TemplateEditor, type TemplateRouteParams } from '../TemplateGate';
+import { TemplateGate } from '../TemplateGate';
 import { formatTemplateTitle } from '../templateTexts';
+import type { TemplateEditor, TemplateRouteParams } from '../useTemplateEditor';
 import { EditorFrame } from './EditorFrame';
 import { createTextItems, listTexts, type TextItem } from './textItems';
 import { TextListInput } from './TextListInput';

@@ -7,8 +7,8 @@ import { Column } from '@/components/Layout';
 import { PillButton } from '@/components/PillButton';
 import { RoundIconButton } from '@/components/RoundIconButton';
 import { TextField } from '@/components/TextField';
+import { insertItem, moveItem } from '@/domain/collections';
 import { MAX_OPTION_COUNT } from '@/domain/limits';
-import { insertItem } from '@/domain/templates/editSchema';
 import { useServices } from '@/services/ServicesContext';
 
 import type { TextItem } from './textItems';
@@ -57,7 +57,7 @@ export function TextListInput({ itemKind, items, error, onChange }: TextListInpu
                 variant="plain"
                 hue="neutral"
                 label={t('templates.list.moveUp', { label })}
-                onPress={() => onChange(insertItem(listOtherItems(), index - 1, item))}
+                onPress={() => onChange(moveItem(items, item, index - 1))}
               />
             )}
             <RoundIconButton

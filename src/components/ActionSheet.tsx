@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
 import type { PressAction } from '@/hooks/usePressAction';
 import type { Appearance } from '@/theme/appearances';
+
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
 
 export interface SheetAction extends Appearance {
   title: string;
   subtitle?: string;
   isHidden?: boolean;
-  /** The action replaces the sheet with another one, so `onClose` is not called. */
+  /** The action replaces the sheet with another sheet or a dialog, so `onClose` is not called. */
   isSubmenu?: boolean;
   onPress: PressAction;
 }

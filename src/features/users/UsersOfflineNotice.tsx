@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
 import { useSession } from '@/hooks/useSession';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectIsOffline } from '@/redux/selectors/syncStatus';
+
+import { OfflineNotice } from '../shell/OfflineNotice';
 
 /** Explains, while the app is offline, why the controls that change users are disabled. */
-export function ConnectionNotice(): ReactElement | null {
+export function UsersOfflineNotice(): ReactElement {
   const { t } = useTranslation();
   const { sync } = useSession();
-  if (!useAppSelector(selectIsOffline)) return null;
   return (
-    <Notice
-      icon="cloud-offline-outline"
+    <OfflineNotice
       hue="warning"
       title={t('users.offline.title')}
       body={t('users.offline.body')}
