@@ -78,6 +78,16 @@ test('the assignee gets one e-mail for a schedule, and none for its processes or
   expect((await database.getPrivateCollection('mailOutbox').get()).size).toBe(1);
 });
 
+test('reassigning the processes of a schedule one by one sends one e-mail', async () => {
+  const { saveSchedule, fetchProcesses, users, database } = await createTestContext();
+  await saveSchedule({ assigneeId: users.manager.id });
+
+  for (const { id } of await fetchProcesses())
+    await sendChange(users.manager, id, { type: 'assign', assigneeId: users.worker.id });
+
+  expect((await database.getPrivateCollection('mailOutbox').get()).size).toBe(1);
+});
+
 test('generating from two devices at once, and again, creates no duplicate', async () => {
   const { seedLaggingSchedule, fetchDayOffsets, manager, users, scheduleId } = await createTestContext(2);
   await seedLaggingSchedule(0, 13);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { UNDO_PERIOD_MS } from '@/features/rounds/deferredSubmit';
 
@@ -89,6 +89,20 @@ test('a site tapped just before the app closes counts on the round card after a 
   await renderApp(device);
 
   expect(await screen.findByText('1 of 2 done')).toBeOnTheScreen();
+});
+
+test('the weather of a round with no open site does not stay as unsent work', async () => {
+  const { device } = await startRoundOffline(1);
+  const hasDraft = (name) => [...device.storage.rows.keys()].some((key) => key.includes(`draft:${name}`));
+  suspendTimers(device);
+  await press('Weather: Dry', 'radio');
+  await tapSite(1);
+  await press('Weather: Snow', 'radio');
+  await waitUntil(() => hasDraft('deferredSubmit') && hasDraft('roundValues'));
+
+  await renderApp(device);
+
+  await waitFor(() => expect(hasDraft('roundValues')).toBe(false));
 });
 
 test('an exception opens the form of the site with the weather filled in', async () => {

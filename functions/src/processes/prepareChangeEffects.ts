@@ -1,3 +1,4 @@
+import { toCalendarDateIn } from '@/domain/calendarDate';
 import type { ProcessChange } from '@/domain/processes/events';
 import type { Process } from '@/domain/processes/process';
 
@@ -29,6 +30,14 @@ export function prepareTombstones(
   };
 }
 
+/** Reassigning the processes of a schedule causes one e-mail per day, not one per process. */
+function getAssignmentMailId({ context, process: { round, assigneeId } }: ProcessTransaction): string {
+  if (!round) return context.opId;
+  return [round.scheduleId, assigneeId, toCalendarDateIn(context.organization.timeZone, Date.now())].join(
+    '_',
+  );
+}
+
 /** Validates `change` against other documents, and prepares what it writes besides the process. */
 export async function prepareChangeEffects(
   processTransaction: ProcessTransaction,
@@ -42,7 +51,11 @@ export async function prepareChangeEffects(
       if (change.assigneeId === previous.assigneeId) return [];
       return [
         prepareTombstones(processTransaction, previous),
-        await prepareAssigneeMail(processTransaction, { type: 'assigned', processCount: 1 }, opId),
+        await prepareAssigneeMail(
+          processTransaction,
+          { type: 'assigned', processCount: 1 },
+          getAssignmentMailId(processTransaction),
+        ),
       ];
     case 'set_contacts':
       await validateContacts(processTransaction);

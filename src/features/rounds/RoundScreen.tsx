@@ -19,7 +19,7 @@ import { getRoundProgress } from '@/domain/schedules/rounds';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import { draftSaved } from '@/redux/draftsSlice';
-import { selectEditRefusal, selectTemplateOf } from '@/redux/selectors/processes';
+import { selectTemplateOf } from '@/redux/selectors/processes';
 
 import { useSnapshot } from '../forms/FormContext';
 import { FormHost, FormScrollView } from '../forms/FormHost';
@@ -28,6 +28,7 @@ import { FormRowView } from '../forms/rows/FormRowView';
 import { SessionNotice } from '../shell/SessionNotice';
 import {
   getSharedDraftKey,
+  selectHasEditableSite,
   selectReceivedCount,
   selectRoundSites,
   selectSharedValues,
@@ -98,9 +99,7 @@ function RoundSites({ roundId, template, sites }: RoundProps): ReactElement {
   const actions = useSiteActions(roundId, template.schema, () =>
     listRef.current?.scrollToTop({ animated: true }),
   );
-  const hasEditableSite = useAppSelector((state) =>
-    sites.some(({ id }) => selectEditRefusal(state, id) === null),
-  );
+  const hasEditableSite = useAppSelector((state) => selectHasEditableSite(state, roundId));
   const { doneCount, siteCount } = getRoundProgress(sites);
   const isComplete = siteCount > 0 && doneCount === siteCount;
   return (

@@ -99,7 +99,7 @@ export function SiteRow({ process, actions }: SiteRowProps): ReactElement {
           <Icon name="checkmark-circle" size={44} color="success" />
           <Column isFlexible>
             <AppText variant="rowTitle">{site}</AppText>
-            <AppText color="success">{answerText}</AppText>
+            <AppText color="success">{actions.recordedTexts[process.id]}</AppText>
           </Column>
         </Row>
         <SideButton

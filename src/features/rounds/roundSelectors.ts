@@ -11,6 +11,7 @@ import { selectChildRows } from '@/redux/selectors/rows';
 
 export type SharedValues = Record<string, FormValue>;
 
+const DRAFT_KEY_PREFIX = 'roundValues:';
 const NO_SITES: readonly Process[] = [];
 const NO_VALUES: SharedValues = {};
 
@@ -29,7 +30,18 @@ export function selectReceivedCount(state: RootState, roundId: string): number {
 }
 
 export function getSharedDraftKey(roundId: string): string {
-  return `roundValues:${roundId}`;
+  return DRAFT_KEY_PREFIX + roundId;
+}
+
+export function selectHasEditableSite(state: RootState, roundId: string): boolean {
+  return selectRoundSites(state, roundId).some(({ id }) => selectEditRefusal(state, id) === null);
+}
+
+export function selectObsoleteDraftKey(state: RootState): string | undefined {
+  return Object.keys(state.drafts).find(
+    (key) =>
+      key.startsWith(DRAFT_KEY_PREFIX) && !selectHasEditableSite(state, key.slice(DRAFT_KEY_PREFIX.length)),
+  );
 }
 
 const getSharedValues = weakMapMemoize(pickSharedValues);

@@ -20,6 +20,8 @@ export interface SiteActions {
   /** The label of the field that one tap answers, and the answers to choose from. Null if a site needs its form. */
   choice: { label: string; answerTexts: string[] } | null;
   answerText: string | null;
+  /** By process ID, the answer that its tap recorded. */
+  recordedTexts: Record<string, string>;
   selectAnswer: (answerText: string) => void;
   recordSite: (processId: string) => void;
   undoSite: (processId: string) => void;
@@ -40,6 +42,7 @@ export function useSiteActions(
   const { getSnapshot, revealErrors } = useFormController();
   const sharedValues = useAppSelector((state) => selectSharedValues(state, roundId, schema));
   const [selectedText, setSelectedText] = useState<string>();
+  const [recordedTexts, setRecordedTexts] = useState<Record<string, string>>({});
 
   const choice = findCompletingChoice(schema, sharedValues);
   const answers =
@@ -52,6 +55,7 @@ export function useSiteActions(
   return {
     choice: choice && { label: choice.field.label, answerTexts: answers.map(({ text }) => text) },
     answerText: answer?.text ?? null,
+    recordedTexts,
     selectAnswer: setSelectedText,
     recordSite(processId) {
       if (!choice || !answer) return;
@@ -63,6 +67,7 @@ export function useSiteActions(
         return;
       }
       dispatch(saveSiteAnswers(roundId, processId, { ...sharedValues, [choice.field.key]: answer.value }));
+      setRecordedTexts((texts) => ({ ...texts, [processId]: answer.text }));
       haptics.play('success');
       dispatch(deferSubmit(processId)).catch(showError);
     },

@@ -53,7 +53,7 @@ const en = {
     sharedIncomplete: 'Fill in the top section first. It applies to every property.',
     complete: 'Round complete',
     received: 'The office has received {{receivedCount}} of {{siteCount}} records.',
-    remainder: 'The others are saved on this phone and are sent when you have signal.',
+    remainder: 'The rest is saved on this phone and is sent when you have signal.',
     missing: { title: 'Round not available', body: 'It was removed or assigned to someone else.' },
   },
 };
