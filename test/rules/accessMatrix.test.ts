@@ -57,6 +57,8 @@ const PRIVATE_COLLECTIONS = [
   '{organization}/media/key/mediaChunks',
   '{organization}/idempotencyRecords',
   '{organization}/mailOutbox',
+  '{organization}/approvedConditions',
+  '{organization}/dangerNotifications',
   'rateLimits',
   'passwordLinks',
   'identityBindings',
