@@ -2,7 +2,7 @@ import { MAX_NAME_LENGTH } from '../limits';
 import type { ColumnIndexes, ImportField } from './columnMapping';
 import type { CsvRow } from './readCsvTable';
 
-export const ADDRESS_FIELDS = ['street', 'postcode', 'city'] as const;
+const ADDRESS_FIELDS = ['street', 'postcode', 'city'] as const;
 export type AddressField = (typeof ADDRESS_FIELDS)[number];
 /** A part that the row lacks is empty. */
 type AddressText = Record<AddressField, string>;

@@ -2,7 +2,7 @@ import { groupBy } from '../collections';
 import { isClosed, type Process } from './process';
 
 /** In display order. */
-export const TASK_GROUPS = ['local_copy', 'due_today', 'overdue', 'upcoming', 'submitted', 'closed'] as const;
+const TASK_GROUPS = ['local_copy', 'due_today', 'overdue', 'upcoming', 'submitted', 'closed'] as const;
 export type TaskGroup = (typeof TASK_GROUPS)[number];
 
 /** Submitted and closed work is never overdue. `today` is the device's calendar date. */

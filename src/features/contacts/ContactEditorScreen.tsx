@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup, ChoiceChip } from '@/components/ChoiceChip';
 import { ControlledTextField } from '@/components/ControlledTextField';
+import { EditorScreen } from '@/components/EditorScreen';
 import { FieldFrame } from '@/components/FieldFrame';
+import { getNextKeyProps } from '@/components/getNextKeyProps';
 import { SectionCard } from '@/components/SectionCard';
 import { SelectField } from '@/components/SelectField';
 import { goBack } from '@/components/StackScreen';
@@ -15,13 +17,12 @@ import {
   type Contact,
 } from '@/domain/entities/contact';
 import type { Site } from '@/domain/entities/property';
+import { optionalTextInput } from '@/domain/inputSchemas';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { selectRow } from '@/redux/selectors/rows';
 
 import { selectPropertyOptions, useUnitOptions } from '../processes/processOptions';
-import { optionalTextInput } from '../properties/editorInputs';
-import { EditorScreen } from '../properties/EditorScreen';
 import { MissingRecordScreen } from '../properties/MissingRecordScreen';
 import { useRecordEditor } from '../properties/useRecordEditor';
 import { saveContact } from './contactThunks';
@@ -40,7 +41,7 @@ function ContactForm({ contact, site }: ContactFormProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const dispatch = useAppDispatch();
-  const { form, submitForm, getNextKeyProps } = useRecordEditor({
+  const { form, submitForm } = useRecordEditor({
     record: contact,
     schema: formSchema,
     defaultValues: {
@@ -70,7 +71,7 @@ function ContactForm({ contact, site }: ContactFormProps): ReactElement {
   }
 
   return (
-    <EditorScreen title={t(contact ? 'contacts.editContact' : 'contacts.newContact')} onSave={submitForm}>
+    <EditorScreen title={t(contact ? 'contacts.editContact' : 'contacts.newContact')} onSubmit={submitForm}>
       <SectionCard isRaised>
         <ControlledTextField
           control={form.control}
@@ -79,7 +80,7 @@ function ContactForm({ contact, site }: ContactFormProps): ReactElement {
           isRequired
           autoCapitalize="words"
           autoCorrect={false}
-          {...getNextKeyProps('phone')}
+          {...getNextKeyProps(form.setFocus, 'phone')}
         />
         <ControlledTextField
           control={form.control}
@@ -87,7 +88,7 @@ function ContactForm({ contact, site }: ContactFormProps): ReactElement {
           label={t('contacts.fields.phone')}
           maxLength={MAX_PHONE_LENGTH}
           keyboardType="phone-pad"
-          {...getNextKeyProps('email')}
+          {...getNextKeyProps(form.setFocus, 'email')}
         />
         <ControlledTextField
           control={form.control}

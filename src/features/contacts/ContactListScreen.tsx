@@ -11,6 +11,7 @@ import { FloatingAction } from '@/components/FloatingAction';
 import { Column } from '@/components/Layout';
 import { SearchField } from '@/components/SearchField';
 import { StackScreen } from '@/components/StackScreen';
+import { indexById } from '@/domain/collections';
 import { CONTACT_KINDS, type ContactKind } from '@/domain/entities/contact';
 import { isAtSite, type Site } from '@/domain/entities/property';
 import { createSearch, sortByText } from '@/domain/searchText';
@@ -31,9 +32,9 @@ const selectSortedContacts = createSelector([selectContacts], (contacts) =>
 const selectContactSearch = createSelector(
   [selectSortedContacts, selectProperties],
   (contacts, properties) => {
-    const streetsById = new Map<string | null, string>(properties.map(({ id, street }) => [id, street]));
+    const propertiesById = indexById(properties);
     return createSearch(contacts, ({ name, propertyId, email, phone }) =>
-      [name, streetsById.get(propertyId), email, phone?.replace(/[^\d+]/g, '')].join(' '),
+      [name, propertiesById.get(propertyId)?.street, email, phone?.replace(/[^\d+]/g, '')].join(' '),
     );
   },
 );

@@ -21,7 +21,7 @@ import {
 } from '@/domain/import/readCsvTable';
 import { useServices } from '@/services/ServicesContext';
 
-import { ConnectionNotice } from './ConnectionNotice';
+import { OfflineNotice } from '../shell/OfflineNotice';
 import { RECORD_APPEARANCES } from './recordAppearances';
 
 const LIMITS = {
@@ -81,7 +81,7 @@ export function FileStep({ onRead }: { onRead: (file: ImportFile) => void }): Re
             })}
           />
         )}
-        <ConnectionNotice />
+        <OfflineNotice hue="warning" body={t('importing.offline')} />
         <SectionCard isRaised icon="grid-outline" title={t('importing.file.title')}>
           <AppText color="secondaryText">{t('importing.file.body', LIMITS)}</AppText>
           {RECORD_KINDS.map((kind) => (

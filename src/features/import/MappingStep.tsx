@@ -13,10 +13,11 @@ import { listMissingAddressFields, splitAddress } from '@/domain/import/addressC
 import { RECORD_KINDS } from '@/domain/import/columnMapping';
 import type { ImportSettings } from '@/domain/import/parseRow';
 import type { CsvTable } from '@/domain/import/readCsvTable';
+import { joinLabels } from '@/domain/joinLabels';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useToast } from '@/hooks/useToast';
 
-import { ConnectionNotice } from './ConnectionNotice';
+import { OfflineNotice } from '../shell/OfflineNotice';
 import type { ImportFile } from './FileStep';
 import { MappingCard } from './MappingCard';
 import { truncateCell } from './truncateCell';
@@ -35,7 +36,7 @@ function useColumnOptions({ headers, rows }: CsvTable): Option[] {
         id: String(columnIndex),
         label:
           truncateCell(header) || t('importing.mapping.unnamedColumn', { columnNumber: columnIndex + 1 }),
-        detail: [...values].slice(0, SAMPLE_VALUE_COUNT).map(truncateCell).join(' · '),
+        detail: joinLabels(...Array.from(values).slice(0, SAMPLE_VALUE_COUNT).map(truncateCell)),
       };
     });
   }, [headers, rows, t]);
@@ -106,7 +107,7 @@ export function MappingStep({
             }
           />
         </SectionCard>
-        <ConnectionNotice />
+        <OfflineNotice hue="warning" body={t('importing.offline')} />
         {RECORD_KINDS.map((kind) => (
           <MappingCard
             key={kind}

@@ -7,6 +7,7 @@ import { Tag } from '@/components/Tag';
 import type { RowDiagnostic } from '@/domain/import/diagnostics';
 import { MAX_TENANTS_PER_UNIT } from '@/domain/import/importedRecords';
 import type { FieldChange, PreviewRow } from '@/domain/import/importPreview';
+import { joinLabels } from '@/domain/joinLabels';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { useUnitFormatters } from '../properties/useUnitFormatters';
@@ -36,7 +37,7 @@ export function AcceptedRow({ row }: { row: PreviewRow }): ReactElement {
   return (
     <ListRow
       title={unit ? `${property.street} · ${unit.label}` : property.street}
-      subtitle={changes.length > 0 ? changeTexts.join('\n') : valueTexts.filter(Boolean).join(' · ')}
+      subtitle={changes.length > 0 ? changeTexts.join('\n') : joinLabels(...valueTexts)}
     >
       <Tag label={t('importing.line', { lineNumber })} />
       {newKinds.map((kind) => (

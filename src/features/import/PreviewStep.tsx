@@ -15,7 +15,7 @@ import type { ImportPreview, PreviewRow } from '@/domain/import/importPreview';
 import { RECORD_STATUSES } from '@/domain/import/planImport';
 import type { Appearance } from '@/theme/appearances';
 
-import { ConnectionNotice } from './ConnectionNotice';
+import { OfflineNotice } from '../shell/OfflineNotice';
 import { CountList } from './CountList';
 import { AcceptedRow, DiagnosticRow } from './PreviewRows';
 
@@ -87,7 +87,7 @@ export function PreviewStep({
             ) : (
               <Notice icon="alert-circle-outline" hue="danger" title={t('importing.preview.noRowAccepted')} />
             )}
-            <ConnectionNotice />
+            <OfflineNotice hue="warning" body={t('importing.offline')} />
             <ChipGroup role="radiogroup">
               {groups.map((group) => (
                 <ChoiceChip

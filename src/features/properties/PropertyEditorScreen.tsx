@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ControlledTextField } from '@/components/ControlledTextField';
+import { EditorScreen } from '@/components/EditorScreen';
+import { getNextKeyProps } from '@/components/getNextKeyProps';
 import { SectionCard } from '@/components/SectionCard';
 import { goBack } from '@/components/StackScreen';
 import {
@@ -13,19 +15,14 @@ import {
   type Property,
   type PropertyDetails,
 } from '@/domain/entities/property';
+import { optionalNumberInput, optionalTextInput } from '@/domain/inputSchemas';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectProperties, selectRow } from '@/redux/selectors/rows';
 
 import { RoleGate } from '../shell/RoleGate';
-import {
-  isExternalIdAvailable,
-  optionalNumberInput,
-  optionalTextInput,
-  SIGNED_NUMBER_KEYBOARD,
-} from './editorInputs';
-import { EditorScreen } from './EditorScreen';
+import { isExternalIdAvailable, SIGNED_NUMBER_KEYBOARD } from './editorInputs';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { saveProperty } from './propertyThunks';
 import { useRecordEditor } from './useRecordEditor';
@@ -47,7 +44,7 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const properties = useAppSelector(selectProperties);
-  const { form, submitForm, getNextKeyProps } = useRecordEditor({
+  const { form, submitForm } = useRecordEditor({
     record: property,
     schema: formSchema
       .refine(({ externalId }) => isExternalIdAvailable(externalId, property, properties), {
@@ -85,7 +82,7 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
   return (
     <EditorScreen
       title={t(property ? 'properties.editProperty' : 'properties.newProperty')}
-      onSave={submitForm}
+      onSubmit={submitForm}
     >
       <SectionCard isRaised icon="location-outline" title={t('properties.address')}>
         <ControlledTextField
@@ -95,7 +92,7 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
           isRequired
           autoCapitalize="words"
           autoCorrect={false}
-          {...getNextKeyProps('postcode')}
+          {...getNextKeyProps(form.setFocus, 'postcode')}
         />
         <ControlledTextField
           control={form.control}
@@ -106,7 +103,7 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
           autoCapitalize="characters"
           autoCorrect={false}
           keyboardType="numbers-and-punctuation"
-          {...getNextKeyProps('city')}
+          {...getNextKeyProps(form.setFocus, 'city')}
         />
         <ControlledTextField
           control={form.control}
@@ -114,7 +111,7 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
           label={t('properties.fields.city')}
           isRequired
           autoCapitalize="words"
-          {...getNextKeyProps('name')}
+          {...getNextKeyProps(form.setFocus, 'name')}
         />
       </SectionCard>
       <SectionCard icon="business-outline" title={t('properties.details')}>
@@ -124,7 +121,7 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
           label={t('properties.fields.name')}
           hint={t('properties.hints.name')}
           autoCapitalize="words"
-          {...getNextKeyProps('externalId')}
+          {...getNextKeyProps(form.setFocus, 'externalId')}
         />
         <ControlledTextField
           control={form.control}
@@ -133,14 +130,14 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
           hint={t('properties.hints.externalId')}
           autoCapitalize="none"
           autoCorrect={false}
-          {...getNextKeyProps('lat')}
+          {...getNextKeyProps(form.setFocus, 'lat')}
         />
         <ControlledTextField
           control={form.control}
           name="lat"
           label={t('properties.fields.lat')}
           keyboardType={SIGNED_NUMBER_KEYBOARD}
-          {...getNextKeyProps('lng')}
+          {...getNextKeyProps(form.setFocus, 'lng')}
         />
         <ControlledTextField
           control={form.control}

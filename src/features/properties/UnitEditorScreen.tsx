@@ -3,6 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ControlledTextField } from '@/components/ControlledTextField';
+import { EditorScreen } from '@/components/EditorScreen';
+import { getNextKeyProps } from '@/components/getNextKeyProps';
 import { SectionCard } from '@/components/SectionCard';
 import { goBack } from '@/components/StackScreen';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -15,19 +17,14 @@ import {
   type Site,
   type Unit,
 } from '@/domain/entities/property';
+import { optionalNumberInput, optionalTextInput } from '@/domain/inputSchemas';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { selectChildRows, selectRow } from '@/redux/selectors/rows';
 
 import { RoleGate } from '../shell/RoleGate';
-import {
-  isExternalIdAvailable,
-  optionalNumberInput,
-  optionalTextInput,
-  SIGNED_NUMBER_KEYBOARD,
-} from './editorInputs';
-import { EditorScreen } from './EditorScreen';
+import { isExternalIdAvailable, SIGNED_NUMBER_KEYBOARD } from './editorInputs';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { saveUnit } from './propertyThunks';
 import { useRecordEditor } from './useRecordEditor';
@@ -45,7 +42,7 @@ function UnitForm({ property, unit }: { property: Property; unit: Unit | undefin
   const { showSuccess } = useToast();
   const dispatch = useAppDispatch();
   const units = useAppSelector((state) => selectChildRows(state, 'units', property.id));
-  const { form, submitForm, getNextKeyProps } = useRecordEditor({
+  const { form, submitForm } = useRecordEditor({
     record: unit,
     schema: formSchema
       .refine(
@@ -84,7 +81,7 @@ function UnitForm({ property, unit }: { property: Property; unit: Unit | undefin
     <EditorScreen
       title={t(unit ? 'properties.editUnit' : 'properties.newUnit')}
       subtitle={property.street}
-      onSave={submitForm}
+      onSubmit={submitForm}
     >
       <SectionCard isRaised>
         <ControlledTextField
@@ -94,7 +91,7 @@ function UnitForm({ property, unit }: { property: Property; unit: Unit | undefin
           hint={t('properties.hints.unitLabel')}
           isRequired
           autoCorrect={false}
-          {...getNextKeyProps('floor')}
+          {...getNextKeyProps(form.setFocus, 'floor')}
         />
         <ControlledTextField
           control={form.control}
@@ -102,14 +99,14 @@ function UnitForm({ property, unit }: { property: Property; unit: Unit | undefin
           label={t('properties.fields.floor')}
           hint={t('properties.hints.floor')}
           keyboardType={SIGNED_NUMBER_KEYBOARD}
-          {...getNextKeyProps('areaM2')}
+          {...getNextKeyProps(form.setFocus, 'areaM2')}
         />
         <ControlledTextField
           control={form.control}
           name="areaM2"
           label={t('properties.fields.areaM2')}
           keyboardType="decimal-pad"
-          {...getNextKeyProps('externalId')}
+          {...getNextKeyProps(form.setFocus, 'externalId')}
         />
         <ControlledTextField
           control={form.control}

@@ -1,16 +1,6 @@
 import { Platform, type KeyboardTypeOptions } from 'react-native';
-import { z } from 'zod';
 
 import { getCodeKey } from '@/domain/entities/property';
-import { parseDecimal } from '@/domain/forms/parseDecimal';
-
-// Pipe these into a field of a domain schema, which holds the rules.
-
-export const optionalTextInput = z.string().transform((text) => text.trim() || null);
-/** Text that is not a number becomes NaN, which every number schema rejects. */
-export const optionalNumberInput = optionalTextInput.transform((text) =>
-  text === null ? null : (parseDecimal(text) ?? NaN),
-);
 
 /** The numeric keypads of iOS have no minus key. */
 export const SIGNED_NUMBER_KEYBOARD = Platform.select<KeyboardTypeOptions>({

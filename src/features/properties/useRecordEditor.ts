@@ -1,14 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
-import {
-  useForm,
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
 import type { z } from 'zod';
 
 import { getChangedFields } from '@/domain/changedFields';
@@ -31,8 +24,6 @@ interface RecordEditorOptions<Values, Details> {
 interface RecordEditor<Values extends FieldValues, Details> {
   form: UseFormReturn<Values, unknown, Details>;
   submitForm: () => Promise<void>;
-  /** Returns the props of an input whose return key moves to the field `name`. */
-  getNextKeyProps: (name: Path<Values>) => Omit<TextInputProps, 'style'>;
 }
 
 /** The form of a property, unit or contact. It saves only the fields that the user changed. */
@@ -71,13 +62,5 @@ export function useRecordEditor<Values extends FieldValues, Details extends Fiel
     closeEditor(recordId);
   }
 
-  return {
-    form,
-    submitForm: () => form.handleSubmit(saveDetails)(),
-    getNextKeyProps: (name) => ({
-      returnKeyType: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => form.setFocus(name),
-    }),
-  };
+  return { form, submitForm: () => form.handleSubmit(saveDetails)() };
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Unit } from '@/domain/entities/property';
+import { joinLabels } from '@/domain/joinLabels';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface UnitFormatters {
@@ -29,8 +30,6 @@ export function useUnitFormatters(): UnitFormatters {
     formatFloor,
     formatArea,
     formatFloorAndArea: ({ floor, areaM2 }) =>
-      [floor !== null && formatFloor(floor), areaM2 !== null && formatArea(areaM2)]
-        .filter(Boolean)
-        .join(' · '),
+      joinLabels(floor !== null && formatFloor(floor), areaM2 !== null && formatArea(areaM2)),
   };
 }
