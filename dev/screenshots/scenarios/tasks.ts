@@ -11,7 +11,7 @@ export default async function captureTasks({
 }: ScenarioContext): Promise<void> {
   const { users } = await seedDemoCompany(admin);
   await signIn(users.admin);
-  await capture('manager');
+  await capture('all');
 
   await press(t('common.filters'));
   await press(t('terms.kind.inspection'), 'checkbox');
