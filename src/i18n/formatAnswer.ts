@@ -7,7 +7,12 @@ import { isEmptyValue, meterReadingSchema, parseValue, type FormValue } from '@/
 import { formatGps } from './formatGps';
 import type { Formatters } from './formatters';
 
-function formatScalar(t: TFunction, formatters: Formatters, value: FormValue | undefined): string | null {
+/** Returns null for an empty value or an object. */
+export function formatScalar(
+  t: TFunction,
+  formatters: Formatters,
+  value: FormValue | undefined,
+): string | null {
   if (isEmptyValue(value)) return null;
   if (typeof value === 'number') return formatters.formatDecimal(value);
   if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');

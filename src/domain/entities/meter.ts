@@ -23,7 +23,7 @@ export function normalizeSerialNumber(serialNumber: string): string {
   return serialNumber.replace(/[\s-]/g, '').toUpperCase();
 }
 
-export function isSameMeter(first: MeterIdentity, second: MeterIdentity): boolean {
+function isSameMeter(first: MeterIdentity, second: MeterIdentity): boolean {
   return (
     first.meterType === second.meterType &&
     normalizeSerialNumber(first.serialNumber) === normalizeSerialNumber(second.serialNumber)

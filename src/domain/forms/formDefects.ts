@@ -1,3 +1,4 @@
+import { joinLabels } from '../joinLabels';
 import { resolveForm, type ResolvedField } from './resolveForm';
 import type { FormSchema } from './schema';
 import {
@@ -14,10 +15,6 @@ export interface FormDefect extends Omit<DefectRow, 'sortOrder'> {
   valueKey: string;
 }
 
-function joinLocation(...parts: (string | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 function listFieldDefects(
   { field, itemKeys }: ResolvedField,
   values: FormValues,
@@ -27,7 +24,7 @@ function listFieldDefects(
     if (field.type === 'checklist') {
       const item = parseValue(checklistItemSchema, values[valueKey]);
       if (item?.rating !== 'defect') return [];
-      const location = joinLocation(instanceName ?? field.label, field.options?.[itemIndex]);
+      const location = joinLabels(instanceName ?? field.label, field.options?.[itemIndex]);
       return [
         {
           valueKey,
@@ -42,7 +39,7 @@ function listFieldDefects(
     const row = parseValue(defectRowSchema, values[valueKey]);
     if (!row) return [];
     const { sortOrder, ...defect } = row;
-    return [{ ...defect, valueKey, location: joinLocation(instanceName, row.location) }];
+    return [{ ...defect, valueKey, location: joinLabels(instanceName, row.location) }];
   });
 }
 

@@ -25,7 +25,7 @@ const keySchema = z
   .regex(/^[A-Za-z0-9][\w-]{0,63}$/)
   .refine((key) => !(key in Object.prototype), 'key must not name a property of Object.prototype');
 
-export const fieldDefSchema = z.strictObject({
+const fieldDefSchema = z.strictObject({
   key: keySchema,
   label: nameSchema,
   type: z.enum(FIELD_TYPES),
@@ -42,7 +42,7 @@ export const fieldDefSchema = z.strictObject({
 });
 export type FieldDef = z.infer<typeof fieldDefSchema>;
 
-export const sectionDefSchema = z.strictObject({
+const sectionDefSchema = z.strictObject({
   key: keySchema,
   title: nameSchema,
   description: textSchema.optional(),

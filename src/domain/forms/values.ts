@@ -11,7 +11,7 @@ const shortTextSchema = z.string().max(MAX_NAME_LENGTH);
 export const SEVERITIES = ['danger', 'urgent', 'routine', 'cosmetic'] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
-export const RATINGS = ['ok', 'defect', 'not_applicable'] as const;
+const RATINGS = ['ok', 'defect', 'not_applicable'] as const;
 export type Rating = (typeof RATINGS)[number];
 
 export const sectionInstanceSchema = z.object({ name: shortTextSchema, sortOrder: z.number() });

@@ -10,7 +10,7 @@ import {
 import { needsWrite, type PropertyPlan, type TenantPlan } from './planImport';
 
 /** A batch is one transaction, which must end well within the request timeout. */
-export const MAX_BATCH_RECORD_COUNT = 400;
+const MAX_BATCH_RECORD_COUNT = 400;
 
 function countUnitRecords({ tenants }: ImportedUnit): number {
   return 1 + tenants.length;

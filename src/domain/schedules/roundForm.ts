@@ -1,6 +1,7 @@
 import type { FieldDef, FormSchema } from '../forms/schema';
 import { validateForm } from '../forms/validateForm';
 import type { FormValue, FormValues } from '../forms/values';
+import { listFields } from '../templates/templateContent';
 
 /** Returns the part of `schema` that is entered once for a round. It has only fields with a single value. */
 export function getSharedSchema({ sections }: FormSchema): FormSchema {
@@ -8,7 +9,7 @@ export function getSharedSchema({ sections }: FormSchema): FormSchema {
 }
 
 function listSharedKeys(schema: FormSchema): string[] {
-  return getSharedSchema(schema).sections.flatMap(({ fields }) => fields.map(({ key }) => key));
+  return listFields(getSharedSchema(schema)).map(({ key }) => key);
 }
 
 export function pickSharedValues(schema: FormSchema, values: FormValues): Record<string, FormValue> {
@@ -30,7 +31,7 @@ export function findCompletingChoice(schema: FormSchema, sharedValues: FormValue
       .filter((key) => !sharedKeys.includes(key));
 
   const [missingKey] = listMissingKeys(sharedValues);
-  const field = schema.sections.flatMap(({ fields }) => fields).find(({ key }) => key === missingKey);
+  const field = listFields(schema).find(({ key }) => key === missingKey);
   if (field?.type !== 'single_choice' && field?.type !== 'yes_no') return null;
   const candidates = field.type === 'yes_no' ? [true, false] : (field.options ?? []);
   const answers = candidates.filter(

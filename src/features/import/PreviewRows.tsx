@@ -9,6 +9,7 @@ import { MAX_TENANTS_PER_UNIT } from '@/domain/import/importedRecords';
 import type { FieldChange, PreviewRow } from '@/domain/import/importPreview';
 import { joinLabels } from '@/domain/joinLabels';
 import { useFormatters } from '@/hooks/useFormatters';
+import { formatScalar } from '@/i18n/formatAnswer';
 
 import { useUnitFormatters } from '../properties/useUnitFormatters';
 import { truncateCell } from './truncateCell';
@@ -16,13 +17,12 @@ import { truncateCell } from './truncateCell';
 /** Shows the values as they were read, or for a changed row what each one replaces. */
 export function AcceptedRow({ row }: { row: PreviewRow }): ReactElement {
   const { t } = useTranslation();
-  const { formatDecimal } = useFormatters();
+  const formatters = useFormatters();
   const { formatFloorAndArea } = useUnitFormatters();
   const { lineNumber, property, unit, tenant, newKinds, changes } = row;
 
   function formatValue(value: FieldChange['nextValue']): string {
-    if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
-    return typeof value === 'number' ? formatDecimal(value) : (value ?? t('importing.preview.emptyValue'));
+    return formatScalar(t, formatters, value) ?? t('importing.preview.emptyValue');
   }
 
   const valueTexts = [

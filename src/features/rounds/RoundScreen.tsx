@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/CardList';
 import { ChipGroup, ChoiceChip } from '@/components/ChoiceChip';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyStateScreen } from '@/components/EmptyStateScreen';
 import { FieldFrame } from '@/components/FieldFrame';
 import { HeaderProgress } from '@/components/HeaderProgress';
 import { Column } from '@/components/Layout';
@@ -165,12 +165,11 @@ export function RoundScreen({ roundId }: { roundId: string }): ReactElement {
   const template = useAppSelector((state) => selectTemplateOf(state, sites[0]));
   if (template) return <Round roundId={roundId} template={template} sites={sites} />;
   return (
-    <StackScreen title={t('schedules.round.title')}>
-      <EmptyState
-        icon="trail-sign-outline"
-        title={t('schedules.round.missing.title')}
-        body={t('schedules.round.missing.body')}
-      />
-    </StackScreen>
+    <EmptyStateScreen
+      screenTitle={t('schedules.round.title')}
+      icon="trail-sign-outline"
+      title={t('schedules.round.missing.title')}
+      body={t('schedules.round.missing.body')}
+    />
   );
 }

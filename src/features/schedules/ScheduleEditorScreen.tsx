@@ -4,22 +4,21 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EditorScreen } from '@/components/EditorScreen';
+import { EmptyStateScreen } from '@/components/EmptyStateScreen';
 import { Notice } from '@/components/Notice';
 import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
-import { StackScreen } from '@/components/StackScreen';
 import { scheduleSettingsSchema, type Schedule, type ScheduleSettings } from '@/domain/entities/schedule';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useSession } from '@/hooks/useSession';
-import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import { useAppStore } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import { selectRow } from '@/redux/selectors/rows';
-import { selectIsOffline } from '@/redux/selectors/syncStatus';
 import { useServices } from '@/services/ServicesContext';
 
+import { OfflineNotice } from '../shell/OfflineNotice';
 import { RoleGate } from '../shell/RoleGate';
 import { ScheduleFields } from './ScheduleFields';
 
@@ -30,7 +29,6 @@ function ScheduleForm({ schedule }: { schedule: Schedule | undefined }): ReactEl
   const { showSuccess } = useToast();
   const confirm = useConfirm();
   const today = useToday();
-  const isOffline = useAppSelector(selectIsOffline);
   // One ID per visit, so that a repeated Save cannot create two schedules.
   const [scheduleId] = useState(() => schedule?.id ?? createId());
   const { control, formState, handleSubmit } = useForm<ScheduleSettings>({
@@ -72,30 +70,25 @@ function ScheduleForm({ schedule }: { schedule: Schedule | undefined }): ReactEl
   }
 
   return (
-    <StackScreen
+    <EditorScreen
       title={t(schedule ? 'schedules.editSchedule' : 'schedules.newSchedule')}
-      hasOverlap
-      footer={<PillButton isFlexible label={t('common.save')} onPress={saveSchedule} />}
+      onSubmit={saveSchedule}
     >
-      <ScrollBody>
-        {isOffline && (
-          <Notice icon="cloud-offline-outline" hue="warning" body={t('schedules.editor.offline')} />
-        )}
-        <ScheduleFields control={control} isNew={!schedule} />
-        {schedule && (
-          <Notice icon="information-circle-outline" hue="navy" body={t('schedules.editor.changeHint')} />
-        )}
-        {schedule && (
-          <PillButton
-            variant="tinted"
-            hue="danger"
-            icon="trash-outline"
-            label={t('schedules.editor.delete')}
-            onPress={deleteSchedule}
-          />
-        )}
-      </ScrollBody>
-    </StackScreen>
+      <OfflineNotice hue="warning" body={t('schedules.editor.offline')} />
+      <ScheduleFields control={control} isNew={!schedule} />
+      {schedule && (
+        <Notice icon="information-circle-outline" hue="navy" body={t('schedules.editor.changeHint')} />
+      )}
+      {schedule && (
+        <PillButton
+          variant="tinted"
+          hue="danger"
+          icon="trash-outline"
+          label={t('schedules.editor.delete')}
+          onPress={deleteSchedule}
+        />
+      )}
+    </EditorScreen>
   );
 }
 
@@ -107,9 +100,12 @@ export function ScheduleEditorScreen({ scheduleId }: { scheduleId?: string }): R
   return (
     <RoleGate minimumRole="manager">
       {scheduleId && !schedule ? (
-        <StackScreen title={t('schedules.editSchedule')}>
-          <EmptyState icon="repeat" title={t('schedules.missing.title')} body={t('schedules.missing.body')} />
-        </StackScreen>
+        <EmptyStateScreen
+          screenTitle={t('schedules.editSchedule')}
+          icon="repeat"
+          title={t('schedules.missing.title')}
+          body={t('schedules.missing.body')}
+        />
       ) : (
         <ScheduleForm schedule={schedule} />
       )}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
 import { RoundIconButton } from '@/components/RoundIconButton';
 import { SectionCard } from '@/components/SectionCard';
+import { moveItem } from '@/domain/collections';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRow } from '@/redux/selectors/rows';
 
@@ -23,8 +24,7 @@ function SiteOrderRow({
   const siteIndex = propertyIds.indexOf(propertyId);
 
   function moveSite(targetIndex: number): void {
-    const otherIds = propertyIds.filter((id) => id !== propertyId);
-    onChange([...otherIds.slice(0, targetIndex), propertyId, ...otherIds.slice(targetIndex)]);
+    onChange(moveItem(propertyIds, propertyId, targetIndex));
   }
 
   return (

@@ -5,6 +5,7 @@ import { PROCESS_CONTEXT_ID, type ProcessContext } from '@/domain/entities/proce
 import { getTemplateVersionId, type FormTemplate } from '@/domain/entities/template';
 import { validateForm, type ValidationError } from '@/domain/forms/validateForm';
 import { toFormValues, type FormValues } from '@/domain/forms/values';
+import { joinLabels } from '@/domain/joinLabels';
 import { createInstanceValues, type PreviousCondition } from '@/domain/previousCondition/previousCondition';
 import type { Process } from '@/domain/processes/process';
 import { getEditRefusal, type EditRefusal } from '@/domain/processes/transitions';
@@ -128,5 +129,5 @@ export function selectSiteLabel(
     selectRow(state, 'properties', propertyId)?.street,
     selectRow(state, 'units', unitId, propertyId)?.label,
   ];
-  return labels.filter(Boolean).join(' · ');
+  return joinLabels(...labels);
 }

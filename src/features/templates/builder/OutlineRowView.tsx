@@ -13,6 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import type { Condition } from '@/domain/templates/conditions';
 import { moveField, moveSection, type Direction } from '@/domain/templates/editSchema';
 import { useFormatters } from '@/hooks/useFormatters';
+import { formatScalar } from '@/i18n/formatAnswer';
 import { createStylesHook } from '@/theme';
 
 import { FIELD_TYPE_APPEARANCES } from '../fieldTypeOptions';
@@ -109,14 +110,10 @@ function SectionRowView(rowProps: RowProps<SectionRow>): ReactElement {
 
 function ConditionText({ label, equals }: { label: string; equals: Condition['equals'] }): ReactElement {
   const { t } = useTranslation();
-  const { formatDecimal } = useFormatters();
-  function formatAnswer(): string {
-    if (typeof equals === 'boolean') return t(equals ? 'common.yes' : 'common.no');
-    return typeof equals === 'number' ? formatDecimal(equals) : equals;
-  }
+  const answer = formatScalar(t, useFormatters(), equals);
   return (
     <AppText variant="caption" color="indigo">
-      {t('templates.condition.summary', { label, answer: formatAnswer() })}
+      {t('templates.condition.summary', { label, answer })}
     </AppText>
   );
 }
