@@ -6,7 +6,12 @@ import type { Process } from '@/domain/processes/process';
 import { pickSharedValues } from '@/domain/schedules/roundForm';
 import { groupByRound, isSiteDone } from '@/domain/schedules/rounds';
 import type { RootState } from '@/redux/rootReducer';
-import { selectFormValues, selectProcessAggregate, selectProcesses } from '@/redux/selectors/processes';
+import {
+  selectEditRefusal,
+  selectFormValues,
+  selectProcessAggregate,
+  selectProcesses,
+} from '@/redux/selectors/processes';
 import { selectChildRows } from '@/redux/selectors/rows';
 
 export type SharedValues = Record<string, FormValue>;
