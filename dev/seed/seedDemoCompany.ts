@@ -6,6 +6,7 @@ import type { AdminServices } from '../../functions/src/initializeAdmin';
 import { createPortfolio } from './demo/portfolio';
 import { PROCESS_PLANS, type DemoTemplateId } from './demo/processPlans';
 import { seedDemoDefects } from './demo/seedDemoDefects';
+import { seedDemoSchedules } from './demo/seedDemoSchedules';
 import { seedPlannedProcess } from './demo/seedPlannedProcess';
 import { SMOKE_ALARM_TEMPLATE } from './demo/smokeAlarmTemplate';
 import { createProcessEntries, createShiftEntries } from './demo/timeEntries';
@@ -41,6 +42,7 @@ export async function seedDemoCompany(
     seedRows(seeded, 'properties', portfolio.properties),
     seedRows(seeded, 'units', portfolio.units),
     seedRows(seeded, 'contacts', portfolio.contacts),
+    seedDemoSchedules(seeded, portfolio),
     seedTimeEntries(seeded, [
       ...createProcessEntries(processLists.flat()),
       ...createShiftEntries(users.worker.id),

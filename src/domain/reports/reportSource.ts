@@ -5,6 +5,7 @@ import type { FormTemplate } from '../entities/template';
 import type { TimeEntry } from '../entities/timeEntry';
 import { listFormPhotos, listSignedFields } from '../forms/formAttachments';
 import type { FormValues } from '../forms/values';
+import type { PreviousCondition } from '../previousCondition/previousCondition';
 import type { ProcessEvent } from '../processes/events';
 import { isClosed, type Process, type ProcessStatus } from '../processes/process';
 
@@ -29,6 +30,7 @@ export interface ReportSource {
   userNamesById: Readonly<Record<string, string | undefined>>;
   values: FormValues;
   attachments: readonly Attachment[];
+  previousCondition?: PreviousCondition;
   /** Empty unless the process is a work slip. */
   timeEntries: readonly TimeEntry[];
 }

@@ -13,6 +13,8 @@ import { selectRow } from '@/redux/selectors/rows';
 import { useServices } from '@/services/ServicesContext';
 
 import { SiteContactsCard } from '../contacts/SiteContactsCard';
+import { SiteDefectsCard } from '../defects/SiteDefectsCard';
+import { PropertyLogLink } from '../overview/PropertyLogLink';
 import { createDirectionsUrl } from './createDirectionsUrl';
 import { MetersCard } from './MetersCard';
 import { MissingRecordScreen } from './MissingRecordScreen';
@@ -69,10 +71,12 @@ export function PropertyDetailScreen({ propertyId }: { propertyId: string }): Re
       }}
     >
       <PropertySummaryCard property={property} />
+      <SiteDefectsCard site={site} />
       <UnitsCard propertyId={propertyId} />
       <SiteContactsCard site={site} />
       <MetersCard site={site} />
       <SiteProcessesCard site={site} />
+      <PropertyLogLink propertyId={propertyId} />
     </SiteScreen>
   );
 }

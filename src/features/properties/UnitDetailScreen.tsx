@@ -12,6 +12,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectRow } from '@/redux/selectors/rows';
 
 import { SiteContactsCard } from '../contacts/SiteContactsCard';
+import { SiteDefectsCard } from '../defects/SiteDefectsCard';
 import { MetersCard } from './MetersCard';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { SiteProcessesCard } from './SiteProcessesCard';
@@ -68,6 +69,7 @@ export function UnitDetailScreen(site: Required<Site>): ReactElement {
       }}
     >
       <UnitSummaryCard property={property} unit={unit} />
+      <SiteDefectsCard site={site} />
       <SiteContactsCard site={site} />
       <MetersCard site={site} />
       <SiteProcessesCard site={site} />

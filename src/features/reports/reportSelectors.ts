@@ -9,7 +9,12 @@ import {
 } from '@/domain/reports/reportSource';
 import { isFormWrite } from '@/redux/database/syncOp';
 import type { RootState } from '@/redux/rootReducer';
-import { selectFormValues, selectLocalCopyReason, selectProcessAggregate } from '@/redux/selectors/processes';
+import {
+  selectFormValues,
+  selectLocalCopyReason,
+  selectProcessAggregate,
+  selectProcessContext,
+} from '@/redux/selectors/processes';
 import { selectChildRows, selectRow, selectTimeEntries } from '@/redux/selectors/rows';
 import { selectOrganization } from '@/redux/selectors/session';
 
@@ -61,6 +66,7 @@ export function selectReportSource(state: RootState, { process, template }: Load
     attachments: selectChildRows(state, 'attachments', process.id).filter(
       ({ fieldKey }) => fieldKey !== null,
     ),
+    previousCondition: selectProcessContext(state, process.id)?.previousCondition,
     timeEntries,
   };
 }

@@ -3,6 +3,7 @@ const en = {
   defect: 'Defect',
   openDefects: 'Open defects',
   status: { open: 'Open', fixed: 'Fixed' },
+  change: { open: 'Defect reopened', fixed: 'Defect marked as fixed' },
   showAll: 'Show all defects',
   noneOpen: 'No open defects',
   empty: {
@@ -58,6 +59,7 @@ const de: typeof en = {
   defect: 'Mangel',
   openDefects: 'Offene Mängel',
   status: { open: 'Offen', fixed: 'Behoben' },
+  change: { open: 'Mangel wieder geöffnet', fixed: 'Mangel als behoben markiert' },
   showAll: 'Alle Mängel anzeigen',
   noneOpen: 'Keine offenen Mängel',
   empty: {

@@ -12,7 +12,8 @@ import {
   renderTable,
   renderUnbreakable,
 } from '../document/documentParts';
-import { formatTimestamp, getUserName, listLabelledFields, type ReportContext } from './reportContext';
+import { formatTimestamp } from '../document/formatTimestamp';
+import { getUserName, listLabelledFields, type ReportContext } from './reportContext';
 
 function renderLocation(context: ReportContext, label: string, gps: GpsResult): Html {
   const { t } = context;

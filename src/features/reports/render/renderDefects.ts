@@ -14,7 +14,7 @@ import {
 import { renderRowWithPhotos } from './renderPhotos';
 import { joinParts, type ReportContext } from './reportContext';
 
-function renderSeverity({ t }: ReportContext, { severity }: FormDefect): Html {
+export function renderSeverity({ t }: ReportContext, { severity }: Pick<FormDefect, 'severity'>): Html {
   return renderTag(SEVERITY_APPEARANCES[severity], t(`terms.severity.${severity}`));
 }
 

@@ -20,6 +20,7 @@ import {
 } from '../document/documentParts';
 import { renderDefectDetails } from './renderDefects';
 import { renderRowWithPhotos } from './renderPhotos';
+import { renderPreviousAnswer } from './renderSiteHistory';
 import { joinParts, type ReportContext } from './reportContext';
 
 function renderRating({ t, values, defectsByKey }: ReportContext, itemKey: string): Html {
@@ -34,7 +35,7 @@ function renderChecklist(context: ReportContext, { field, itemKeys }: ResolvedFi
   const items = itemKeys.map(
     (itemKey, itemIndex) =>
       html`<div class="row">
-        <div>${field.options?.[itemIndex]}</div>
+        <div>${field.options?.[itemIndex]}${renderPreviousAnswer(context, itemKey)}</div>
         ${renderRating(context, itemKey)}
       </div>`,
   );
@@ -71,8 +72,10 @@ function renderField(context: ReportContext, resolvedField: ResolvedField, insta
     // A photo often starts a page, where the heading of its instance is out of sight.
     return renderRowWithPhotos(context, valueKey, joinParts(instanceName, field.label));
   }
-  const previousReading = field.type === 'meter_reading' && renderPreviousReading(context, valueKey);
-  return [renderLabelledRow(field.label, [renderAnswer(context, resolvedField), previousReading])];
+  const renderPrevious = field.type === 'meter_reading' ? renderPreviousReading : renderPreviousAnswer;
+  return [
+    renderLabelledRow(field.label, [renderAnswer(context, resolvedField), renderPrevious(context, valueKey)]),
+  ];
 }
 
 function isSignature({ field }: ResolvedField): boolean {

@@ -9,6 +9,7 @@ import { renderLocations, renderTimestamps } from './renderAuditTrail';
 import { renderDefectSummary } from './renderDefects';
 import { renderFormSection } from './renderFormSection';
 import { renderSignatures } from './renderSignatures';
+import { renderConditionChanges, renderDefectChecks } from './renderSiteHistory';
 import { renderTimeEntries } from './renderTimeEntries';
 import {
   createReportContext,
@@ -79,6 +80,8 @@ export function renderReport(source: ReportSource, options: ReportOptions): stri
       caveat && renderBanner(CAVEAT_APPEARANCES[caveat], caveatTitle, t(`reports.caveat.${caveat}.body`)),
       renderSiteAndPeople(context),
       renderDefectSummary(context),
+      renderDefectChecks(context),
+      renderConditionChanges(context),
       context.sections.map((section) => renderFormSection(context, section)),
       isWorkSlip(template) && renderTimeEntries(context),
       renderSignatures(context),

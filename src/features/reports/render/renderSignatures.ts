@@ -12,8 +12,9 @@ import {
   renderSection,
   renderTag,
 } from '../document/documentParts';
+import { formatTimestamp } from '../document/formatTimestamp';
 import { renderImage } from './renderPhotos';
-import { formatTimestamp, joinParts, listLabelledFields, type ReportContext } from './reportContext';
+import { joinParts, listLabelledFields, type ReportContext } from './reportContext';
 
 function renderOutcome(context: ReportContext, signature: Signature | null): Html {
   const { t } = context;

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
 import type { Attachment } from '@/domain/entities/attachment';
@@ -7,6 +6,7 @@ import { listFormDefects, sortBySeverity, type FormDefect } from '@/domain/forms
 import { resolveForm, type ResolvedField, type ResolvedSection } from '@/domain/forms/resolveForm';
 import { groupBy } from '@/domain/collections';
 import type { FieldType } from '@/domain/forms/schema';
+import { compareCondition, type ConditionComparison } from '@/domain/previousCondition/compareCondition';
 import type { ReportSource } from '@/domain/reports/reportSource';
 import type { Formatters } from '@/i18n/formatters';
 
@@ -27,6 +27,7 @@ export type Numbered<Item> = Item & { number: number };
 
 export interface ReportContext extends ReportSource, ReportOptions {
   sections: ResolvedSection[];
+  comparison: ConditionComparison | undefined;
   /** Numbered from most to least severe, and iterated in that order. */
   defectsByKey: ReadonlyMap<string, Numbered<FormDefect>>;
   /** Numbered in form order. */
@@ -38,13 +39,15 @@ function numberItems<Item>(items: Item[]): Numbered<Item>[] {
 }
 
 export function createReportContext(source: ReportSource, options: ReportOptions): ReportContext {
-  const { template, values, attachments } = source;
+  const { template, values, attachments, previousCondition } = source;
+  const sections = resolveForm(template.schema, values);
   const defects = numberItems(sortBySeverity(listFormDefects(template.schema, values)));
   const photos = numberItems(listFormPhotos(template.schema, values, attachments));
   return {
     ...source,
     ...options,
-    sections: resolveForm(template.schema, values),
+    sections,
+    comparison: previousCondition && compareCondition(previousCondition, sections, values),
     defectsByKey: new Map(defects.map((defect) => [defect.valueKey, defect])),
     photosByKey: groupBy(photos, ({ fieldKey }) => fieldKey),
   };
@@ -68,9 +71,4 @@ export function joinParts(...parts: (string | null | undefined | false)[]): stri
 
 export function getUserName({ t, userNamesById }: ReportContext, userId: string): string {
   return userNamesById[userId] ?? t('common.unknownUser');
-}
-
-/** "9 Jan 2027, 14:05:09 UTC+01:00" */
-export function formatTimestamp({ formatters }: ReportContext, instant: number): string {
-  return `${formatters.formatDate(instant)}, ${dayjs(instant).format('HH:mm:ss [UTC]Z')}`;
 }

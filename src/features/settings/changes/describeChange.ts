@@ -18,6 +18,7 @@ const MAX_EXCERPT_LENGTH = 60;
 type SubjectParts = (string | undefined)[];
 
 export function getChangeTitle({ kind, firstOp, ops }: PendingChange, t: TFunction): string {
+  if (firstOp.command?.name === 'setDefectStatus') return t(`defects.change.${firstOp.command.input.status}`);
   const title = t(`settings.changes.kinds.${kind}`, { count: ops.length });
   return firstOp.op === 'delete' ? t('settings.changes.deletion', { title }) : title;
 }
@@ -54,7 +55,7 @@ function selectSubjectParts(state: RootState, syncOp: SyncOp, formatters: Format
     case 'units':
       return [street, getChangedRow(table)?.label];
     case 'defects':
-      return [street, getChangedRow(table)?.location];
+      return [street, getExcerpt(getChangedRow(table)?.description ?? '')];
     case 'schedules':
       return [
         selectLatestTemplates(state).find(({ templateId }) => templateId === getChangedRow(table)?.templateId)
