@@ -1,33 +1,27 @@
 import { readdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { PORTS } from '../backend/addresses';
+import pLimit from 'p-limit';
+
 import { connectAdmin } from '../backend/connectAdmin';
-import { runScript, type ProcessSupervisor } from '../backend/processSupervisor';
+import { runScript } from '../backend/processSupervisor';
 import { startBackend } from '../backend/startBackend';
 import { launchChromium } from '../screenshots/launchChromium';
 import {
-  PREVIEW_ORIGIN,
   runScenario,
   VARIANTS,
   type Scenario,
   type VariantName,
 } from '../screenshots/scenarioContext';
+import { startMetro } from '../screenshots/startMetro';
 
 // Usage: npm run screenshots -- [scenario...] [--variant light|dark|german]... [--use-running-backend]
 
 const SCENARIO_DIRECTORY = path.resolve(__dirname, '../screenshots/scenarios');
-
-function startMetro(supervisor: ProcessSupervisor): Promise<void> {
-  return supervisor.startServer({
-    name: 'metro',
-    command: ['expo', 'start', 'dev', '--localhost', '--port', String(PORTS.metro)],
-    env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-    isReady: async () => (await fetch(`${PREVIEW_ORIGIN}/status`)).ok,
-  });
-}
+const MAX_CONCURRENT_RUN_COUNT = Math.max(2, availableParallelism() - 1);
 
 function loadScenario(scenarioName: string): Scenario {
   return (createRequire(__filename)(path.join(SCENARIO_DIRECTORY, scenarioName)) as { default: Scenario })
@@ -48,16 +42,20 @@ runScript(async (supervisor) => {
   await startMetro(supervisor);
   const admin = connectAdmin();
 
-  let failureCount = 0;
-  for (const scenarioName of positionals.length > 0 ? positionals : allScenarioNames) {
+  const runs = (positionals.length > 0 ? positionals : allScenarioNames).flatMap((scenarioName) => {
     const scenario = loadScenario(scenarioName);
-    for (const variantName of values.variant as VariantName[]) {
-      const errors = await runScenario(browser, admin, { scenario, scenarioName, variantName });
-      console.log(`${errors.length === 0 ? 'ok  ' : 'FAIL'} ${scenarioName} (${variantName})`);
+    return (values.variant as VariantName[]).map((variantName) => ({ scenario, scenarioName, variantName }));
+  });
+  let failureCount = 0;
+  const limitConcurrency = pLimit(MAX_CONCURRENT_RUN_COUNT);
+  await Promise.all(
+    runs.map(async (run) => {
+      const errors = await limitConcurrency(runScenario, browser, admin, run);
+      console.log(`${errors.length === 0 ? 'ok  ' : 'FAIL'} ${run.scenarioName} (${run.variantName})`);
       for (const error of new Set(errors)) console.error(error);
       if (errors.length > 0) failureCount += 1;
-    }
-  }
+    }),
+  );
   await browser.close();
   return failureCount === 0 ? 0 : 1;
 });
