@@ -1,11 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
+import { RoundIconButton } from '@/components/RoundIconButton';
 import { Touchable } from '@/components/Touchable';
 import type { groupTasks, TaskGroup } from '@/domain/processes/taskGroups';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectHasRole } from '@/redux/selectors/session';
 import { selectHasSynced } from '@/redux/selectors/syncStatus';
 import { createStylesHook } from '@/theme';
 
@@ -20,6 +23,7 @@ export function TaskCounts({ groups, onSelect }: TaskCountsProps): ReactElement 
   const { t } = useTranslation();
   const styles = useStyles();
   const hasSynced = useAppSelector(selectHasSynced);
+  const isManager = useAppSelector((state) => selectHasRole(state, 'manager'));
   return (
     <Row>
       {COUNTED_GROUPS.map((countedGroup) => {
@@ -42,11 +46,23 @@ export function TaskCounts({ groups, onSelect }: TaskCountsProps): ReactElement 
           </Touchable>
         );
       })}
+      {isManager && (
+        <Column style={styles.overviewButton}>
+          <RoundIconButton
+            icon="stats-chart"
+            variant="header"
+            label={t('overview.title')}
+            onPress={() => router.navigate('/overview')}
+          />
+        </Column>
+      )}
     </Row>
   );
 }
 
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
+  // The touch target is wider than the circle, and must not narrow the tiles.
+  overviewButton: { marginHorizontal: -spacing.xs },
   tile: {
     flex: 1,
     alignSelf: 'stretch',

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
@@ -8,15 +7,16 @@ import { CardList, ListHeading } from '@/components/CardList';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
 import { FloatingAction } from '@/components/FloatingAction';
 import { Column } from '@/components/Layout';
+import { PillButton } from '@/components/PillButton';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { Process } from '@/domain/processes/process';
 import type { TaskGroup } from '@/domain/processes/taskGroups';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
-import { selectProcesses } from '@/redux/selectors/processes';
 import { selectHasRole } from '@/redux/selectors/session';
 
+import { selectSubmittedProcesses } from '../overview/review/reviewSelectors';
 import { RoundStarters } from '../rounds/RoundStarters';
 import { TaskOrRoundRow } from '../rounds/TaskOrRoundRow';
 import { FirstSyncGate } from '../shell/FirstSyncGate';
@@ -29,11 +29,6 @@ import { useTaskGroups } from './useTaskGroups';
 type TaskListItem =
   { type: 'heading'; id: TaskGroup; taskCount: number } | { type: 'task'; id: string; process: Process };
 
-const selectReviewCount = createSelector(
-  [selectProcesses],
-  (processes) => processes.filter(({ status }) => status === 'submitted').length,
-);
-
 function ViewSwitcher({
   view,
   onChange,
@@ -42,7 +37,7 @@ function ViewSwitcher({
   onChange: (view: TaskView) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const reviewCount = useAppSelector(selectReviewCount);
+  const reviewCount = useAppSelector(selectSubmittedProcesses).length;
   const segments = TASK_VIEWS.map((value) => {
     const label = t(`tasks.views.${value}`);
     return { value, label: value === 'review' && reviewCount > 0 ? `${label} (${reviewCount})` : label };
@@ -111,6 +106,14 @@ export function TasksScreen(): ReactElement {
               />
             )}
             {!isFiltered && view !== 'review' && <RoundStarters />}
+            {!isFiltered && view === 'review' && items.length > 0 && (
+              <PillButton
+                variant="outlined"
+                icon="checkmark-done-outline"
+                label={t('overview.review.link')}
+                onPress={() => router.navigate('/overview/review')}
+              />
+            )}
           </Column>
         }
         ListEmptyComponent={

@@ -2,10 +2,11 @@ import { propertyLog } from './propertyLog';
 
 const en = {
   title: 'Overview',
+  offline: 'Offline: as of the last sync',
   counts: { review: 'To review', overdue: 'Overdue', defects: 'Open defects', vacant: 'Vacant units' },
   chart: {
     title: 'Completed work',
-    caption: 'Forms submitted per week, by its Monday',
+    caption: 'Forms submitted per week.',
     week: 'Week of {{date}}: {{total}}',
     incompleteWeek: 'Week of {{date}}: at least {{total}}',
     incomplete: 'This phone keeps only recent work. Weeks marked with + may have had more.',
@@ -41,10 +42,11 @@ const en = {
 
 const de: typeof en = {
   title: 'Übersicht',
+  offline: 'Offline: letzter Stand',
   counts: { review: 'Zu prüfen', overdue: 'Überfällig', defects: 'Offene Mängel', vacant: 'Leerstand' },
   chart: {
     title: 'Erledigte Arbeit',
-    caption: 'Eingereichte Formulare je Woche, ab Montag',
+    caption: 'Eingereichte Formulare je Woche.',
     week: 'Woche ab {{date}}: {{total}}',
     incompleteWeek: 'Woche ab {{date}}: mindestens {{total}}',
     incomplete: 'Dieses Telefon speichert nur neuere Vorgänge. In Wochen mit + können es mehr gewesen sein.',

@@ -1,0 +1,21 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { formatAddress } from '@/domain/entities/property';
+import { createSearch, sortByText } from '@/domain/searchText';
+import { selectProperties, selectUnits } from '@/redux/selectors/rows';
+
+export const selectVacancies = createSelector([selectUnits, selectProperties], (units, properties) => {
+  const propertiesById = new Map(properties.map((property) => [property.id, property]));
+  return units.flatMap((unit) => {
+    const property = propertiesById.get(unit.propertyId);
+    return property && !unit.occupied ? [{ unit, property }] : [];
+  });
+});
+
+/** Returns a function that finds vacant units, ordered by street and label. */
+export const selectVacancySearch = createSelector([selectVacancies], (vacancies) =>
+  createSearch(
+    sortByText(vacancies, ({ unit, property }) => `${property.street} ${unit.label}`),
+    ({ unit, property }) => `${formatAddress(property)} ${property.name} ${unit.label}`,
+  ),
+);
