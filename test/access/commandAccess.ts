@@ -4,7 +4,9 @@ import type { CommandInput, CommandName } from '@/domain/commands';
 import type { ProcessChange } from '@/domain/processes/events';
 import type { Process, ProcessStatus } from '@/domain/processes/process';
 
+import { seedDefect } from '../../dev/seed/seedDefects';
 import { seedAttachment } from '../../dev/seed/seedProcess';
+import { seedSchedule } from '../../dev/seed/seedSchedule';
 import { storeMedia } from '../../functions/src/media/mediaStorage';
 import {
   ADMINS,
@@ -67,6 +69,14 @@ function includeForeignAdmin(allowedActors: ActorName[]): ActorName[] {
   return ['foreignAdmin', ...allowedActors];
 }
 
+async function seedScheduleReference({ seeded, process }: InputContext): Promise<{ scheduleId: string }> {
+  const { id } = await seedSchedule(seeded, {
+    templateId: process.templateId,
+    propertyIds: [process.propertyId],
+  });
+  return { scheduleId: id };
+}
+
 const PROCESS_CHANGES: Record<
   ProcessChange['type'],
   [ProcessStatus, ActorName[], (context: InputContext) => ProcessChange]
@@ -108,6 +118,30 @@ export const ACCESS_RULES: AccessRule[] = [
     }),
   ),
   allowCommand('markProcessChanged', PROCESS_READERS, ({ process }) => ({ processId: process.id })),
+
+  allowCommand('saveSchedule', MANAGERS, ({ process: { templateId, propertyId, dueDate }, userId }) => ({
+    scheduleId: randomUUID(),
+    settings: {
+      templateId,
+      propertyIds: [propertyId],
+      assigneeId: userId,
+      frequency: 'on_demand',
+      startDate: dueDate,
+      isPaused: false,
+    },
+  })),
+  allowCommand('deleteSchedule', MANAGERS, seedScheduleReference),
+  allowCommand('generateSchedule', PROCESS_READERS, seedScheduleReference),
+  allowCommand('createRoundProcess', ASSIGNEE, async (context) => {
+    const { propertyId, dueDate, templateVersion } = context.process;
+    const site = { roundId: randomUUID(), propertyId, dueDate, templateVersion };
+    return { ...(await seedScheduleReference(context)), revision: 1, site, deviceTime: 0 };
+  }),
+  allowCommand('setDefectStatus', MANAGERS, async ({ seeded, process }) => ({
+    defectId: (await seedDefect(seeded, { propertyId: process.propertyId, processId: process.id })).id,
+    status: 'fixed' as const,
+    changedAt: 0,
+  })),
 
   allowCommand('createUploadUrl', PROCESS_READERS, ({ process }) => ({
     key: `${process.id}/report.pdf`,

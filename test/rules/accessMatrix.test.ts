@@ -57,6 +57,7 @@ const PRIVATE_COLLECTIONS = [
   '{organization}/media/key/mediaChunks',
   '{organization}/idempotencyRecords',
   '{organization}/mailOutbox',
+  '{organization}/scheduleRevisions',
   '{organization}/approvedConditions',
   '{organization}/dangerNotifications',
   'rateLimits',

@@ -11,8 +11,8 @@ import { FakeDisk } from '../support/fakes/FakeDisk';
 import { TestClient } from '../support/testClient';
 import { createTestDevice } from '../support/testDevice';
 
-/** No command reads or changes these. Answering their queries locally makes a cycle three times cheaper. */
-const UNUSED_TABLES = ['users', 'properties', 'units', 'contacts', 'meters', 'schedules', 'defects'];
+/** No command reads or changes these. Answering their queries locally saves 5 of the 11 requests of a cycle. */
+const UNUSED_TABLES = ['users', 'properties', 'units', 'contacts', 'meters'];
 
 /** A phone whose app can be killed at any request or write step, and launched again. */
 export class SimulatedDevice {

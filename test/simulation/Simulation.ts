@@ -20,6 +20,8 @@ export type Change =
   | { type: 'photo'; attachment: Attachment; bytes: Buffer }
   | { type: 'photoDeletion'; attachmentId: string }
   | { type: 'row'; table: 'messages' | 'timeEntries'; rowId: string }
+  | { type: 'round'; roundId: string }
+  | { type: 'defectFix'; defectId: string }
   | { type: 'status'; opId: string; submittedPhotoIds: string[] };
 
 export type RecordedChange = Change & { deviceName: DeviceName; isSaved: boolean };

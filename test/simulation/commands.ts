@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
 import type { Attachment } from '@/domain/entities/attachment';
+import { scheduleSettingsSchema } from '@/domain/entities/schedule';
 import type { ProcessChange } from '@/domain/processes/events';
+import { setDefectStatus } from '@/features/defects/defectThunks';
+import { startRound } from '@/features/rounds/roundThunks';
 import { removeFormAttachment } from '@/redux/attachmentThunks';
 import { changeProcess, saveAnswers, submitProcess } from '@/redux/processThunks';
 import {
@@ -10,7 +13,7 @@ import {
   selectProcess,
   selectProcessAggregate,
 } from '@/redux/selectors/processes';
-import { selectChildRows, selectRow } from '@/redux/selectors/rows';
+import { selectChildRows, selectDefects, selectRow, selectSchedules } from '@/redux/selectors/rows';
 
 import { addPhoto, enqueueMessage, enqueueTimeEntry, NO_GPS_FIX } from '../support/clientActions';
 import { createImageBytes } from '../support/sampleFiles';
@@ -74,6 +77,26 @@ function recordTime({ client, processId, recordChange }: CommandContext): Promis
   return recordChange({ type: 'row', table: 'timeEntries', rowId: enqueueTimeEntry(client, processId).id });
 }
 
+async function startOnDemandRound({ client, recordChange }: CommandContext): Promise<void> {
+  const [schedule] = selectSchedules(client.state);
+  if (!schedule || schedule.isPaused) return;
+  await recordChange({ type: 'round', roundId: client.dispatch(startRound(schedule, 1)) });
+}
+
+async function pauseOrResumeSchedule({ client }: CommandContext): Promise<void> {
+  const [schedule] = selectSchedules(client.state);
+  if (!schedule) return;
+  const settings = { ...scheduleSettingsSchema.parse(schedule), isPaused: !schedule.isPaused };
+  await client.device.commands.execute('saveSchedule', { scheduleId: schedule.id, settings });
+}
+
+async function markDefectFixed({ client, recordChange }: CommandContext): Promise<void> {
+  const [defect] = selectDefects(client.state);
+  if (defect?.status !== 'open') return;
+  client.dispatch(setDefectStatus(defect, 'fixed'));
+  await recordChange({ type: 'defectFix', defectId: defect.id });
+}
+
 function recordStatusChange(
   { client, processId, recordChange }: CommandContext,
   submittedPhotos: Attachment[],
@@ -129,6 +152,9 @@ const COMMANDS: Record<string, Command> = {
     type: 'assign',
     assigneeId: seeded.users.worker.id,
   })),
+  startRound: { weight: 3, deviceNames: WORKER_DEVICES, run: startOnDemandRound },
+  pauseOrResumeSchedule: { weight: 2, deviceNames: MANAGER_DEVICES, run: pauseOrResumeSchedule },
+  markDefectFixed: { weight: 1, deviceNames: MANAGER_DEVICES, run: markDefectFixed },
   // The next step on the device signs in again.
   signOut: {
     weight: 4,

@@ -53,7 +53,14 @@ const requestNameArbitrary = fc.oneof(
   { weight: 3, arbitrary: fc.constantFrom('changeProcess', 'writeRows') },
   {
     weight: 2,
-    arbitrary: fc.constantFrom('upload', 'fetchRow', 'fetchRows', 'markProcessChanged', 'getSession'),
+    arbitrary: fc.constantFrom(
+      'upload',
+      'createRoundProcess',
+      'fetchRow',
+      'fetchRows',
+      'markProcessChanged',
+      'getSession',
+    ),
   },
 );
 

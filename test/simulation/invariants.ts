@@ -85,6 +85,16 @@ async function assertChangeIsKept(
         change.rowId,
       );
       return;
+    case 'round': {
+      const processes = await fetchServerRows(simulation.seeded, 'processes');
+      expect(processes.filter(({ round }) => round?.roundId === change.roundId)).toHaveLength(1);
+      return;
+    }
+    case 'defectFix':
+      expect(await fetchServerRows(simulation.seeded, 'defects')).toMatchObject([
+        { id: change.defectId, status: 'fixed' },
+      ]);
+      return;
     case 'status':
       expect([...listIds(server.process.history), ...device.refusedOpIds]).toContain(change.opId);
   }

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { seedDefect } from '../../dev/seed/seedDefects';
+import { seedSchedule } from '../../dev/seed/seedSchedule';
 import { OPTIONAL_FORM, seedInspection } from '../support/seedInspection';
 import { commandArbitrary } from './commands';
 import { faultArbitrary, stopFaults } from './faults';
@@ -30,7 +32,11 @@ const scenarioArbitrary = fc.array(fc.oneof(commandArbitrary, faultArbitrary), {
 });
 
 async function runScenario(steps: Step[]): Promise<void> {
-  const simulation = new Simulation(await seedInspection({}, OPTIONAL_FORM));
+  const seeded = await seedInspection({}, OPTIONAL_FORM);
+  const { id: processId, templateId, propertyId } = seeded.process;
+  await seedSchedule(seeded, { templateId, propertyIds: [propertyId] });
+  await seedDefect(seeded, { propertyId, processId });
+  const simulation = new Simulation(seeded);
   await simulation.settleSync();
   for (const step of steps) await simulation.runStep(step);
   await stopFaults(simulation);
