@@ -73,9 +73,10 @@ export function StackScreen({
         {children}
       </Column>
       {footer ? (
-        <Row isWrapping style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-          {footer}
-        </Row>
+        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+          {/* Yoga wraps a row by percentages of its parent's inner width, so the row itself has no padding. */}
+          <Row isWrapping>{footer}</Row>
+        </View>
       ) : null}
     </View>
   );
