@@ -46,6 +46,7 @@ export function createPreviewServices(phoneServices: DeviceServices): DeviceServ
     files: createPreviewFileStore(),
     location: previewLocation,
     haptics: { play: () => undefined },
+    setColorScheme: () => undefined,
     links: { ...phoneServices.links, openSettings: () => Promise.resolve() },
     dateTimePicker: { presentation: 'inline', Component: PreviewDateTimePicker },
     documents: {

@@ -18,6 +18,7 @@ import { linkOpener } from './linkOpener';
 import { locationProvider } from './locationProvider';
 import { networkMonitor } from './networkMonitor';
 import { printer } from './printer';
+import { setColorScheme } from './setColorScheme';
 import { systemClock } from './systemClock';
 
 /** `PdfViewer` is a parameter, because importing react-native-pdf fails where its native module is absent. */
@@ -33,6 +34,7 @@ export function createDeviceServices(PdfViewer: PdfViewer): DeviceServices {
     location: locationProvider,
     links: linkOpener,
     haptics,
+    setColorScheme,
     dateTimePicker,
     storage: guardStorage(AsyncStorage),
     files: createFileStore(),

@@ -71,5 +71,7 @@ export interface SystemServices {
   location: LocationProvider;
   links: LinkOpener;
   haptics: Haptics;
+  /** Sets the color scheme of native views, such as pickers and the share sheet. */
+  setColorScheme: (appearance: 'system' | 'light' | 'dark') => void;
   dateTimePicker: DateTimePicker;
 }

@@ -37,6 +37,7 @@ function createFakes() {
     location: new FakeLocationProvider(),
     links: new FakeLinkOpener(),
     haptics: { play: jest.fn() },
+    setColorScheme: jest.fn(),
     storage: new FakeStorage(),
     files: new FakeFileStore(),
     documents: new FakeDocumentExchange(),

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
@@ -17,13 +17,17 @@ export function AppearanceProvider({
   preferences: Preferences;
   children: ReactNode;
 }): ReactElement {
-  const { getLocales } = useServices();
+  const { getLocales, setColorScheme } = useServices();
   const systemAppearance = useColorScheme();
   const appearance = preferences.appearance === 'system' ? systemAppearance : preferences.appearance;
   const theme = appearance === 'dark' ? DARK_THEME : LIGHT_THEME;
   const language = preferences.language === 'system' ? findLanguage(getLocales()) : preferences.language;
   const i18n = useMemo(() => createI18n(language), [language]);
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  useEffect(() => {
+    setColorScheme(preferences.appearance);
+  }, [setColorScheme, preferences.appearance]);
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeContext value={theme}>
