@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import type { PressAction } from '@/hooks/usePressAction';
 import { createStylesHook } from '@/theme';
@@ -11,6 +11,7 @@ import type { Appearance } from '@/theme/appearances';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Layout';
+import { ModalPortal } from './ModalPortal';
 import { PillButton } from './PillButton';
 
 interface ActionDialogProps extends Partial<Appearance> {
@@ -41,7 +42,7 @@ export function ActionDialog({
   const styles = useStyles();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
-    <Portal>
+    <ModalPortal>
       <Modal
         visible
         dismissable={children === undefined}
@@ -88,7 +89,7 @@ export function ActionDialog({
           </Row>
         </ScrollView>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 

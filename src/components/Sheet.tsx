@@ -2,17 +2,20 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOverlay } from '@/hooks/useOverlay';
 import { createStylesHook, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
+import { ModalPortal } from './ModalPortal';
 import { RoundIconButton } from './RoundIconButton';
 
 const TALL_SNAP_POINTS = ['92%'];
@@ -40,22 +43,25 @@ function SheetBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+// Screen readers announce the library's background and handle as adjustable controls, in English.
+function SheetBackground({ style, pointerEvents }: BottomSheetBackgroundProps): ReactElement {
+  return <View pointerEvents={pointerEvents} style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
 /** Visible while it is mounted. */
 export function Sheet({ title, onClose, isTall = false, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
-
-  useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  // Only a tall sheet holds an input, and its list and button must end above the keyboard.
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, isTall ? keyboardHeight : 0) + spacing.lg };
+  useOverlay(onClose);
 
   const titleRow = (
     <Row>
@@ -68,8 +74,14 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
     </Row>
   );
   return (
-    <Portal>
-      <View role="dialog" aria-label={title} aria-modal style={StyleSheet.absoluteFill}>
+    <ModalPortal>
+      <View
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         <BottomSheet
           accessible={false}
           enablePanDownToClose
@@ -77,8 +89,8 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
           snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
           topInset={insets.top + spacing.lg}
           backdropComponent={SheetBackdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
           onClose={onClose}
         >
           {isTall ? (
@@ -97,13 +109,20 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
           )}
         </BottomSheet>
       </View>
-    </Portal>
+    </ModalPortal>
   );
 }
 
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   background: { borderRadius: radius.sheet, backgroundColor: colors.card },
-  handle: { width: 40, backgroundColor: colors.inputBorder },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inputBorder,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -21,7 +21,8 @@ export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): Reac
         <AppText variant="input">{label}</AppText>
         {hint ? <AppText color="secondaryText">{hint}</AppText> : null}
       </Column>
-      <Switch aria-label={label} value={isOn} onValueChange={onChange} />
+      {/* The native switch ignores aria-label. */}
+      <Switch accessibilityLabel={label} value={isOn} onValueChange={onChange} />
     </Row>
   );
 }

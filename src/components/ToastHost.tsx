@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastAction } from '@/hooks/useToast';
 import { createStylesHook } from '@/theme';
+import { SPACING } from '@/theme/spacing';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -47,11 +49,15 @@ const renderToast = (params: ToastParams): ReactElement => <ToastCard {...params
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, but an edge-to-edge Android window does not resize either.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + SPACING.md)}
     />
   );
 }

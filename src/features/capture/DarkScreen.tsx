@@ -37,7 +37,12 @@ export function DarkScreen({
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="secondaryText" aria-live="polite" maxFontSizeMultiplier={1.4}>
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                accessibilityLiveRegion="polite"
+                maxFontSizeMultiplier={1.4}
+              >
                 {subtitle}
               </AppText>
             ) : null}

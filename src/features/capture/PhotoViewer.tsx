@@ -2,11 +2,11 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
 import { RoundIconButton } from '@/components/RoundIconButton';
+import { ModalPortal } from '@/components/ModalPortal';
 import { useOverlay } from '@/hooks/useOverlay';
 import { SPACING } from '@/theme/spacing';
 import { TEXT_STYLES } from '@/theme/textStyles';
@@ -86,11 +86,11 @@ export function PhotoViewer<Photo extends ViewerPhoto>(viewerProps: PhotoViewerP
   const { onClose } = viewerProps;
   useOverlay(onClose);
   return (
-    <Portal>
+    <ModalPortal>
       <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
         <ViewerContent {...viewerProps} />
       </View>
-    </Portal>
+    </ModalPortal>
   );
 }
 

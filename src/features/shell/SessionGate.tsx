@@ -2,10 +2,10 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ConfirmationProvider } from '@/components/ConfirmationProvider';
+import { ModalPortalHost } from '@/components/ModalPortal';
 import { ToastHost } from '@/components/ToastHost';
 import { SessionContext } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
@@ -21,12 +21,12 @@ function SessionInterface({ children }: { children: ReactNode }): ReactElement {
   return (
     <AppearanceProvider preferences={useAppSelector((state) => state.settings.preferences)}>
       <CrashBoundary>
-        <Portal.Host>
+        <ModalPortalHost>
           <ConfirmationProvider>
             {/* A second host, so that a sheet can ask for a confirmation and lies below its dialog. */}
-            <Portal.Host>{children}</Portal.Host>
+            <ModalPortalHost>{children}</ModalPortalHost>
           </ConfirmationProvider>
-        </Portal.Host>
+        </ModalPortalHost>
         <ToastHost />
       </CrashBoundary>
     </AppearanceProvider>

@@ -86,7 +86,8 @@ export function CropOverlay({ crop, displaySize, onCropChange }: CropOverlayProp
         name={name}
         onDrag={moveCorner}
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label={t(`capture.editor.corners.${name}`)}
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={adjustCorner}
