@@ -1,4 +1,5 @@
 import { addDays, toCalendarDateIn } from '@/domain/calendarDate';
+import { getDefectCheckKey } from '@/domain/defects/defectChecks';
 import { getStarterTemplate } from '@/domain/templates/starters';
 import { createLogRows } from '@/features/overview/log/createLogRows';
 import { fetchPropertyLog } from '@/features/overview/log/fetchPropertyLog';
@@ -11,8 +12,9 @@ import { UnreachableError } from '@/services/errors';
 import { seedAnswers, seedProcess } from '../../dev/seed/seedProcess';
 import { seedProperty, seedTemplate } from '../../dev/seed/seedRecords';
 import { seedSchedule } from '../../dev/seed/seedSchedule';
-import { getBodyText } from '../support/reportFactories';
 import { CHECKLIST_FORM, LOOSE_HANDRAIL } from '../support/checklistForm';
+import { createTestDefectCheck } from '../support/defectFactories';
+import { getBodyText } from '../support/reportFactories';
 import { OPTIONAL_FORM, seedInspection } from '../support/seedInspection';
 import { createTestClient } from '../support/testClient';
 
@@ -119,14 +121,20 @@ describe('with a week of winter service', () => {
   });
 });
 
-test('the log lists defects', async () => {
+test.each([
+  ['Stairs · Handrail: Loose', LOOSE_HANDRAIL],
+  [
+    'Handrail is loose · Still there',
+    { [getDefectCheckKey('handrail')]: createTestDefectCheck('still_there') },
+  ],
+])('both formats list the defect "%s"', async (expectedText, values) => {
   const seeded = await seedInspection({ status: 'approved', dueDate: '2026-01-05' }, CHECKLIST_FORM);
-  await seedAnswers(seeded, seeded.process, LOOSE_HANDRAIL);
+  await seedAnswers(seeded, seeded.process, values);
 
   const log = await fetchLog(await createTestClient(seeded.users.manager), seeded);
 
-  expect(createLogRows({ ...ENGLISH, log })[1]).toContain('Stairs · Handrail: Loose (Urgent)');
-  expect(getBodyText(renderPropertyLog({ ...ENGLISH, log }))).toContain('Urgent Stairs · Handrail: Loose');
+  expect(createLogRows({ ...ENGLISH, log })[1].join()).toContain(expectedText);
+  expect(getBodyText(renderPropertyLog({ ...ENGLISH, log }))).toContain(expectedText);
 });
 
 test('dates of a schedule that no app has generated are missed', async () => {

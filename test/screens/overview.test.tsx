@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { seedDefect } from '../../dev/seed/seedDefects';
 import { seedAnswers, seedProcess } from '../../dev/seed/seedProcess';
 import { seedProperty, seedUnit } from '../../dev/seed/seedRecords';
 import { CHECKLIST_FORM, LOOSE_HANDRAIL } from '../support/checklistForm';
@@ -18,6 +19,11 @@ async function seedPortfolio() {
   const seeded = await seedInspection({ dueDate: '2026-01-06' }, CHECKLIST_FORM);
   await seedUnit(seeded, { propertyId: seeded.property.id, label: 'Flat 1', occupied: false });
   await seedUnit(seeded, { propertyId: seeded.property.id, label: 'Flat 2', occupied: true });
+  await seedDefect(seeded, {
+    propertyId: seeded.property.id,
+    processId: 'earlier',
+    description: 'Broken lamp',
+  });
   for (const [id, street, values] of [
     ['clean', 'Clean Road', {}],
     ['defect', 'Defect Road', LOOSE_HANDRAIL],
@@ -54,6 +60,7 @@ describe('without changing records', () => {
   test.each([
     ['To review: 3', 'To review (3)', 'Clean Road'],
     ['Overdue: 1', 'Overdue (1)', 'Mühlenstraße 4'],
+    ['Open defects: 1', 'Defects', /Broken lamp/],
     ['Vacant units: 1', 'Vacant units (1)', 'Mühlenstraße 4 · Flat 1'],
   ])('the tile "%s" opens the list "%s"', async (tileName, expectedHeading, expectedRowTitle) => {
     await launchAppAs(seeded.users.manager);
@@ -63,6 +70,14 @@ describe('without changing records', () => {
 
     expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
     expect(screen.getByText(expectedRowTitle)).toBeOnTheScreen();
+  });
+
+  test('the chart counts a submission in its week', async () => {
+    const { users } = await seedInspection({ status: 'approved' });
+
+    await launchAppAs(users.manager, '/overview');
+
+    expect(await screen.findByRole('img', { name: /^Week of .*: 1$/ })).toBeOnTheScreen();
   });
 
   test('a worker cannot open the overview', async () => {

@@ -1,3 +1,4 @@
+import { getDefectCheckKey } from '@/domain/defects/defectChecks';
 import { approveProcesses } from '@/features/overview/review/approveProcesses';
 import { selectReviewItems } from '@/features/overview/review/reviewSelectors';
 import { rowsPulled } from '@/redux/database/actions';
@@ -5,6 +6,7 @@ import { selectPendingCount } from '@/redux/selectors/syncStatus';
 
 import { seedAnswers, seedProcess } from '../../dev/seed/seedProcess';
 import { CHECKLIST_FORM, LOOSE_HANDRAIL } from '../support/checklistForm';
+import { createTestDefectCheck } from '../support/defectFactories';
 import { fetchServerRows, seedInspection } from '../support/seedInspection';
 import { createSyncTest } from '../support/syncTest';
 import { createTestClient } from '../support/testClient';
@@ -34,9 +36,12 @@ test('20 approvals made offline reach the server after a restart', async () => {
   expect(statuses).toEqual(Array(20).fill('approved'));
 });
 
-test('one process with a defect prevents every approval', async () => {
+test.each([
+  ['a new defect', LOOSE_HANDRAIL],
+  ['an earlier defect', { [getDefectCheckKey('handrail')]: createTestDefectCheck('fixed') }],
+])('one process with %s prevents every approval', async (_, values) => {
   const { seeded, processes } = await seedSubmissions(2);
-  await seedAnswers(seeded, seeded.process, LOOSE_HANDRAIL);
+  await seedAnswers(seeded, seeded.process, values);
   const client = await createTestClient(seeded.users.manager);
 
   expect(() => client.dispatch(approveProcesses(processes))).toThrow('blocker (defects)');

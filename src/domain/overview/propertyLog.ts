@@ -2,10 +2,11 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { toCalendarDateIn } from '../calendarDate';
+import { listDefectChecks } from '../defects/defectChecks';
 import type { Property } from '../entities/property';
 import { PROCESS_KINDS, type FormTemplate } from '../entities/template';
 import { listFormDefects, sortBySeverity, type FormDefect } from '../forms/formDefects';
-import type { FormValues } from '../forms/values';
+import type { DefectCheck, FormValues } from '../forms/values';
 import { calendarDateSchema, idSchema } from '../primitives';
 import type { ProcessEvent } from '../processes/events';
 import type { Process } from '../processes/process';
@@ -43,7 +44,8 @@ export interface LogEntry {
   /** The events that changed the record or its due date. */
   amendments: Extract<ProcessEvent, { type: 'submit' | 'reschedule' | 'cancel' | 'delete' }>[];
   answers: KeyAnswer[];
-  defects: FormDefect[];
+  /** New defects and the answers about earlier ones, the most severe first. */
+  defects: (FormDefect | DefectCheck)[];
 }
 
 /** A snapshot of the server's records, ordered by due date. */
@@ -105,7 +107,9 @@ export function createLogEntry(
       )
       .filter((event) => event !== submission),
     answers: submission ? listKeyAnswers(schema, values) : [],
-    defects: submission ? sortBySeverity(listFormDefects(schema, values)) : [],
+    defects: submission
+      ? sortBySeverity([...listFormDefects(schema, values), ...listDefectChecks(values)])
+      : [],
   };
 }
 

@@ -11,6 +11,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { createStylesHook } from '@/theme';
 import { STATUS_APPEARANCES, type Appearance } from '@/theme/appearances';
 
+import { selectOpenDefectCount } from '../defects/defectSelectors';
 import { selectVacancies } from './overviewSelectors';
 import { selectSubmittedProcesses } from './review/reviewSelectors';
 import { useOverdueTasks } from './useOverdueTasks';
@@ -45,6 +46,7 @@ export function CountTiles(): ReactElement {
   const { t } = useTranslation();
   const reviewCount = useAppSelector(selectSubmittedProcesses).length;
   const overdueCount = useOverdueTasks().length;
+  const defectCount = useAppSelector(selectOpenDefectCount);
   const vacancyCount = useAppSelector(selectVacancies).length;
   return (
     <Row isWrapping gap="md">
@@ -60,6 +62,13 @@ export function CountTiles(): ReactElement {
         label={t('overview.counts.overdue')}
         count={overdueCount}
         href="/overview/overdue"
+      />
+      <CountTile
+        icon="construct-outline"
+        hue="warning"
+        label={t('overview.counts.defects')}
+        count={defectCount}
+        href="/defects"
       />
       <CountTile
         icon="key-outline"

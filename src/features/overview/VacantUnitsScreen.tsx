@@ -8,10 +8,10 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SearchField } from '@/components/SearchField';
 import { StackScreen } from '@/components/StackScreen';
+import { joinLabels } from '@/domain/joinLabels';
 import { useAppSelector } from '@/hooks/useStore';
 
 import { useUnitFormatters } from '../properties/useUnitFormatters';
-import { joinParts } from '../reports/render/reportContext';
 import { selectVacancySearch } from './overviewSelectors';
 
 export function VacantUnitsScreen(): ReactElement {
@@ -29,8 +29,8 @@ export function VacantUnitsScreen(): ReactElement {
         renderItem={({ item: { unit, property } }) => (
           <ListRow
             leading={<IconTile icon="key-outline" hue="indigo" />}
-            title={joinParts(property.street, unit.label)}
-            subtitle={joinParts(property.city, formatFloorAndArea(unit))}
+            title={joinLabels(property.street, unit.label)}
+            subtitle={joinLabels(property.city, formatFloorAndArea(unit))}
             onPress={() => router.navigate(`/properties/${property.id}/units/${unit.id}`)}
           />
         )}

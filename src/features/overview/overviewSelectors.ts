@@ -1,11 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { indexById } from '@/domain/collections';
 import { formatAddress } from '@/domain/entities/property';
 import { createSearch, sortByText } from '@/domain/searchText';
 import { selectProperties, selectUnits } from '@/redux/selectors/rows';
 
 export const selectVacancies = createSelector([selectUnits, selectProperties], (units, properties) => {
-  const propertiesById = new Map(properties.map((property) => [property.id, property]));
+  const propertiesById = indexById(properties);
   return units.flatMap((unit) => {
     const property = propertiesById.get(unit.propertyId);
     return property && !unit.occupied ? [{ unit, property }] : [];

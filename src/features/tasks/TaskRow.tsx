@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { StatusTag, Tag } from '@/components/Tag';
+import { joinLabels } from '@/domain/joinLabels';
 import type { Process } from '@/domain/processes/process';
 import { getTaskGroup } from '@/domain/processes/taskGroups';
 import { useDayLabel } from '@/hooks/useDayLabel';
@@ -51,7 +52,7 @@ export function TaskRow({ process, today, variant, isPropertyImplied = false }: 
       variant={variant}
       leading={<IconTile {...KIND_APPEARANCES[template?.kind ?? 'custom']} />}
       title={title}
-      subtitle={[detail, !isOwnTask && assigneeName].filter(Boolean).join(' · ')}
+      subtitle={joinLabels(detail, !isOwnTask && assigneeName)}
       onPress={() => router.navigate(`/processes/${process.id}`)}
     >
       <StatusTag status={process.status} />

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 
+import { indexById } from '@/domain/collections';
 import { formatAddress } from '@/domain/entities/property';
 import { getTemplateVersionId } from '@/domain/entities/template';
 import { groupTasks } from '@/domain/processes/taskGroups';
@@ -13,10 +14,6 @@ import { selectProperties, selectTemplateVersions, selectUsers } from '@/redux/s
 import { selectCurrentUser } from '@/redux/selectors/session';
 
 import { isInView, matchesFilters, type TaskFilters, type TaskView } from './taskFilters';
-
-function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string | null, Row> {
-  return new Map(rows.map((row) => [row.id, row]));
-}
 
 const selectTaskSearch = createSelector(
   [

@@ -1,6 +1,6 @@
 const en = {
   title: 'Property log',
-  hint: 'Proof of work for a period, as PDF or CSV',
+  hint: 'Proof of work as PDF or CSV',
   introduction:
     'Lists every due date with who did the work, when and where. Missed, late and cancelled dates are marked.',
   firstDate: 'From',
@@ -54,7 +54,7 @@ const en = {
 
 const de: typeof en = {
   title: 'Objektnachweis',
-  hint: 'Nachweis für einen Zeitraum, als PDF oder CSV',
+  hint: 'Erledigte Termine als PDF oder CSV',
   introduction:
     'Zeigt zu jedem Termin, wer die Arbeit wann und wo erledigt hat. Versäumte, verspätete und stornierte Termine sind markiert.',
   firstDate: 'Von',

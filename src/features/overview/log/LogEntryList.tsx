@@ -8,19 +8,20 @@ import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
 import { SeverityTag, StatusTag, Tag } from '@/components/Tag';
+import { joinLabels } from '@/domain/joinLabels';
 import { countOutcomes, type LogEntry } from '@/domain/overview/propertyLog';
 import { KIND_APPEARANCES } from '@/theme/appearances';
 
-import { joinParts } from '../../reports/render/reportContext';
 import { formatPeriod, getUserName, OUTCOME_APPEARANCES, type LogContext } from './logPresentation';
 
 function LogEntryRow({ context, entry }: { context: LogContext; entry: LogEntry }): ReactElement {
   const { t, formatters, log } = context;
   const { process, outcome, submission, defects } = entry;
+  const openDefect = defects.find((defect) => !('outcome' in defect) || defect.outcome !== 'fixed');
   return (
     <ListRow
-      title={joinParts(formatters.formatDate(process.dueDate), log.unitLabelsById.get(process.unitId))}
-      subtitle={joinParts(
+      title={joinLabels(formatters.formatDate(process.dueDate), log.unitLabelsById.get(process.unitId))}
+      subtitle={joinLabels(
         getUserName(context, submission?.actorId ?? process.assigneeId),
         submission && formatters.formatDateTime(submission.deviceTime),
       )}
@@ -28,7 +29,7 @@ function LogEntryRow({ context, entry }: { context: LogContext; entry: LogEntry 
     >
       <Tag {...OUTCOME_APPEARANCES[outcome]} label={t(`overview.log.outcome.${outcome}`)} />
       {submission && outcome !== 'cancelled' && <StatusTag status={process.status} />}
-      {defects[0] && <SeverityTag severity={defects[0].severity} />}
+      {openDefect && <SeverityTag severity={openDefect.severity} />}
     </ListRow>
   );
 }

@@ -6,28 +6,24 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { DateField } from '@/components/DateTimeFields';
-import { Notice } from '@/components/Notice';
-import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
+import { EditorScreen } from '@/components/EditorScreen';
 import { SectionCard } from '@/components/SectionCard';
 import { SelectField } from '@/components/SelectField';
-import { StackScreen } from '@/components/StackScreen';
 import { PROCESS_KINDS } from '@/domain/entities/template';
 import { logQuerySchema, MAX_LOG_YEAR_COUNT, type LogQuery } from '@/domain/overview/propertyLog';
 import { getMonthStart } from '@/domain/time/periods';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
-import { selectIsOffline } from '@/redux/selectors/syncStatus';
 import { KIND_APPEARANCES } from '@/theme/appearances';
 
 import { selectPropertyOptions } from '../../processes/processOptions';
+import { OfflineNotice } from '../../shell/OfflineNotice';
 
 const DEFAULT_MONTH_OFFSET = -3;
 
 export function LogQueryScreen({ propertyId = '' }: { propertyId?: string }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const isOffline = useAppSelector(selectIsOffline);
   const propertyOptions = useAppSelector(selectPropertyOptions);
   const { control, handleSubmit } = useForm<LogQuery>({
     resolver: zodResolver(logQuerySchema),
@@ -44,60 +40,50 @@ export function LogQueryScreen({ propertyId = '' }: { propertyId?: string }): Re
   ] as const;
 
   return (
-    <StackScreen
+    <EditorScreen
       title={t('overview.log.title')}
-      hasOverlap
-      footer={
-        <PillButton
-          isFlexible
-          label={t('overview.log.create')}
-          onPress={handleSubmit((params) => router.navigate({ pathname: '/overview/log-entries', params }))}
-        />
-      }
+      submitLabel={t('overview.log.create')}
+      onSubmit={handleSubmit((params) => router.navigate({ pathname: '/overview/log-entries', params }))}
     >
-      <ScrollBody>
-        <SectionCard isRaised>
-          <AppText color="secondaryText">{t('overview.log.introduction')}</AppText>
-          {isOffline && (
-            <Notice icon="cloud-offline-outline" hue="warning" body={t('overview.log.offline')} />
-          )}
-          {selectFields.map(({ name, ...fieldProps }) => (
-            <Controller
-              key={name}
-              control={control}
-              name={name}
-              render={({ field, fieldState }) => (
-                <SelectField
-                  {...fieldProps}
-                  isRequired
-                  selectedId={field.value}
-                  onChange={field.onChange}
-                  error={fieldState.error && t('common.required')}
-                />
-              )}
-            />
-          ))}
-          {(['firstDate', 'lastDate'] as const).map((name) => (
-            <Controller
-              key={name}
-              control={control}
-              name={name}
-              rules={{ deps: ['firstDate', 'lastDate'] }}
-              render={({ field, fieldState }) => (
-                <DateField
-                  label={t(`overview.log.${name}`)}
-                  isRequired
-                  value={field.value}
-                  onChange={field.onChange}
-                  error={
-                    fieldState.error && t(`overview.log.errors.${name}`, { yearCount: MAX_LOG_YEAR_COUNT })
-                  }
-                />
-              )}
-            />
-          ))}
-        </SectionCard>
-      </ScrollBody>
-    </StackScreen>
+      <SectionCard isRaised>
+        <AppText color="secondaryText">{t('overview.log.introduction')}</AppText>
+        <OfflineNotice hue="warning" body={t('overview.log.offline')} />
+        {selectFields.map(({ name, ...fieldProps }) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field, fieldState }) => (
+              <SelectField
+                {...fieldProps}
+                isRequired
+                selectedId={field.value}
+                onChange={field.onChange}
+                error={fieldState.error && t('common.required')}
+              />
+            )}
+          />
+        ))}
+        {(['firstDate', 'lastDate'] as const).map((name) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            rules={{ deps: ['firstDate', 'lastDate'] }}
+            render={({ field, fieldState }) => (
+              <DateField
+                label={t(`overview.log.${name}`)}
+                isRequired
+                value={field.value}
+                onChange={field.onChange}
+                error={
+                  fieldState.error && t(`overview.log.errors.${name}`, { yearCount: MAX_LOG_YEAR_COUNT })
+                }
+              />
+            )}
+          />
+        ))}
+      </SectionCard>
+    </EditorScreen>
   );
 }

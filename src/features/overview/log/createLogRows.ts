@@ -67,7 +67,7 @@ export function createLogRows(context: LogContext): CsvCell[][] {
       t('overview.log.columns.defects'),
       ({ defects }) =>
         defects
-          .map((defect) => `${formatDefect(defect)} (${t(`terms.severity.${defect.severity}`)})`)
+          .map((defect) => `${formatDefect(t, defect)} (${t(`terms.severity.${defect.severity}`)})`)
           .join('\n'),
     ],
     [t('overview.log.columns.remarks'), (entry) => listRemarks(context, entry).join('\n')],

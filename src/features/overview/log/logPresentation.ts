@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { FormDefect } from '@/domain/forms/formDefects';
+import { joinLabels } from '@/domain/joinLabels';
 import type { LogEntry, LogOutcome, LogQuery, PropertyLog } from '@/domain/overview/propertyLog';
 import type { Formatters } from '@/i18n/formatters';
 import { STATUS_APPEARANCES, type Appearance } from '@/theme/appearances';
@@ -29,8 +29,9 @@ export function getUserName({ t, log }: LogContext, userId: string | null): stri
   return log.userNamesById.get(userId) ?? t('common.unknownUser');
 }
 
-export function formatDefect({ location, description }: FormDefect): string {
-  return [location, description].filter(Boolean).join(': ');
+export function formatDefect(t: TFunction, defect: LogEntry['defects'][number]): string {
+  const text = [defect.location, defect.description].filter(Boolean).join(': ');
+  return joinLabels(text, 'outcome' in defect && t(`defects.check.outcome.${defect.outcome}`));
 }
 
 export function listRemarks({ t, formatters }: LogContext, { amendments }: LogEntry): string[] {

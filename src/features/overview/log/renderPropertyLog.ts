@@ -1,4 +1,5 @@
 import { formatAddress } from '@/domain/entities/property';
+import { joinLabels } from '@/domain/joinLabels';
 import { countOutcomes, type LogEntry } from '@/domain/overview/propertyLog';
 import { html, type HtmlContent } from '@/domain/reports/html';
 import { getReportNumber } from '@/domain/reports/reportNumber';
@@ -18,7 +19,6 @@ import {
 } from '../../reports/document/documentParts';
 import { formatTimestamp } from '../../reports/document/formatTimestamp';
 import { renderDocument } from '../../reports/document/renderDocument';
-import { joinParts } from '../../reports/render/reportContext';
 import {
   formatDefect,
   formatPeriod,
@@ -49,7 +49,7 @@ function renderExecution(context: LogContext, { process, submission }: LogEntry)
       renderCaption(`${t('reports.pdf.timestamps.serverTime')}: ${formatTimestamp(context, serverTime)}`),
     renderCaption(`${t('reports.pdf.gps.title')}: ${formatGps(t, gps)}`),
     renderCaption(
-      joinParts(
+      joinLabels(
         t('reports.number', { number: getReportNumber(process.id) }),
         t(`terms.status.${process.status}`),
       ),
@@ -60,7 +60,7 @@ function renderExecution(context: LogContext, { process, submission }: LogEntry)
 function renderFindings(context: LogContext, entry: LogEntry): HtmlContent {
   const { t, formatters, log } = context;
   return [
-    html`<strong>${joinParts(entry.formTitle, log.unitLabelsById.get(entry.process.unitId))}</strong>`,
+    html`<strong>${joinLabels(entry.formTitle, log.unitLabelsById.get(entry.process.unitId))}</strong>`,
     entry.answers.map(
       ({ field, value }) =>
         html`<div>
@@ -71,7 +71,7 @@ function renderFindings(context: LogContext, entry: LogEntry): HtmlContent {
       (defect) =>
         html`<div>
           ${renderTag(SEVERITY_APPEARANCES[defect.severity], t(`terms.severity.${defect.severity}`))}
-          ${formatDefect(defect)}
+          ${formatDefect(t, defect)}
         </div>`,
     ),
     listRemarks(context, entry).map(renderCaption),
@@ -102,7 +102,7 @@ export function renderPropertyLog(context: LogContext): string {
       appearance: KIND_APPEARANCES[log.kind],
       title: kindLabel,
       subtitle: formatAddress(property),
-      pageFooter: joinParts(organizationName, kindLabel, property.street, period),
+      pageFooter: joinLabels(organizationName, kindLabel, property.street, period),
     },
     [
       renderFacts([

@@ -8,6 +8,7 @@ import { CheckboxRow } from '@/components/CheckboxRow';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
+import { joinLabels } from '@/domain/joinLabels';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUserName } from '@/hooks/useUserName';
@@ -16,7 +17,6 @@ import { selectSiteLabel, selectTemplateOf } from '@/redux/selectors/processes';
 import { KIND_APPEARANCES, RATING_APPEARANCES } from '@/theme/appearances';
 import { SIZES, SPACING } from '@/theme/spacing';
 
-import { joinParts } from '../../reports/render/reportContext';
 import type { ReviewItem } from './reviewSelectors';
 
 interface ReviewRowProps {
@@ -46,7 +46,7 @@ export function ReviewRow({ item, isSelected, onToggle }: ReviewRowProps): React
   const checkbox = (
     <CheckboxRow
       label=""
-      accessibilityLabel={t('overview.review.select', { name: joinParts(siteLabel, template?.title) })}
+      accessibilityLabel={t('overview.review.select', { name: joinLabels(siteLabel, template?.title) })}
       isChecked={isSelected}
       onChange={onToggle}
       style={styles.checkbox}
@@ -56,7 +56,7 @@ export function ReviewRow({ item, isSelected, onToggle }: ReviewRowProps): React
     <ListRow
       leading={<IconTile {...KIND_APPEARANCES[template?.kind ?? 'custom']} />}
       title={siteLabel}
-      subtitle={`${joinParts(template?.title, workerName)}\n${formatters.formatDateTime(submission?.deviceTime ?? process.updatedAt)}`}
+      subtitle={`${joinLabels(template?.title, workerName)}\n${formatters.formatDateTime(submission?.deviceTime ?? process.updatedAt)}`}
       trailing={blocker ? undefined : checkbox}
       onPress={() => router.navigate(`/processes/${process.id}`)}
     >
@@ -72,10 +72,13 @@ export function ReviewRow({ item, isSelected, onToggle }: ReviewRowProps): React
       {listWarningLabels(t, item).map((label) => (
         <Tag key={label} icon="warning-outline" hue="warning" label={label} />
       ))}
-      {choices.map(({ field, value }) => {
-        const answer = formatAnswer(t, formatters, field, value) ?? '';
-        return <Tag key={field.key} label={field.type === 'yes_no' ? `${field.label} ${answer}` : answer} />;
-      })}
+      {!blocker &&
+        choices.map(({ field, value }) => {
+          const answer = formatAnswer(t, formatters, field, value) ?? '';
+          return (
+            <Tag key={field.key} label={field.type === 'yes_no' ? `${field.label} ${answer}` : answer} />
+          );
+        })}
     </ListRow>
   );
 }

@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { listDefectChecks } from '@/domain/defects/defectChecks';
 import { listFormDefects } from '@/domain/forms/formDefects';
 import { isImpreciseLocation, listFormWarnings, type FormWarning } from '@/domain/forms/formWarnings';
 import type { GpsResult } from '@/domain/forms/gps';
@@ -23,6 +24,7 @@ export interface ReviewItem {
   process: Process;
   /** Why the process cannot be approved without opening it. */
   blocker: 'local_copy' | 'outdated' | 'defects' | null;
+  /** Includes the answers about earlier defects, because approval can close those. */
   defectCount: number;
   warnings: FormWarning[];
   impreciseSubmitGps: GpsResult | null;
@@ -44,7 +46,7 @@ const createReviewItem = weakMapMemoize(
     values: FormValues,
     contentBlocker: ReviewItem['blocker'],
   ): ReviewItem => {
-    const defectCount = listFormDefects(schema, values).length;
+    const defectCount = listFormDefects(schema, values).length + listDefectChecks(values).length;
     const submitGps = process.history.findLast((event) => event.type === 'submit')?.gps;
     return {
       process,
