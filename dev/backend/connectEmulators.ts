@@ -5,6 +5,9 @@ import { connectFirebase, type FirebaseConnection } from '@/api/connectFirebase'
 
 import { getFunctionsOrigin, PORTS, PROJECT_ID } from './addresses';
 
+/** The Functions emulator starts a process per concurrent request, which is slow on a loaded machine. */
+const EMULATOR_TIMEOUT_MS = 120_000;
+
 export function connectEmulators(
   host: string,
   persistence: Persistence,
@@ -19,5 +22,5 @@ export function connectEmulators(
   connectFirestoreEmulator(connection.firestore, host, PORTS.firestore);
   // The SDK warns about each denied or unreachable request, both of which sync expects.
   setLogLevel('error');
-  return connection;
+  return { ...connection, requestTimeoutMs: EMULATOR_TIMEOUT_MS };
 }

@@ -19,3 +19,8 @@ export const draftsSlice = createSlice({
 });
 
 export const { draftSaved, draftRemoved } = draftsSlice.actions;
+
+/** The text in the composer of a thread. It is removed with its process, since no screen could show it. */
+export function getMessageDraftKey(processId: string): string {
+  return `message:${processId}`;
+}

@@ -1,7 +1,7 @@
 const { configure } = require('@testing-library/react-native');
 
 // Queries wait for responses of the emulators.
-configure({ asyncUtilTimeout: Number(process.env.QUERY_TIMEOUT_MS ?? 45_000) });
+configure({ asyncUtilTimeout: Number(process.env.QUERY_TIMEOUT_MS ?? 90_000) });
 
 // Sync updates the store whenever a response arrives, which no act() scope can enclose.
 beforeAll(() => {

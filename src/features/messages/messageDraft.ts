@@ -1,23 +1,19 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { draftRemoved, draftSaved } from '@/redux/draftsSlice';
+import { draftRemoved, draftSaved, getMessageDraftKey } from '@/redux/draftsSlice';
 import type { RootState } from '@/redux/rootReducer';
 import type { AppThunk } from '@/redux/store';
 
 import { sendMessage } from './messageThunks';
 
-function getDraftKey(processId: string): string {
-  return `message:${processId}`;
-}
-
 /** Returns the unsent text in the composer of a thread. */
 export function selectMessageDraft(state: RootState, processId: string): string {
-  const draft = state.drafts[getDraftKey(processId)];
+  const draft = state.drafts[getMessageDraftKey(processId)];
   return typeof draft === 'string' ? draft : '';
 }
 
 export function saveMessageDraft(processId: string, text: string): UnknownAction {
-  const key = getDraftKey(processId);
+  const key = getMessageDraftKey(processId);
   return text === '' ? draftRemoved(key) : draftSaved({ key, value: text });
 }
 

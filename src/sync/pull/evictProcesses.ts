@@ -2,6 +2,7 @@ import { canReadProcess } from '@/domain/processes/process';
 import { aggregatesEvicted, aggregateUpdated } from '@/redux/database/actions';
 import { getAggregate, PROCESS_CONTENT_KINDS, type Aggregate } from '@/redux/database/aggregate';
 import { listEntries } from '@/redux/database/shardedMap';
+import { draftRemoved, getMessageDraftKey } from '@/redux/draftsSlice';
 import { getProcessDirectory } from '@/redux/persistence/filePaths';
 import type { RootState } from '@/redux/rootReducer';
 import { syncStateChanged } from '@/redux/syncStateSlice';
@@ -45,6 +46,7 @@ export async function evictProcesses(context: SyncContext, plan: RetentionPlan):
     dispatch(aggregatesEvicted([{ kind: 'thread', key: processId }]));
     if (eviction === 'process') {
       dispatch(aggregatesEvicted([id]));
+      dispatch(draftRemoved(getMessageDraftKey(processId)));
     } else {
       const rows = { processes: aggregate.rows.processes };
       dispatch(aggregateUpdated({ id, changes: { rows, cursors: undefined, contentSyncedAt: undefined } }));

@@ -75,7 +75,7 @@ async function backfillProcesses(context: SyncContext, serverTime: number): Prom
     context,
     {
       table: 'processes',
-      filters: [...filters, ['closedAt', '>', 0]],
+      filters: [...filters, ['deleted', '==', false], ['closedAt', '>', 0]],
       orderBy: 'closedAt',
       direction: 'desc',
       maxRowCount,
