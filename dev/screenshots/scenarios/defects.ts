@@ -28,6 +28,10 @@ export default async function captureDefects({
   await capture('property');
   await press(t('defects.showAll'));
   await press(/^One cracked tile/);
+  await page
+    .getByLabel(t('capture.photos.name', { number: 1, label: 'Kitchen · Floor' }))
+    .locator('img')
+    .waitFor();
   await capture('detail');
   await press(t('defects.detail.markFixed'));
   await capture('fixed');

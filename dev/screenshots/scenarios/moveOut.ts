@@ -19,6 +19,10 @@ export default async function captureMoveOut({
 
   await openApp(`/processes/${moveOut.id}/form`);
   await press(new RegExp(`${t('defects.check.outcome.still_there')}$`), 'radio');
+  await page
+    .getByLabel(t('capture.photos.name', { number: 1, label: 'Kitchen · Floor' }))
+    .locator('img')
+    .waitFor();
   await capture('earlier-defects');
   await press(/^Kitchen \d/);
   await capture('previous-condition');

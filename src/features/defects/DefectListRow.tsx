@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { SeverityTag, Tag } from '@/components/Tag';
 import type { Defect } from '@/domain/entities/defect';
 import type { Site } from '@/domain/entities/property';
+import { joinLabels } from '@/domain/joinLabels';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import type { RootState } from '@/redux/rootReducer';
@@ -74,7 +75,7 @@ export function DefectListRow({
         <IconTile {...(defect.fix ? OUTCOME_APPEARANCES.fixed : SEVERITY_APPEARANCES[defect.severity])} />
       }
       title={defect.description}
-      subtitle={[siteLabel, defect.location].filter(Boolean).join(' · ')}
+      subtitle={joinLabels(siteLabel, defect.location)}
       trailing={
         selection && (
           <CheckboxRow

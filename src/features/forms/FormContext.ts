@@ -48,7 +48,7 @@ const IMMEDIATE_CODES: readonly ValidationCode[] = [
   'too_many_photos',
 ];
 
-export function useErrorText(field: FieldDef | null, code: ValidationCode | undefined): string | undefined {
+function useErrorText(field: FieldDef | null, code: ValidationCode | undefined): string | undefined {
   const { t } = useTranslation();
   const { formatDecimal } = useFormatters();
   if (!code) return undefined;

@@ -16,7 +16,7 @@ function selectSignedFields(state: RootState, processId: string): SignedField[] 
   return template ? listSignedFields(template.schema, selectFormValues(state, processId)) : [];
 }
 
-export function removeSignatures(processId: string, signedFields: SignedField[]): AppThunk<Promise<void>> {
+function removeSignatures(processId: string, signedFields: SignedField[]): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     dispatch(
       saveAnswers(processId, Object.fromEntries(signedFields.map(({ valueKey }) => [valueKey, null]))),

@@ -1,3 +1,4 @@
+import { joinLabels } from '@/domain/joinLabels';
 import { getReportNumber } from '@/domain/reports/reportNumber';
 import { listReportImageIds, type ReportSource } from '@/domain/reports/reportSource';
 import { selectContentState } from '@/redux/selectors/processes';
@@ -7,7 +8,7 @@ import type { Session } from '@/sync/session';
 
 import { loadReportImages } from './loadReportImages';
 import { renderReport } from './render/renderReport';
-import { joinParts, type ReportOptions } from './render/reportContext';
+import { type ReportOptions } from './render/reportContext';
 
 /** Leaves room for the report number within the length of a file name. */
 const MAX_DESCRIPTION_LENGTH = 70;
@@ -36,8 +37,8 @@ interface PrintOptions extends Pick<ReportOptions, 't' | 'formatters' | 'timeEnt
 }
 
 function getReportTitle({ processId, template, property, unit }: ReportSource): string {
-  const description = joinParts(template.title, property?.street, unit?.label);
-  return joinParts(description.slice(0, MAX_DESCRIPTION_LENGTH), getReportNumber(processId));
+  const description = joinLabels(template.title, property?.street, unit?.label);
+  return joinLabels(description.slice(0, MAX_DESCRIPTION_LENGTH), getReportNumber(processId));
 }
 
 /** Prints the report to a temporary PDF. Resolves to null if `signal` aborts before printing starts. */

@@ -1,5 +1,6 @@
 import type { FormDefect } from '@/domain/forms/formDefects';
 import { listVisibleFields } from '@/domain/forms/resolveForm';
+import { joinLabels } from '@/domain/joinLabels';
 import { html, type Html } from '@/domain/reports/html';
 import { SEVERITY_APPEARANCES } from '@/theme/appearances';
 
@@ -12,7 +13,7 @@ import {
   renderTag,
 } from '../document/documentParts';
 import { renderRowWithPhotos } from './renderPhotos';
-import { joinParts, type ReportContext } from './reportContext';
+import { type ReportContext } from './reportContext';
 
 export function renderSeverity({ t }: ReportContext, { severity }: Pick<FormDefect, 'severity'>): Html {
   return renderTag(SEVERITY_APPEARANCES[severity], t(`terms.severity.${severity}`));
@@ -20,7 +21,7 @@ export function renderSeverity({ t }: ReportContext, { severity }: Pick<FormDefe
 
 function renderDescription({ t, formatters }: ReportContext, defect: FormDefect): Html {
   const { location, description, responsible, dueDate } = defect;
-  const remedy = joinParts(
+  const remedy = joinLabels(
     responsible && t('reports.pdf.defects.responsible', { responsible }),
     dueDate && t('reports.pdf.defects.dueDate', { date: formatters.formatDate(dueDate) }),
   );

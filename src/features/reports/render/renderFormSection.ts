@@ -1,5 +1,6 @@
 import type { FieldGroup, ResolvedField, ResolvedSection } from '@/domain/forms/resolveForm';
 import { checklistItemSchema, isLowerReading, meterReadingSchema, parseValue } from '@/domain/forms/values';
+import { joinLabels } from '@/domain/joinLabels';
 import { html, type Html, type HtmlContent } from '@/domain/reports/html';
 import { formatAnswer } from '@/i18n/formatAnswer';
 import { RATING_APPEARANCES } from '@/theme/appearances';
@@ -21,7 +22,7 @@ import {
 import { renderDefectDetails } from './renderDefects';
 import { renderRowWithPhotos } from './renderPhotos';
 import { renderPreviousAnswer } from './renderSiteHistory';
-import { joinParts, type ReportContext } from './reportContext';
+import { type ReportContext } from './reportContext';
 
 function renderRating({ t, values, defectsByKey }: ReportContext, itemKey: string): Html {
   const rating = parseValue(checklistItemSchema, values[itemKey])?.rating;
@@ -70,7 +71,7 @@ function renderField(context: ReportContext, resolvedField: ResolvedField, insta
   }
   if (context.photosByKey.has(valueKey)) {
     // A photo often starts a page, where the heading of its instance is out of sight.
-    return renderRowWithPhotos(context, valueKey, joinParts(instanceName, field.label));
+    return renderRowWithPhotos(context, valueKey, joinLabels(instanceName, field.label));
   }
   const renderPrevious = field.type === 'meter_reading' ? renderPreviousReading : renderPreviousAnswer;
   return [

@@ -1,3 +1,4 @@
+import { joinLabels } from '@/domain/joinLabels';
 import type { Html } from '@/domain/reports/html';
 import { getReportNumber } from '@/domain/reports/reportNumber';
 import { isWorkSlip, type ReportCaveat, type ReportSource } from '@/domain/reports/reportSource';
@@ -11,13 +12,7 @@ import { renderFormSection } from './renderFormSection';
 import { renderSignatures } from './renderSignatures';
 import { renderConditionChanges, renderDefectChecks } from './renderSiteHistory';
 import { renderTimeEntries } from './renderTimeEntries';
-import {
-  createReportContext,
-  getUserName,
-  joinParts,
-  type ReportContext,
-  type ReportOptions,
-} from './reportContext';
+import { createReportContext, getUserName, type ReportContext, type ReportOptions } from './reportContext';
 
 const CAVEAT_APPEARANCES: Record<ReportCaveat, Appearance> = {
   unapproved: { icon: 'time-outline', hue: 'warning' },
@@ -74,7 +69,7 @@ export function renderReport(source: ReportSource, options: ReportOptions): stri
       title: template.title,
       subtitle: reportNumber,
       tag: showsStatus ? renderTag(STATUS_APPEARANCES[status], t(`terms.status.${status}`)) : undefined,
-      pageFooter: joinParts(organizationName, reportNumber, caveatTitle),
+      pageFooter: joinLabels(organizationName, reportNumber, caveatTitle),
     },
     [
       caveat && renderBanner(CAVEAT_APPEARANCES[caveat], caveatTitle, t(`reports.caveat.${caveat}.body`)),

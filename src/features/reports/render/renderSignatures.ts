@@ -1,5 +1,6 @@
 import { computeContentHash } from '@/domain/forms/contentHash';
 import { parseValue, signatureSchema, type Signature } from '@/domain/forms/values';
+import { joinLabels } from '@/domain/joinLabels';
 import { html, type Html } from '@/domain/reports/html';
 
 import {
@@ -14,7 +15,7 @@ import {
 } from '../document/documentParts';
 import { formatTimestamp } from '../document/formatTimestamp';
 import { renderImage } from './renderPhotos';
-import { joinParts, listLabelledFields, type ReportContext } from './reportContext';
+import { listLabelledFields, type ReportContext } from './reportContext';
 
 function renderOutcome(context: ReportContext, signature: Signature | null): Html {
   const { t } = context;
@@ -33,7 +34,7 @@ function renderContentHash({ t }: ReportContext, signedHash: string, currentHash
 
 function renderSigner(context: ReportContext, signature: Signature, currentHash: string): Html {
   return html`<div class="signer">
-      <strong>${joinParts(signature.signerName, signature.signerRole)}</strong>
+      <strong>${joinLabels(signature.signerName, signature.signerRole)}</strong>
     </div>
     <div>${formatTimestamp(context, signature.signedAt)}</div>
     ${signature.outcome === 'signed' ? renderContentHash(context, signature.contentHash, currentHash) : renderMultiline(signature.note)}`;

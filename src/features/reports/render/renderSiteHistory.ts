@@ -1,6 +1,7 @@
 import { listDefectChecks } from '@/domain/defects/defectChecks';
 import { sortBySeverity } from '@/domain/forms/formDefects';
 import { checklistItemSchema, parseValue } from '@/domain/forms/values';
+import { joinLabels } from '@/domain/joinLabels';
 import { html, type Html } from '@/domain/reports/html';
 
 import { OUTCOME_APPEARANCES } from '../../defects/outcomeAppearances';
@@ -14,7 +15,7 @@ import {
   renderTag,
 } from '../document/documentParts';
 import { renderSeverity } from './renderDefects';
-import { joinParts, type ReportContext } from './reportContext';
+import { type ReportContext } from './reportContext';
 
 /** Prints the answers about earlier defects, and not their records, which change after approval. */
 export function renderDefectChecks(context: ReportContext): Html | null {
@@ -42,12 +43,14 @@ export function renderConditionChanges({ t, formatters, comparison }: ReportCont
   const answerRows = [...answersByKey.values()]
     .filter(({ hasChanged }) => hasChanged)
     .map(({ instance, field, itemLabel, previousValue, value }) => ({
-      item: instance ? joinParts(instance.name, itemLabel ?? field.label) : joinParts(field.label, itemLabel),
+      item: instance
+        ? joinLabels(instance.name, itemLabel ?? field.label)
+        : joinLabels(field.label, itemLabel),
       before: formatConditionValue(t, formatters, field, previousValue),
       now: formatConditionValue(t, formatters, field, value),
     }));
   const instanceRows = instanceChanges.map(({ type, sectionTitle, name }) => ({
-    item: joinParts(sectionTitle, name),
+    item: joinLabels(sectionTitle, name),
     before: t(type === 'added' ? 'defects.previous.notRecorded' : 'defects.previous.recorded'),
     now: t(type === 'added' ? 'defects.previous.recorded' : 'defects.previous.notRecorded'),
   }));

@@ -6,6 +6,7 @@ import { listFormDefects, sortBySeverity, type FormDefect } from '@/domain/forms
 import { resolveForm, type ResolvedField, type ResolvedSection } from '@/domain/forms/resolveForm';
 import { groupBy } from '@/domain/collections';
 import type { FieldType } from '@/domain/forms/schema';
+import { joinLabels } from '@/domain/joinLabels';
 import { compareCondition, type ConditionComparison } from '@/domain/previousCondition/compareCondition';
 import type { ReportSource } from '@/domain/reports/reportSource';
 import type { Formatters } from '@/i18n/formatters';
@@ -61,12 +62,8 @@ export function listLabelledFields(
   return groups.flatMap(({ instance, fields }) =>
     fields
       .filter(({ field }) => field.type === type)
-      .map((resolved) => ({ ...resolved, label: joinParts(instance?.name, resolved.field.label) })),
+      .map((resolved) => ({ ...resolved, label: joinLabels(instance?.name, resolved.field.label) })),
   );
-}
-
-export function joinParts(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function getUserName({ t, userNamesById }: ReportContext, userId: string): string {

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { joinLabels } from '@/domain/joinLabels';
 import type { Tables } from '@/domain/tables';
 import type { Formatters } from '@/i18n/formatters';
 import { getAggregate, getAggregateId } from '@/redux/database/aggregate';
@@ -84,5 +85,5 @@ function selectSubjectParts(state: RootState, syncOp: SyncOp, formatters: Format
 
 /** Returns the address or the name of the record that `change` concerns. */
 export function selectChangeSubject(state: RootState, change: PendingChange, formatters: Formatters): string {
-  return selectSubjectParts(state, change.firstOp, formatters).filter(Boolean).join(' · ');
+  return joinLabels(...selectSubjectParts(state, change.firstOp, formatters));
 }
