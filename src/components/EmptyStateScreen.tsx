@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { EmptyState } from './EmptyState';
+import { ScrollBody } from './ScrollBody';
 import { StackScreen } from './StackScreen';
 
 interface EmptyStateScreenProps extends ComponentProps<typeof EmptyState> {
@@ -11,7 +12,9 @@ interface EmptyStateScreenProps extends ComponentProps<typeof EmptyState> {
 export function EmptyStateScreen({ screenTitle, ...stateProps }: EmptyStateScreenProps): ReactElement {
   return (
     <StackScreen title={screenTitle}>
-      <EmptyState {...stateProps} />
+      <ScrollBody>
+        <EmptyState {...stateProps} />
+      </ScrollBody>
     </StackScreen>
   );
 }

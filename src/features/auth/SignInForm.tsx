@@ -7,6 +7,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { ControlledTextField } from '@/components/ControlledTextField';
+import { getNextKeyProps } from '@/components/getNextKeyProps';
 import { Column } from '@/components/Layout';
 import { PillButton } from '@/components/PillButton';
 import { RoundIconButton } from '@/components/RoundIconButton';
@@ -44,9 +45,7 @@ export function SignInForm({ initialEmail }: { initialEmail: string }): ReactEle
         name="email"
         label={t('auth.email')}
         autoComplete="username"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        {...getNextKeyProps(setFocus, 'password')}
       />
       <ControlledTextField
         control={control}

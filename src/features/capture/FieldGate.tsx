@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { EmptyStateScreen } from '@/components/EmptyStateScreen';
+import { goBack } from '@/components/StackScreen';
 import type { FieldType } from '@/domain/forms/schema';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFormValues } from '@/redux/selectors/processes';
@@ -48,14 +48,13 @@ function EditableField({
     return children({ process, template, row });
   }
   return (
-    <StackScreen title={template.title}>
-      <EmptyState
-        icon="lock-closed-outline"
-        title={t('capture.fieldUnavailable.title')}
-        body={t('capture.fieldUnavailable.body')}
-        action={{ label: t('common.close'), onPress: goBack }}
-      />
-    </StackScreen>
+    <EmptyStateScreen
+      screenTitle={template.title}
+      icon="lock-closed-outline"
+      title={t('capture.fieldUnavailable.title')}
+      body={t('capture.fieldUnavailable.body')}
+      action={{ label: t('common.close'), onPress: goBack }}
+    />
   );
 }
 

@@ -5,13 +5,13 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ControlledTextField } from '@/components/ControlledTextField';
-import { EmptyState } from '@/components/EmptyState';
+import { EditorScreen } from '@/components/EditorScreen';
+import { EmptyStateScreen } from '@/components/EmptyStateScreen';
+import { getNextKeyProps } from '@/components/getNextKeyProps';
 import type { Option } from '@/components/OptionSheet';
-import { PillButton } from '@/components/PillButton';
-import { ScrollBody } from '@/components/ScrollBody';
 import { SectionCard } from '@/components/SectionCard';
 import { SelectField } from '@/components/SelectField';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { goBack } from '@/components/StackScreen';
 import { contactEmailSchema } from '@/domain/commands/messageCommands';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
@@ -58,58 +58,48 @@ function EmailForm({
   });
 
   return (
-    <StackScreen
+    <EditorScreen
       title={t('messages.email.title')}
       subtitle={siteLabel}
-      hasOverlap
-      footer={
-        <PillButton
-          isFlexible
-          icon="paper-plane-outline"
-          label={t('messages.email.send')}
-          isDisabled={formState.isSubmitSuccessful}
-          onPress={submitForm}
-        />
-      }
+      submitIcon="paper-plane-outline"
+      submitLabel={t('messages.email.send')}
+      isSubmitDisabled={formState.isSubmitSuccessful}
+      onSubmit={submitForm}
     >
-      <ScrollBody>
-        <SectionCard isRaised>
-          <Controller
-            control={control}
-            name="contactId"
-            render={({ field, fieldState }) => (
-              <SelectField
-                label={t('messages.email.recipient')}
-                isRequired
-                options={recipients}
-                selectedId={field.value}
-                onChange={field.onChange}
-                hint={recipients.find(({ id }) => id === field.value)?.detail}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-          <ControlledTextField
-            control={control}
-            name="subject"
-            label={t('messages.email.subject')}
-            isRequired
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('text')}
-          />
-          <ControlledTextField
-            control={control}
-            name="text"
-            label={t('messages.email.text')}
-            hint={t('messages.email.replyHint', { email: replyAddress })}
-            isRequired
-            multiline
-            isTall
-          />
-        </SectionCard>
-      </ScrollBody>
-    </StackScreen>
+      <SectionCard isRaised>
+        <Controller
+          control={control}
+          name="contactId"
+          render={({ field, fieldState }) => (
+            <SelectField
+              label={t('messages.email.recipient')}
+              isRequired
+              options={recipients}
+              selectedId={field.value}
+              onChange={field.onChange}
+              hint={recipients.find(({ id }) => id === field.value)?.detail}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+        <ControlledTextField
+          control={control}
+          name="subject"
+          label={t('messages.email.subject')}
+          isRequired
+          {...getNextKeyProps(setFocus, 'text')}
+        />
+        <ControlledTextField
+          control={control}
+          name="text"
+          label={t('messages.email.text')}
+          hint={t('messages.email.replyHint', { email: replyAddress })}
+          isRequired
+          multiline
+          isTall
+        />
+      </SectionCard>
+    </EditorScreen>
   );
 }
 
@@ -127,14 +117,13 @@ function ContactEmail({ process, template }: LoadedProcess): ReactElement {
     onPress: () => router.navigate(`/processes/${process.id}/edit`),
   };
   return (
-    <StackScreen title={t('messages.email.title')}>
-      <EmptyState
-        icon="mail-outline"
-        title={t('messages.email.noRecipientsTitle')}
-        body={t('messages.email.noRecipientsBody')}
-        action={canRequest('set_contacts') ? addContactAction : undefined}
-      />
-    </StackScreen>
+    <EmptyStateScreen
+      screenTitle={t('messages.email.title')}
+      icon="mail-outline"
+      title={t('messages.email.noRecipientsTitle')}
+      body={t('messages.email.noRecipientsBody')}
+      action={canRequest('set_contacts') ? addContactAction : undefined}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, type Option } from '@/components/OptionSheet';
+import { joinLabels } from '@/domain/joinLabels';
 import { isClosed } from '@/domain/processes/process';
 import { sortByText } from '@/domain/searchText';
 import { useAppStore } from '@/hooks/useStore';
@@ -20,7 +21,7 @@ function selectOpenProcessOptions(state: RootState): Option[] {
       return {
         id: process.id,
         label: selectSiteLabel(state, process),
-        detail: [template?.title, assignee?.name].filter(Boolean).join(' · '),
+        detail: joinLabels(template?.title, assignee?.name),
         tile: KIND_APPEARANCES[template?.kind ?? 'custom'],
       };
     });

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { StackScreen } from '@/components/StackScreen';
+import { EmptyStateScreen } from '@/components/EmptyStateScreen';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsSignedIn } from '@/redux/selectors/session';
 
@@ -13,13 +12,12 @@ export function NotFoundScreen(): ReactElement {
     ? { label: t('common.notFound.action'), onPress: () => router.replace('/') }
     : { label: t('auth.signIn'), onPress: () => router.replace('/sign-in') };
   return (
-    <StackScreen title="Keyround">
-      <EmptyState
-        icon="compass-outline"
-        title={t('common.notFound.title')}
-        body={t('common.notFound.body')}
-        action={action}
-      />
-    </StackScreen>
+    <EmptyStateScreen
+      screenTitle="Keyround"
+      icon="compass-outline"
+      title={t('common.notFound.title')}
+      body={t('common.notFound.body')}
+      action={action}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { StackScreen } from '@/components/StackScreen';
+import { EmptyStateScreen } from '@/components/EmptyStateScreen';
 import type { Role } from '@/domain/entities/user';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectHasRole } from '@/redux/selectors/session';
@@ -13,12 +12,11 @@ export function RoleGate({ minimumRole, children }: { minimumRole: Role; childre
   const isAllowed = useAppSelector((state) => selectHasRole(state, minimumRole));
   if (isAllowed) return children;
   return (
-    <StackScreen title="Keyround">
-      <EmptyState
-        icon="lock-closed-outline"
-        title={t('common.forbidden.title')}
-        body={t('common.forbidden.body')}
-      />
-    </StackScreen>
+    <EmptyStateScreen
+      screenTitle="Keyround"
+      icon="lock-closed-outline"
+      title={t('common.forbidden.title')}
+      body={t('common.forbidden.body')}
+    />
   );
 }

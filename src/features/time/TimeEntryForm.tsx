@@ -3,10 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PillButton } from '@/components/PillButton';
+import { EditorScreen } from '@/components/EditorScreen';
 import { RoundIconButton } from '@/components/RoundIconButton';
-import { ScrollBody } from '@/components/ScrollBody';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { goBack } from '@/components/StackScreen';
 import type { FinishedTimeEntry } from '@/domain/entities/timeEntry';
 import { getDurationMinutes, isUnusuallyLong } from '@/domain/time/duration';
 import { createEntrySchema, type EntryFields, type EntryInput } from '@/domain/time/entryInput';
@@ -84,9 +83,8 @@ export function TimeEntryForm({ entry, initialInput }: TimeEntryFormProps): Reac
   };
 
   return (
-    <StackScreen
+    <EditorScreen
       title={t(entry ? 'time.entry.edit' : 'time.entry.add')}
-      hasOverlap
       headerActions={
         entry && (
           <RoundIconButton
@@ -98,12 +96,11 @@ export function TimeEntryForm({ entry, initialInput }: TimeEntryFormProps): Reac
           />
         )
       }
-      footer={<PillButton isFlexible label={t('common.save')} isDisabled={isClosing} onPress={submitForm} />}
+      isSubmitDisabled={isClosing}
+      onSubmit={submitForm}
     >
-      <ScrollBody>
-        <EntryTimesCard control={control} schema={schema} />
-        <EntryWorkCard control={control} />
-      </ScrollBody>
-    </StackScreen>
+      <EntryTimesCard control={control} schema={schema} />
+      <EntryWorkCard control={control} />
+    </EditorScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { EmptyStateScreen } from '@/components/EmptyStateScreen';
+import { goBack } from '@/components/StackScreen';
 import { calendarDateSchema } from '@/domain/primitives';
 import { toEntryInput } from '@/domain/time/entryInput';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
@@ -38,13 +38,12 @@ export function EditTimeEntryScreen({ entryId }: { entryId: string }): ReactElem
   const [entry] = useState(() => selectFinishedEntries(store.getState()).find(({ id }) => id === entryId));
   if (entry) return <TimeEntryForm entry={entry} initialInput={toEntryInput(entry)} />;
   return (
-    <StackScreen title={t('time.entry.edit')}>
-      <EmptyState
-        icon="time-outline"
-        title={t('time.entry.missingTitle')}
-        body={t('time.entry.missingBody')}
-        action={{ label: t('common.close'), onPress: goBack }}
-      />
-    </StackScreen>
+    <EmptyStateScreen
+      screenTitle={t('time.entry.edit')}
+      icon="time-outline"
+      title={t('time.entry.missingTitle')}
+      body={t('time.entry.missingBody')}
+      action={{ label: t('common.close'), onPress: goBack }}
+    />
   );
 }

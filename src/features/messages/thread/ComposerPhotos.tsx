@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { ActionSheet } from '@/components/ActionSheet';
 import { Icon } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
 import { RoundIconButton } from '@/components/RoundIconButton';
-import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { MAX_MESSAGE_PHOTO_COUNT } from '@/domain/entities/message';
 import { useToast } from '@/hooks/useToast';
@@ -50,17 +48,16 @@ export function AddPhotoButton({ photoCount, onAdd }: AddPhotoButtonProps): Reac
     <>
       <RoundIconButton icon="camera-outline" label={t('messages.composer.addPhoto')} onPress={openSheet} />
       {step === 'choosing_source' && (
-        <Sheet title={t('messages.composer.addPhoto')} onClose={() => setStep('idle')}>
-          {PHOTO_SOURCES.map(({ source, icon }) => (
-            <ListRow
-              key={source}
-              variant="plain"
-              leading={<IconTile icon={icon} hue="primary" />}
-              title={t(`messages.composer.${source}`)}
-              onPress={() => addPhotos(source)}
-            />
-          ))}
-        </Sheet>
+        <ActionSheet
+          title={t('messages.composer.addPhoto')}
+          onClose={() => setStep('idle')}
+          actions={PHOTO_SOURCES.map(({ source, icon }) => ({
+            icon,
+            hue: 'primary',
+            title: t(`messages.composer.${source}`),
+            onPress: () => addPhotos(source),
+          }))}
+        />
       )}
     </>
   );

@@ -10,7 +10,7 @@ import { useDayLabel } from '@/hooks/useDayLabel';
 import { useUserName } from '@/hooks/useUserName';
 import { createStylesHook } from '@/theme';
 
-import { EVENT_APPEARANCES, useEventText } from '../../processes/ProcessHistoryCard';
+import { EVENT_APPEARANCES, useEventText } from '../../processes/eventPresentation';
 import { useTimeLabel } from './useTimeLabel';
 
 function LabeledDivider({

@@ -1,4 +1,4 @@
-import { groupBy } from '@/domain/collections';
+import { groupBy, indexById } from '@/domain/collections';
 import { isFinished, sortByStart, type FinishedTimeEntry, type TimeEntry } from '@/domain/entities/timeEntry';
 import { sortByText } from '@/domain/searchText';
 import { sumDurationMinutes } from '@/domain/time/duration';
@@ -42,7 +42,7 @@ async function fetchEntries(context: SyncContext, period: Period): Promise<TimeE
     versions.push(...rows),
   );
   versions.push(...selectUnsentEntries(context.getState()));
-  const latestVersions = [...new Map(versions.map((entry) => [entry.id, entry])).values()];
+  const latestVersions = [...indexById(versions).values()];
   return filterByPeriod(latestVersions, period).filter(({ deleted }) => !deleted);
 }
 
