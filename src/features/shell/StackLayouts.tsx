@@ -9,6 +9,7 @@ import { useTheme } from '@/theme';
 import { usePendingPhotoRecovery } from '../capture/usePendingPhotoRecovery';
 import { useRouteDiagnostics } from '../diagnostics/useRouteDiagnostics';
 import { useDeferredSubmitRecovery } from '../rounds/useDeferredSubmitRecovery';
+import { useRoundDraftCleanup } from '../rounds/useRoundDraftCleanup';
 import { useScheduleGeneration } from '../schedules/useScheduleGeneration';
 import { useTimerConflictResolution } from '../time/useTimerConflictResolution';
 
@@ -43,6 +44,7 @@ export function SignedOutLayout(): ReactElement {
 function BackgroundTasks(): null {
   usePendingPhotoRecovery();
   useDeferredSubmitRecovery();
+  useRoundDraftCleanup();
   useTimerConflictResolution();
   useScheduleGeneration();
   return null;
