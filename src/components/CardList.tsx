@@ -7,6 +7,7 @@ import { SPACING } from '@/theme/spacing';
 
 import { AppText, type ForegroundColor } from './AppText';
 import { Row } from './Layout';
+import { useOverlapScrollHandler } from './OverlappingBody';
 
 /** Keeps the last row clear of a floating button and the home indicator. */
 const BOTTOM_CLEARANCE = 120;
@@ -30,6 +31,7 @@ export function CardList<Item>(
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
+      onScroll={useOverlapScrollHandler()}
       {...listProps}
     />
   );

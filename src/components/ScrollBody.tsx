@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/theme/spacing';
 
+import { useOverlapScrollHandler } from './OverlappingBody';
+
 /** Space between the focused input and the keyboard, which leaves its error text visible. */
 export const KEYBOARD_CLEARANCE = 64;
 
@@ -16,6 +18,7 @@ export function ScrollBody(scrollProps: ScrollViewProps): ReactElement {
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
+      onScroll={useOverlapScrollHandler()}
       {...scrollProps}
     />
   );

@@ -9,6 +9,7 @@ import { createStylesHook, useTheme } from '@/theme';
 import { AppText } from './AppText';
 import { HeaderSurface } from './HeaderSurface';
 import { Column, Row } from './Layout';
+import { OverlappingBody } from './OverlappingBody';
 import { RoundIconButton } from './RoundIconButton';
 
 interface StackScreenProps {
@@ -69,9 +70,7 @@ export function StackScreen({
         </Row>
         {headerContent}
       </HeaderSurface>
-      <Column isFlexible style={hasOverlap && styles.overlappingBody}>
-        {children}
-      </Column>
+      {hasOverlap ? <OverlappingBody>{children}</OverlappingBody> : <Column isFlexible>{children}</Column>}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
           {/* Yoga wraps a row by percentages of its parent's inner width, so the row itself has no padding. */}
@@ -86,7 +85,6 @@ const useStyles = createStylesHook(({ colors, radius, shadows, sizes, spacing })
   screen: { flex: 1, backgroundColor: colors.page },
   header: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
   overlappedHeader: { paddingBottom: spacing.lg + sizes.headerOverlap },
-  overlappingBody: { marginTop: -(spacing.md + sizes.headerOverlap) },
   footer: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
