@@ -16,6 +16,15 @@ export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) =
   return groups;
 }
 
+export function haveEqualItems<Item>(
+  first: readonly Item[],
+  second: readonly Item[],
+  isEqual: (firstItem: Item, secondItem: Item) => boolean = Object.is,
+): boolean {
+  if (first === second) return true;
+  return first.length === second.length && first.every((item, index) => isEqual(item, second[index] as Item));
+}
+
 /** Removes `item` if `items` contains it, and appends it otherwise. */
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((candidate) => candidate !== item) : [...items, item];

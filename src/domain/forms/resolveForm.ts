@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { groupBy } from '../collections';
+import { groupBy, haveEqualItems } from '../collections';
 import type { FieldDef, FormSchema, SectionDef } from './schema';
 import { getChildKey, getParentKey } from './valueKeys';
 import { defectRowSchema, parseValue, sectionInstanceSchema, type FormValues } from './values';
@@ -81,6 +81,25 @@ export function resolveForm(schema: FormSchema, values: FormValues): ResolvedSec
         )
       : [resolveGroup(section, null)],
   }));
+}
+
+function isSameField(first: ResolvedField, second: ResolvedField): boolean {
+  return first.field === second.field && haveEqualItems(first.itemKeys, second.itemKeys);
+}
+
+function isSameGroup(first: FieldGroup, second: FieldGroup): boolean {
+  return (
+    first.instance?.valueKey === second.instance?.valueKey &&
+    first.instance?.name === second.instance?.name &&
+    haveEqualItems(first.fields, second.fields, isSameField)
+  );
+}
+
+/** True if two results of `resolveForm` for one schema have the same instances, fields and items. */
+export function isSameLayout(first: ResolvedSection[], second: ResolvedSection[]): boolean {
+  return haveEqualItems(first, second, (firstSection, secondSection) =>
+    haveEqualItems(firstSection.groups, secondSection.groups, isSameGroup),
+  );
 }
 
 export function listVisibleFields(schema: FormSchema, values: FormValues): ResolvedField[] {

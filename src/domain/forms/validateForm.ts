@@ -3,7 +3,7 @@ import type { Meter } from '../entities/meter';
 import { MAX_DEFECT_ROW_COUNT, MAX_PHOTO_COUNT, MAX_SECTION_INSTANCE_COUNT } from '../limits';
 import { computeContentHash } from './contentHash';
 import { groupPhotosByKey, listPhotoKeys } from './formAttachments';
-import { resolveForm, type ResolvedField } from './resolveForm';
+import { resolveForm, type ResolvedField, type ResolvedSection } from './resolveForm';
 import type { FormSchema } from './schema';
 import { validateAnswer, type AnswerContext, type ValidationCode } from './validateAnswer';
 import type { FormValues } from './values';
@@ -19,13 +19,20 @@ export interface ValidationOptions {
   /** The meters of the process's unit, or of its property if it has no unit. */
   meters?: readonly Meter[];
   isGpsRequired?: boolean;
+  /** The result of `resolveForm(schema, values)`, if the caller already has it. */
+  sections?: ResolvedSection[];
 }
 
 /** Returns the errors of the visible fields in form order. The app and the server both call it on Submit. */
 export function validateForm(
   schema: FormSchema,
   values: FormValues,
-  { attachments = [], meters = [], isGpsRequired = false }: ValidationOptions = {},
+  {
+    attachments = [],
+    meters = [],
+    isGpsRequired = false,
+    sections = resolveForm(schema, values),
+  }: ValidationOptions = {},
 ): ValidationError[] {
   const errors: ValidationError[] = [];
   const photosByKey = groupPhotosByKey(attachments);
@@ -62,7 +69,7 @@ export function validateForm(
     }
   }
 
-  for (const { section, groups } of resolveForm(schema, values)) {
+  for (const { section, groups } of sections) {
     if (groups.length > MAX_SECTION_INSTANCE_COUNT) addError(section.key, 'too_many');
     for (const { fields } of groups) {
       for (const resolvedField of fields) {

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { EmptyStateScreen } from '@/components/EmptyStateScreen';
 import { goBack } from '@/components/StackScreen';
 import type { FieldType } from '@/domain/forms/schema';
+import { resolveForm } from '@/domain/forms/resolveForm';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFormValues } from '@/redux/selectors/processes';
 
-import { isAnswerRow, listFormRows, type AnswerRow } from '../forms/formRows';
+import { isAnswerRow, listSectionRows, type AnswerRow } from '../forms/formRows';
 import { ProcessGate, type LoadedProcess } from '../processes/ProcessGate';
 import { useProcessPermissions } from '../processes/useProcessPermissions';
 
@@ -39,7 +40,7 @@ function EditableField({
   const values = useAppSelector((state) => selectFormValues(state, process.id));
   const row = useMemo(
     () =>
-      listFormRows(template.schema, values)
+      listSectionRows(resolveForm(template.schema, values))
         .filter(isAnswerRow)
         .find(({ key }) => key === valueKey),
     [template, values, valueKey],

@@ -1,7 +1,7 @@
 import { getDefectCheckKey, listDefectChecks } from '@/domain/defects/defectChecks';
 import type { OpenDefect } from '@/domain/entities/processContext';
-import { resolveForm, type FieldGroup, type ResolvedField } from '@/domain/forms/resolveForm';
-import type { FieldDef, FormSchema, SectionDef } from '@/domain/forms/schema';
+import type { FieldGroup, ResolvedField, ResolvedSection } from '@/domain/forms/resolveForm';
+import type { FieldDef, SectionDef } from '@/domain/forms/schema';
 import type { FormValues } from '@/domain/forms/values';
 
 /** The card that a row lies in: a plain section, or one instance of a repeatable section. */
@@ -46,7 +46,8 @@ export function isAnswerRow(row: FormRow): row is AnswerRow {
 
 function listFieldRows({ field, valueKey, itemKeys }: ResolvedField, card: CardReference): FormRow[] {
   const fieldRow: AnswerRow = {
-    ...card,
+    cardKey: card.cardKey,
+    cardTitle: card.cardTitle,
     type: 'field',
     key: valueKey,
     label: field.label,
@@ -87,7 +88,7 @@ function listCardRows(section: SectionDef, { instance, fields }: FieldGroup): Fo
 }
 
 /** An answered defect keeps its row after it has left `openDefects`, because the answer is signed and printed. */
-function listDefectCheckRows(values: FormValues, openDefects: readonly OpenDefect[]): FormRow[] {
+export function listDefectCheckRows(values: FormValues, openDefects: readonly OpenDefect[] = []): FormRow[] {
   const valueKeys = new Set([
     ...openDefects.map(({ id }) => getDefectCheckKey(id)),
     ...listDefectChecks(values).map(({ valueKey }) => valueKey),
@@ -100,12 +101,8 @@ function listDefectCheckRows(values: FormValues, openDefects: readonly OpenDefec
   ];
 }
 
-export function listFormRows(
-  schema: FormSchema,
-  values: FormValues,
-  openDefects: readonly OpenDefect[] = [],
-): FormRow[] {
-  const sectionRows = resolveForm(schema, values).flatMap(({ section, groups }): FormRow[] => {
+export function listSectionRows(sections: ResolvedSection[]): FormRow[] {
+  return sections.flatMap(({ section, groups }): FormRow[] => {
     const cardRows = groups.flatMap((group) => listCardRows(section, group));
     if (!section.isRepeatable) return cardRows;
     return [
@@ -114,5 +111,4 @@ export function listFormRows(
       { type: 'repeatableFooter', key: `${section.key}/footer`, section, instanceCount: groups.length },
     ];
   });
-  return [...listDefectCheckRows(values, openDefects), ...sectionRows];
 }

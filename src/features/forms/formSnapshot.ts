@@ -1,10 +1,12 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
+import { haveEqualItems } from '@/domain/collections';
 import type { Attachment } from '@/domain/entities/attachment';
 import type { Meter } from '@/domain/entities/meter';
 import type { ProcessContext } from '@/domain/entities/processContext';
 import type { TemplateContent } from '@/domain/entities/template';
+import { isSameLayout, resolveForm, type ResolvedSection } from '@/domain/forms/resolveForm';
 import type { ValidationCode } from '@/domain/forms/validateAnswer';
 import { validateForm } from '@/domain/forms/validateForm';
 import type { FormValue, FormValues } from '@/domain/forms/values';
@@ -13,7 +15,7 @@ import { selectMeters, selectProcess, selectProcessContext } from '@/redux/selec
 import { selectChildRows } from '@/redux/selectors/rows';
 
 import { listCardProgress, type CardProgress } from './formProgress';
-import { listFormRows, type FormRow } from './formRows';
+import { listDefectCheckRows, listSectionRows, type FormRow } from './formRows';
 
 /** Where a form reads and writes its answers. Memoize it: a new object renders every row again. */
 export interface FormSource {
@@ -37,8 +39,8 @@ export interface FormSnapshot {
 
 const NO_ROWS: readonly never[] = [];
 
-function haveEqualItems(first: readonly object[], second: readonly object[]): boolean {
-  return first.length === second.length && first.every((item, index) => shallowEqual(item, second[index]));
+function haveShallowEqualItems(first: readonly object[], second: readonly object[]): boolean {
+  return haveEqualItems(first, second, shallowEqual);
 }
 
 /** The snapshot is derived once per change, and each row subscribes to its own part of it. */
@@ -48,8 +50,12 @@ export function createSnapshotSelector({
   selectValues,
 }: FormSource): (state: RootState) => FormSnapshot {
   const { schema, isGpsRequired } = template;
-  const getRows = lruMemoize(listFormRows, { resultEqualityCheck: haveEqualItems });
-  const getProgress = lruMemoize(listCardProgress, { resultEqualityCheck: haveEqualItems });
+  const getSections = lruMemoize(resolveForm, { resultEqualityCheck: isSameLayout });
+  const getCheckRows = lruMemoize(listDefectCheckRows, { resultEqualityCheck: haveShallowEqualItems });
+  const getRows = lruMemoize((checkRows: FormRow[], sections: ResolvedSection[]) =>
+    checkRows.concat(listSectionRows(sections)),
+  );
+  const getProgress = lruMemoize(listCardProgress, { resultEqualityCheck: haveShallowEqualItems });
   const getSnapshot = lruMemoize(
     (
       values: FormValues,
@@ -57,12 +63,12 @@ export function createSnapshotSelector({
       meters: readonly Meter[],
       context?: ProcessContext,
     ) => {
-      const rows = getRows(schema, values, context?.openDefects);
+      const sections = getSections(schema, values);
+      const rows = getRows(getCheckRows(values, context?.openDefects), sections);
       const errors = new Map(
-        validateForm(schema, values, { attachments, meters, isGpsRequired }).map(({ key, code }) => [
-          key,
-          code,
-        ]),
+        validateForm(schema, values, { attachments, meters, isGpsRequired, sections }).map(
+          ({ key, code }) => [key, code],
+        ),
       );
       return { values, meters, context, errors, rows, progress: getProgress(rows, errors) };
     },

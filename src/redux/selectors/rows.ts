@@ -1,5 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
+import { haveEqualItems } from '@/domain/collections';
 import type { Tables } from '@/domain/tables';
 
 import {
@@ -38,10 +39,6 @@ export function selectChildRows<Table extends LocalTable>(
   return listRows(getAggregate(state.database, getAggregateId({ table, parentId })), table);
 }
 
-function haveSameItems(first: readonly unknown[], second: readonly unknown[]): boolean {
-  return first.length === second.length && first.every((item, index) => item === second[index]);
-}
-
 /**
  * Creates a selector that concatenates `listItems` of all aggregates of `kind`. It recomputes only changed
  * shards, and returns the same array while the items are the same.
@@ -54,7 +51,7 @@ export function createAggregateSelector<Item>(
     lruMemoize(
       (shard: Shard<Aggregate> = {}) =>
         Object.entries(shard).flatMap(([key, aggregate]) => listItems(aggregate, key)),
-      { resultEqualityCheck: haveSameItems },
+      { resultEqualityCheck: haveEqualItems },
     ),
   );
   const concatenateLists = lruMemoize((...lists: Item[][]) => lists.flat());
