@@ -1,4 +1,3 @@
-import type { Profile } from '@/domain/commands/sessionCommands';
 import type { Contact } from '@/domain/entities/contact';
 import type { Process } from '@/domain/processes/process';
 import { rowsPulled } from '@/redux/database/actions';
@@ -8,31 +7,9 @@ import type { KeyValueStorage } from '@/services/storage';
 import { openSession } from '@/sync/session';
 
 import { createTestProcess } from './domainFactories';
+import { LOCAL_PROFILE } from './localProfile';
 import { TestClient } from './testClient';
 import { createTestDevice } from './testDevice';
-
-const PROFILE: Profile = {
-  user: {
-    id: 'worker',
-    orgId: 'org',
-    authSubject: 'worker',
-    name: 'Jonas Weber',
-    email: 'jonas@lindenhof.example',
-    phone: null,
-    role: 'worker',
-    active: true,
-    firstSignInAt: 0,
-    deleted: false,
-  },
-  organization: {
-    id: 'org',
-    name: 'Lindenhof Housing',
-    language: 'en',
-    timeZone: 'Europe/Berlin',
-    createdAt: 0,
-    deleted: false,
-  },
-};
 
 export const LOCAL_KEY_PREFIX = 'keyround:users:worker:';
 
@@ -58,7 +35,7 @@ export function createContact(id: string): Contact {
 /** Returns a client that needs no backend. Its user is the assignee of a process with the ID `process`. */
 export async function createLocalClient(storage?: KeyValueStorage): Promise<TestClient> {
   const device = Object.assign(createTestDevice(), storage && { storage });
-  await writeSettings(device.storage, { ...DEFAULT_SETTINGS, profile: PROFILE });
+  await writeSettings(device.storage, { ...DEFAULT_SETTINGS, profile: LOCAL_PROFILE });
   const client = new TestClient(device, await openSession(device));
   client.dispatch(rowsPulled({ table: 'processes', rows: [createStartedProcess('process')] }));
   await client.session.persistence.waitUntilStored();
