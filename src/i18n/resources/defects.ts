@@ -12,7 +12,7 @@ const en = {
     fixed: 'A defect moves here when it is reported as fixed on site, or when you mark it.',
   },
   due: 'Due {{date}}',
-  overdue: 'Overdue since {{date}}',
+  overdue: 'Was due {{date}}',
   reportedOn: 'Reported {{date}}',
   fixedOn: 'Fixed {{date}}',
   detail: {
@@ -68,7 +68,7 @@ const de: typeof en = {
     fixed: 'Ein Mangel erscheint hier, wenn er vor Ort als behoben gemeldet wird oder Sie ihn so markieren.',
   },
   due: 'Frist {{date}}',
-  overdue: 'Überfällig seit {{date}}',
+  overdue: 'Frist war {{date}}',
   reportedOn: 'Gemeldet am {{date}}',
   fixedOn: 'Behoben am {{date}}',
   detail: {
