@@ -10,12 +10,7 @@ import { connectAdmin } from '../backend/connectAdmin';
 import { runScript } from '../backend/processSupervisor';
 import { startBackend } from '../backend/startBackend';
 import { launchChromium } from '../screenshots/launchChromium';
-import {
-  runScenario,
-  VARIANTS,
-  type Scenario,
-  type VariantName,
-} from '../screenshots/scenarioContext';
+import { runScenario, VARIANTS, type Scenario, type VariantName } from '../screenshots/scenarioContext';
 import { startMetro } from '../screenshots/startMetro';
 
 // Usage: npm run screenshots -- [scenario...] [--variant light|dark|german]... [--use-running-backend]
