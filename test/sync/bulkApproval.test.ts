@@ -7,7 +7,7 @@ import { selectPendingCount } from '@/redux/selectors/syncStatus';
 import { seedAnswers, seedProcess } from '../../dev/seed/seedProcess';
 import { CHECKLIST_FORM, LOOSE_HANDRAIL } from '../support/checklistForm';
 import { createTestDefectCheck } from '../support/defectFactories';
-import { seedInspection } from '../support/seedInspection';
+import { fetchServerRows, seedInspection } from '../support/seedInspection';
 import { createSyncTest } from '../support/syncTest';
 import { createTestClient } from '../support/testClient';
 
@@ -22,16 +22,18 @@ async function seedSubmissions(processCount) {
   return { seeded, processes: [...otherProcesses, seeded.process] };
 }
 
-test('20 approvals made offline are still queued after a restart', async () => {
+test('20 approvals made offline reach the server after a restart', async () => {
   const { seeded, processes } = await seedSubmissions(20);
   const client = await createTestClient(seeded.users.manager);
   client.device.network.setConnected(false);
 
   client.dispatch(approveProcesses(processes));
   await client.restart();
+  client.device.network.setConnected(true);
+  await client.runCycle();
 
-  expect(selectReviewItems(client.state)).toEqual([]);
-  expect(selectPendingCount(client.state)).toBe(20);
+  const statuses = (await fetchServerRows(seeded, 'processes')).map(({ status }) => status);
+  expect(statuses).toEqual(Array(20).fill('approved'));
 });
 
 test.each([

@@ -24,11 +24,11 @@ export const logQuerySchema = z
   })
   .refine(({ firstDate, lastDate }) => firstDate <= lastDate, {
     path: ['lastDate'],
-    message: 'lastDate must not precede firstDate',
+    error: 'lastDate must not precede firstDate',
   })
   .refine(({ firstDate, lastDate }) => dayjs(lastDate).diff(firstDate, 'year') < MAX_LOG_YEAR_COUNT, {
     path: ['firstDate'],
-    message: `firstDate must be within ${MAX_LOG_YEAR_COUNT} years of lastDate`,
+    error: `firstDate must be within ${MAX_LOG_YEAR_COUNT} years of lastDate`,
   });
 export type LogQuery = z.infer<typeof logQuerySchema>;
 

@@ -6,7 +6,6 @@ import { parseTable } from '@/domain/import/parsePropertyCsv';
 import type { ImportSettings } from '@/domain/import/parseRow';
 import { useSession } from '@/hooks/useSession';
 import { selectContacts, selectProperties, selectUnits } from '@/redux/selectors/rows';
-import { UnreachableError } from '@/services/errors';
 
 import { RoleGate } from '../shell/RoleGate';
 import { FileStep, type ImportFile } from './FileStep';
@@ -31,8 +30,7 @@ function FileImport({ file, onDiscardFile }: FileImportProps): ReactElement {
 
   async function openPreview(): Promise<void> {
     // Only rows that differ from the local database are sent, so it must be current.
-    const outcome = await sync.requestCycle();
-    if (outcome !== 'completed') throw new UnreachableError(`The sync cycle had outcome (${outcome})`);
+    await sync.completeCycle();
     const state = store.getState();
     setPreview(
       createImportPreview(parseTable(file.table, settings), {

@@ -19,7 +19,6 @@ import { selectContentState, selectProcessAggregate, selectTemplateOf } from '@/
 import { selectChildRows, selectRow, selectSchedules, selectUsers } from '@/redux/selectors/rows';
 import { selectCurrentUser, selectOrganization } from '@/redux/selectors/session';
 import type { Services } from '@/services';
-import { UnreachableError } from '@/services/errors';
 import { pullProcess, pullProcessQuery } from '@/sync/pull/pullOnRequest';
 import { runConcurrently } from '@/sync/runConcurrently';
 import type { Session } from '@/sync/session';
@@ -94,8 +93,7 @@ export async function fetchPropertyLog(
   query: LogQuery,
   { signal, onProgress }: { signal: AbortSignal; onProgress: (progress: LogProgress) => void },
 ): Promise<PropertyLog | null> {
-  const outcome = await sync.requestCycle();
-  if (outcome !== 'completed') throw new UnreachableError(`The sync cycle had outcome (${outcome})`);
+  await sync.completeCycle();
   const state = store.getState();
   const property = selectRow(state, 'properties', query.propertyId);
   if (!property) throw new RefusalError('not_found', `propertyId (${query.propertyId}) does not exist`);

@@ -2,7 +2,6 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useSession } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
-import { UnreachableError } from '@/services/errors';
 import type { SyncController } from '@/sync/syncController';
 
 import { fetchTeamMonth, type TeamMonth } from './fetchTeamMonth';
@@ -11,8 +10,7 @@ export type TeamMonthState =
   { status: 'loading' | 'failed'; month?: undefined } | { status: 'loaded'; month: TeamMonth };
 
 async function syncAndFetchMonth(sync: SyncController, monthStart: string): Promise<TeamMonth> {
-  const outcome = await sync.requestCycle();
-  if (outcome !== 'completed') throw new UnreachableError(`The sync cycle had outcome (${outcome})`);
+  await sync.completeCycle();
   return sync.runTask((context) => fetchTeamMonth(context, monthStart));
 }
 
