@@ -18,7 +18,11 @@ export interface ServerOptions {
 /** Starts child processes that end when the script does. */
 export interface ProcessSupervisor {
   /** Runs a command in this terminal and returns its exit code. */
-  runCommand: (command: ServerOptions['command'], env?: ServerOptions['env']) => Promise<number>;
+  runCommand: (
+    command: ServerOptions['command'],
+    env?: ServerOptions['env'],
+    workingDirectory?: string,
+  ) => Promise<number>;
   /** Starts a server with its output in a log file, and waits until it is ready. */
   startServer: (options: ServerOptions) => Promise<void>;
 }
@@ -33,12 +37,15 @@ export function runScript(main: (supervisor: ProcessSupervisor) => Promise<numbe
 
   function spawnChild(
     [executable, ...args]: ServerOptions['command'],
-    env: object,
-    logPath?: string,
+    {
+      env,
+      logPath,
+      workingDirectory = ROOT_DIRECTORY,
+    }: { env?: object; logPath?: string; workingDirectory?: string },
   ): ChildProcess {
     const log = logPath && openSync(logPath, 'w');
     const child = spawn(executable, args, {
-      cwd: ROOT_DIRECTORY,
+      cwd: workingDirectory,
       env: { ...process.env, ...env },
       stdio: log ? ['ignore', log, log] : 'inherit',
       // A server gets one signal, from stopAndExit. A second one makes the Firebase CLI skip its cleanup.
@@ -56,14 +63,14 @@ export function runScript(main: (supervisor: ProcessSupervisor) => Promise<numbe
   }
 
   const supervisor: ProcessSupervisor = {
-    async runCommand(command, env = {}) {
-      const child = spawnChild(command, env);
+    async runCommand(command, env, workingDirectory) {
+      const child = spawnChild(command, { env, workingDirectory });
       await once(child, 'exit');
       return child.exitCode ?? 1;
     },
     async startServer({ name, command, env, isReady }) {
       const logPath = path.join(DATA_DIRECTORY, `${name}.log`);
-      const child = spawnChild(command, env, logPath);
+      const child = spawnChild(command, { env, logPath });
       const deadline = Date.now() + STARTUP_TIMEOUT_MS;
       while (!(await isReady().catch(() => false))) {
         if (!isRunning(child) || Date.now() > deadline)

@@ -32,5 +32,9 @@ runScript(async ({ runCommand }) => {
   const exitCode = await runCommand(['expo', 'export', '--source-maps', ...platformArguments], EXPORT_ENV);
   if (exitCode !== 0) return exitCode;
   for (const platform of PLATFORMS) await verifyProductionBundle(platform);
-  return runCommand(['expo', 'export', 'dev', '--platform', 'android', '--no-bytecode'], EXPORT_ENV);
+  return runCommand(
+    ['expo', 'export', '--platform', 'android', '--no-bytecode'],
+    EXPORT_ENV,
+    path.join(ROOT_DIRECTORY, 'dev'),
+  );
 });
