@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ALL_FIELDS_TEMPLATE } from '../../dev/seed/allFieldsTemplate';
+import { seedRows } from '../../dev/seed/seedOrganization';
 import { seedAnswers, seedProcess } from '../../dev/seed/seedProcess';
 import { sendChange } from '../support/commandClient';
+import { createTestMeter } from '../support/domainFactories';
 import { openFormAsWorker, submitForm } from '../support/formSteps';
 import {
   enterText,
@@ -201,6 +203,16 @@ test('the list of missing answers names each with its section', async () => {
   expect(secondRow).toHaveTextContent(/Date/);
 });
 
+test('choosing a known meter fills in its number', async () => {
+  const seeded = await seedInspection({}, ALL_FIELDS_TEMPLATE);
+  await seedRows(seeded, 'meters', [createTestMeter({ propertyId: seeded.property.id })]);
+  await openFormAsWorker(seeded);
+
+  await press('Meters: Gas G-1', 'radio');
+
+  expect(screen.getByLabelText('Meters: Meter number')).toHaveDisplayValue('G-1');
+});
+
 describe("after a colleague's reading was approved, a meter field offline", () => {
   beforeEach(async () => {
     const seeded = await seedInspection({}, ALL_FIELDS_TEMPLATE);
@@ -216,7 +228,6 @@ describe("after a colleague's reading was approved, a meter field offline", () =
     });
     await sendChange(users.manager, earlierProcess.id, { type: 'approve', expectedSubmissionCount: 1 });
     await setConnected(await openFormAsWorker(seeded), false);
-    await press('Meters: Gas G-1', 'radio');
   });
 
   test('shows the previous reading', () => {
