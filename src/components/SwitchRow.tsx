@@ -22,7 +22,7 @@ export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): Reac
         {hint ? <AppText color="secondaryText">{hint}</AppText> : null}
       </Column>
       {/* The native switch ignores aria-label. */}
-      <Switch accessibilityLabel={label} value={isOn} onValueChange={onChange} />
+      <Switch accessible accessibilityLabel={label} value={isOn} onValueChange={onChange} />
     </Row>
   );
 }

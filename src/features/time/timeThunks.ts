@@ -46,8 +46,9 @@ export function startTimer(processId: string | null, previousEnd?: number): AppT
   };
 }
 
-export function stopTimer(end: number): AppThunk {
-  return (dispatch, getState) => dispatch(writeEntries(finishRunningTimer(getState(), end)));
+export function stopTimer(end?: number): AppThunk {
+  return (dispatch, getState, { clock }) =>
+    dispatch(writeEntries(finishRunningTimer(getState(), end ?? clock.getTime())));
 }
 
 /** Ends each timer that a timer on another device followed, and returns the resulting entries. */

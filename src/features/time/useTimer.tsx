@@ -15,8 +15,8 @@ import { TimerEndDialog } from './TimerEndDialog';
 import { selectRunningTimer } from './timeSelectors';
 import { startTimer, stopTimer } from './timeThunks';
 
-/** Creates a thunk that, among its effects, ends the running timer at `end`. */
-type TimerChange = (end: number) => AppThunk;
+/** Creates a thunk that, among its effects, ends the running timer at `end`, by default now. */
+type TimerChange = (end?: number) => AppThunk;
 
 interface UnconfirmedChange {
   change: TimerChange;
@@ -41,12 +41,12 @@ export function useTimer(): TimerControls {
   const timer = useAppSelector(selectRunningTimer);
   const [unconfirmed, setUnconfirmed] = useState<UnconfirmedChange | null>(null);
 
-  function applyChange(change: TimerChange, end: number): void {
+  function applyChange(change: TimerChange, end?: number): void {
     setUnconfirmed(null);
     dispatch(change(end));
     haptics.play('selection');
     if (!timer) return;
-    const duration = formatDuration(getDurationMinutes(finishTimer(timer, end)));
+    const duration = formatDuration(getDurationMinutes(finishTimer(timer, end ?? clock.getTime())));
     showSuccess(t('time.timer.stopped', { duration }), {
       label: t('common.edit'),
       onPress: () => router.navigate(`/time-entries/${timer.id}`),
@@ -57,7 +57,7 @@ export function useTimer(): TimerControls {
     const stopTime = clock.getTime();
     const warning = timer && getStopWarning(timer, stopTime);
     if (warning) setUnconfirmed({ change, timerId: timer.id, warning, stopTime });
-    else applyChange(change, stopTime);
+    else applyChange(change);
   }
 
   return {
