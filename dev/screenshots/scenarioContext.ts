@@ -23,6 +23,12 @@ export const VARIANTS = {
   light: { colorScheme: 'light', language: 'en', locale: 'en-GB', viewport: { width: 390, height: 844 } },
   dark: { colorScheme: 'dark', language: 'en', locale: 'en-GB', viewport: { width: 390, height: 844 } },
   german: { colorScheme: 'light', language: 'de', locale: 'de-DE', viewport: { width: 320, height: 640 } },
+  'large-text': {
+    colorScheme: 'light',
+    language: 'en',
+    locale: 'en-GB',
+    viewport: { width: 390, height: 844 },
+  },
 } as const;
 export type VariantName = keyof typeof VARIANTS;
 
@@ -105,6 +111,7 @@ export async function runScenario(
   const page = await browser.newPage({ ...pageOptions, permissions: ['geolocation'], deviceScaleFactor: 2 });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.addInitScript(ONLINE_OVERRIDE_SCRIPT);
+  if (variantName === 'large-text') await page.addInitScript({ path: path.join(__dirname, 'scaleFonts.js') });
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {

@@ -13,7 +13,7 @@ import { launchChromium } from '../screenshots/launchChromium';
 import { runScenario, VARIANTS, type Scenario, type VariantName } from '../screenshots/scenarioContext';
 import { startMetro } from '../screenshots/startMetro';
 
-// Usage: npm run screenshots -- [scenario...] [--variant light|dark|german]... [--use-running-backend]
+// Usage: npm run screenshots -- [scenario...] [--variant light|dark|german|large-text]... [--use-running-backend]
 
 const SCENARIO_DIRECTORY = path.resolve(__dirname, '../screenshots/scenarios');
 const MAX_CONCURRENT_RUN_COUNT = Math.max(2, availableParallelism() - 1);
