@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, Locator, Page } from 'playwright-core';
 
 import type { User } from '@/domain/entities/user';
 import { createI18n } from '@/i18n/createI18n';
@@ -32,6 +32,8 @@ export const VARIANTS = {
 } as const;
 export type VariantName = keyof typeof VARIANTS;
 
+type Role = Parameters<Page['getByRole']>[0];
+
 export interface ScenarioContext {
   admin: AdminServices;
   page: Page;
@@ -44,8 +46,18 @@ export interface ScenarioContext {
   /** Cuts off the backend. The bundle stays reachable, so `openApp` works offline. */
   setOffline: (isOffline: boolean) => Promise<void>;
   /** Clicks the visible control with this accessible name, the topmost if there are several. */
-  press: (name: string | RegExp, role?: Parameters<Page['getByRole']>[0]) => Promise<void>;
-  capture: (name: string) => Promise<void>;
+  press: (name: string | RegExp, role?: Role) => Promise<void>;
+  /** Clicks the control whose accessible name starts with `prefix`, such as a list row or a counted segment. */
+  pressByPrefix: (prefix: string, role?: Role) => Promise<void>;
+  /** Opens the select field `label` and chooses `optionName`. */
+  selectOption: (label: string, optionName: string) => Promise<void>;
+  fillField: (label: string, text: string) => Promise<void>;
+  /** Waits until a visible element contains `text`. */
+  waitForText: (text: string | RegExp) => Promise<void>;
+  /** Centers the visible element that contains `text` in its scroll view. */
+  scrollToText: (text: string | RegExp) => Promise<void>;
+  /** Takes a screenshot, after waiting for `expectedText` if it is given. */
+  capture: (name: string, expectedText?: string | RegExp) => Promise<void>;
 }
 
 /** The default export of each module in `scenarios/`. It seeds the data that it needs. */
@@ -53,6 +65,10 @@ export type Scenario = (context: ScenarioContext) => Promise<void>;
 
 /** Makes `navigator.onLine` follow a flag that survives a reload. */
 const ONLINE_OVERRIDE_SCRIPT = `Object.defineProperty(navigator, 'onLine', { get: () => sessionStorage.isOffline !== 'true' })`;
+
+function escapeRegExp(text: string): string {
+  return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+}
 
 function createContext(
   page: Page,
@@ -63,6 +79,7 @@ function createContext(
   const { t } = createI18n(VARIANTS[variantName].language);
   const isBackendUrl = ({ protocol, port }: URL): boolean =>
     protocol === 'http:' && port !== String(PORTS.metro);
+  const findText = (text: string | RegExp): Locator => page.getByText(text).filter({ visible: true }).last();
   const context: ScenarioContext = {
     admin,
     page,
@@ -72,8 +89,8 @@ function createContext(
     },
     async signIn({ email }) {
       await context.openApp();
-      await page.getByLabel(t('auth.email'), { exact: true }).fill(email);
-      await page.getByLabel(t('auth.password'), { exact: true }).fill(TEST_PASSWORD);
+      await context.fillField(t('auth.email'), email);
+      await context.fillField(t('auth.password'), TEST_PASSWORD);
       await context.press(t('auth.signIn'));
       await page.getByRole('button', { name: t('sync.pill.synced'), exact: true }).waitFor();
     },
@@ -86,7 +103,17 @@ function createContext(
     },
     press: (name, role = 'button') =>
       page.getByRole(role, { name, exact: true }).filter({ visible: true }).last().click(),
-    async capture(name) {
+    pressByPrefix: (prefix, role) => context.press(new RegExp(`^${escapeRegExp(prefix)}`), role),
+    async selectOption(label, optionName) {
+      await context.press(label);
+      await context.press(optionName, 'radio');
+    },
+    fillField: (label, text) =>
+      page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text),
+    waitForText: (text) => findText(text).waitFor(),
+    scrollToText: (text) => findText(text).evaluate((element) => element.scrollIntoView({ block: 'center' })),
+    async capture(name, expectedText) {
+      if (expectedText) await context.waitForText(expectedText);
       await page.mouse.move(0, 0);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({

@@ -6,8 +6,10 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { SPACING } from '@/theme/spacing';
 
 import { AppText, type ForegroundColor } from './AppText';
+import { FloatingAction, type FloatingActionProps } from './FloatingAction';
 import { Row } from './Layout';
 import { useOverlapScrollHandler } from './OverlappingBody';
+import { PillButton } from './PillButton';
 
 /** Keeps the last row clear of a floating button and the home indicator. */
 const BOTTOM_CLEARANCE = 120;
@@ -18,22 +20,35 @@ export function RowSeparator(): ReactElement {
   return <View style={styles.separator} />;
 }
 
+interface CardListProps<Item> extends FlashListProps<Item> {
+  /** Floats above the rows. In an empty list it follows the empty state, which it would otherwise cover. */
+  createAction?: FloatingActionProps | false;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
 /** A virtualized list with the screen gutter, row spacing and pull to sync. */
-export function CardList<Item>(
-  listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactElement {
+export function CardList<Item>({ createAction, ...listProps }: CardListProps<Item>): ReactElement {
+  const isEmpty = !listProps.data?.length;
   return (
-    <FlashList
-      {...usePullToRefresh()}
-      ItemSeparatorComponent={RowSeparator}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
-      contentContainerStyle={styles.content}
-      ListHeaderComponentStyle={styles.header}
-      onScroll={useOverlapScrollHandler()}
-      {...listProps}
-    />
+    <>
+      <FlashList
+        {...usePullToRefresh()}
+        ItemSeparatorComponent={RowSeparator}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+        contentContainerStyle={styles.content}
+        ListHeaderComponentStyle={styles.header}
+        onScroll={useOverlapScrollHandler()}
+        ListFooterComponent={
+          createAction && isEmpty ? (
+            <PillButton icon="add" {...createAction} style={styles.inlineAction} />
+          ) : null
+        }
+        {...listProps}
+      />
+      {createAction && !isEmpty && <FloatingAction {...createAction} />}
+    </>
   );
 }
 
@@ -60,6 +75,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: BOTTOM_CLEARANCE },
   header: { paddingBottom: SPACING.md },
   separator: { height: SPACING.md },
+  inlineAction: { alignSelf: 'center', maxWidth: '100%', paddingHorizontal: SPACING.xxl },
   heading: { paddingHorizontal: SPACING.xs },
   headingTitle: { flex: 1 },
 });

@@ -45,7 +45,7 @@ export function CheckboxRow({
         styles.box,
         { borderColor: isChecked ? colors[hue] : colors.inputBorder },
       ]}
-      iconComponent={isChecked ? <Icon name="checkmark" size={18} color="onHue" /> : undefined}
+      iconComponent={isChecked ? <Icon isFixedSize name="checkmark" size={18} color="onHue" /> : undefined}
       textComponent={
         <AppText variant="input" style={styles.label}>
           {label}

@@ -69,7 +69,7 @@ const useStyles = createStylesHook(({ colors, radius, sizes, spacing }) => ({
     gap: 6,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.control,
     borderWidth: 1,
     borderColor: `${colors.inputBorder}80`,
     backgroundColor: colors.card,

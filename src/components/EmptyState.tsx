@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import type { IconName } from '@/theme/appearances';
@@ -12,18 +12,22 @@ import { IconTile } from './IconTile';
 import { Column } from './Layout';
 import { PillButton, type ButtonAction } from './PillButton';
 
+/** Below this height, a header and a full-size icon would push the action out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
 interface EmptyStateProps {
   icon: IconName;
   hue?: Hue;
   title: string;
   body: string;
-  action?: ButtonAction;
+  action?: ButtonAction & { variant?: 'filled' | 'outlined' };
 }
 
 export function EmptyState({ icon, hue = 'navy', title, body, action }: EmptyStateProps): ReactElement {
+  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   return (
-    <Column gap="lg" style={styles.container}>
-      <IconTile icon={icon} hue={hue} size={120} isRound />
+    <Column gap="lg" style={[styles.container, isWindowShort && styles.compact]}>
+      <IconTile icon={icon} hue={hue} size={isWindowShort ? 72 : 120} isRound />
       <Column gap="xs">
         <AppText role="heading" variant="cardTitle" isCentered>
           {title}
@@ -44,7 +48,7 @@ export function NoMatchState({ onReset }: { onReset?: () => void }): ReactElemen
       icon="search-outline"
       title={t('common.noMatch.title')}
       body={t('common.noMatch.body')}
-      action={onReset && { label: t('common.reset'), onPress: onReset }}
+      action={onReset && { label: t('common.reset'), variant: 'outlined', onPress: onReset }}
     />
   );
 }
@@ -69,6 +73,7 @@ export function LoadingState({ title, body }: { title?: string; body?: string })
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingHorizontal: SPACING.xxl, paddingVertical: SPACING.page },
+  container: { alignItems: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.section },
+  compact: { paddingVertical: SPACING.lg },
   action: { paddingHorizontal: SPACING.xxl },
 });

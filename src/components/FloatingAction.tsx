@@ -5,12 +5,11 @@ import { createStylesHook } from '@/theme';
 
 import { PillButton, type ButtonAction } from './PillButton';
 
-interface FloatingActionProps extends ButtonAction {
+export interface FloatingActionProps extends ButtonAction {
   /** On a tab, the tab bar already covers the bottom inset. */
   isAboveTabBar?: boolean;
 }
 
-/** The create action of a list. */
 export function FloatingAction({ isAboveTabBar = false, ...action }: FloatingActionProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
@@ -21,7 +22,7 @@ export function HeaderProgress({ label, value, maxValue, accessory }: HeaderProg
     <Column style={styles.progress}>
       <Row>
         <Column isFlexible>
-          <AppText variant="caption" color="onHeader" maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color="onHeader" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
             {label}
           </AppText>
         </Column>

@@ -17,7 +17,7 @@ export function IconTile({ icon, hue, size = SIZES.iconTile, isRound = false }: 
   const shape = { width: size, height: size, borderRadius: isRound ? radius.pill : radius.tile };
   return (
     <View style={[styles.tile, shape, { backgroundColor: colors.tint[hue] }]}>
-      <Icon name={icon} size={size / 2} color={hue} />
+      <Icon isFixedSize name={icon} size={size / 2} color={hue} />
     </View>
   );
 }

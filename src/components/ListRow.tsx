@@ -5,6 +5,7 @@ import type { PressAction } from '@/hooks/usePressAction';
 import { createStylesHook } from '@/theme';
 
 import { AppText } from './AppText';
+import { bindUnitNumber } from './bindUnitNumber';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
@@ -41,7 +42,7 @@ export function ListRow({
     <>
       {leading}
       <Column isFlexible>
-        <AppText variant="rowTitle">{title}</AppText>
+        <AppText variant="rowTitle">{bindUnitNumber(title)}</AppText>
         {subtitle ? <AppText color="secondaryText">{subtitle}</AppText> : null}
         {children ? (
           <Row isWrapping style={styles.tags}>

@@ -6,6 +6,7 @@ import type { PressAction } from '@/hooks/usePressAction';
 import { createStylesHook, useTheme } from '@/theme';
 import type { IconName } from '@/theme/appearances';
 import type { Hue } from '@/theme/colors';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -74,6 +75,7 @@ export function PillButton({
             variant={isCompact ? 'label' : 'rowTitle'}
             color={foreground}
             isCentered
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             style={styles.label}
           >
             {label}
@@ -93,7 +95,7 @@ const useStyles = createStylesHook(({ radius, sizes, spacing }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.control,
     borderWidth: 1.5,
     borderColor: 'transparent',
   },

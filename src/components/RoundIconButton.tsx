@@ -39,7 +39,7 @@ export function RoundIconButton({
   return (
     <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.target}>
       <View style={[styles.circle, { backgroundColor }]}>
-        <Icon name={icon} color={foreground} />
+        <Icon isFixedSize name={icon} color={foreground} />
       </View>
     </Touchable>
   );

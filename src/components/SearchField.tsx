@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -36,6 +37,7 @@ export function SearchField({ placeholder, query, onChange, filter }: SearchFiel
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           style={styles.input}
         />
         {query !== '' && (

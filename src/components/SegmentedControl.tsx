@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '@/theme';
 import type { IconName } from '@/theme/appearances';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -43,7 +44,13 @@ export function SegmentedControl<Value>({
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {segment.icon && <Icon name={segment.icon} size={18} color={color} />}
-              <AppText variant="label" color={color} isCentered style={styles.label}>
+              <AppText
+                variant="label"
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                color={color}
+                isCentered
+                style={styles.label}
+              >
                 {segment.label}
               </AppText>
             </View>
@@ -57,17 +64,19 @@ export function SegmentedControl<Value>({
 const useStyles = createStylesHook(({ colors, isDark, radius, sizes, spacing }) => ({
   track: {
     flexDirection: 'row',
-    borderRadius: radius.pill,
+    borderRadius: radius.control,
     backgroundColor: isDark ? colors.tint.neutral : colors.tint.navy,
   },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  // Each segment starts from the width of its label, so a long label wraps only when the row is full.
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    borderRadius: radius.pill,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control - spacing.xs,
   },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlay } from '@/hooks/useOverlay';
 import { createStylesHook, useTheme } from '@/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
@@ -66,7 +67,7 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
   const titleRow = (
     <Row>
       <Column isFlexible>
-        <AppText role="heading" variant="section">
+        <AppText role="heading" variant="section" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {title}
         </AppText>
       </Column>

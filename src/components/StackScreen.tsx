@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook, useTheme } from '@/theme';
+import { createStylesHook } from '@/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { AppText } from './AppText';
+import { bindUnitNumber } from './bindUnitNumber';
 import { HeaderSurface } from './HeaderSurface';
+import { FooterHeightContext } from './KeyboardScrollView';
 import { Column, Row } from './Layout';
 import { OverlappingBody } from './OverlappingBody';
+import { PinnedFooter } from './PinnedFooter';
 import { RoundIconButton } from './RoundIconButton';
 
 interface StackScreenProps {
@@ -42,9 +45,8 @@ export function StackScreen({
   children,
 }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { spacing } = useTheme();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={styles.screen}>
       <HeaderSurface style={[styles.header, hasOverlap && styles.overlappedHeader]}>
@@ -56,12 +58,12 @@ export function StackScreen({
               variant="compactTitle"
               color="onHeader"
               numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             >
-              {title}
+              {bindUnitNumber(title)}
             </AppText>
             {subtitle ? (
-              <AppText color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              <AppText color="onHeader" numberOfLines={1} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
                 {subtitle}
               </AppText>
             ) : null}
@@ -70,27 +72,16 @@ export function StackScreen({
         </Row>
         {headerContent}
       </HeaderSurface>
-      {hasOverlap ? <OverlappingBody>{children}</OverlappingBody> : <Column isFlexible>{children}</Column>}
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-          {/* Yoga wraps a row by percentages of its parent's inner width, so the row itself has no padding. */}
-          <Row isWrapping>{footer}</Row>
-        </View>
-      ) : null}
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        {hasOverlap ? <OverlappingBody>{children}</OverlappingBody> : <Column isFlexible>{children}</Column>}
+      </FooterHeightContext>
+      {footer ? <PinnedFooter onHeightChange={setFooterHeight}>{footer}</PinnedFooter> : null}
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors, radius, shadows, sizes, spacing }) => ({
+const useStyles = createStylesHook(({ colors, sizes, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
   overlappedHeader: { paddingBottom: spacing.lg + sizes.headerOverlap },
-  footer: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.card,
-    boxShadow: shadows.bottomBar,
-  },
 }));

@@ -7,6 +7,7 @@ import type { ProcessStatus } from '@/domain/processes/process';
 import { createStylesHook, useTheme } from '@/theme';
 import { SEVERITY_APPEARANCES, STATUS_APPEARANCES, type IconName } from '@/theme/appearances';
 import type { Hue } from '@/theme/colors';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -23,7 +24,12 @@ export function Tag({ label, hue = 'neutral', icon }: TagProps): ReactElement {
   return (
     <View style={[styles.tag, { backgroundColor: colors.tint[hue] }]}>
       {icon && <Icon name={icon} size={13} color={hue} />}
-      <AppText variant="caption" color={hue} style={styles.label}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        color={hue}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

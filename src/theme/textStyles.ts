@@ -19,3 +19,6 @@ export const TEXT_STYLES = {
 } satisfies Record<string, { fontFamily: keyof typeof FONT_FILES; fontSize: number; lineHeight: number }>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** The `maxFontSizeMultiplier` of headers, buttons, tags and icons. Content follows the system without a limit. */
+export const MAX_CHROME_FONT_SCALE = 1.4;

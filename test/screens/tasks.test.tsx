@@ -91,14 +91,14 @@ describe('with tasks in every group', () => {
   test('the search matches the title of the form', async () => {
     await launchOnFebruaryTenth(users.worker);
 
-    await enterText('Search address or form', 'playground');
+    await enterText('Address or form', 'playground');
 
     expect(listStreets()).toEqual(['Today Road']);
   });
 
   test('a search without matches can be reset', async () => {
     await launchOnFebruaryTenth(users.worker);
-    await enterText('Search address or form', 'nowhere');
+    await enterText('Address or form', 'nowhere');
     expect(screen.getByText('No matches')).toBeOnTheScreen();
 
     await press('Reset');

@@ -7,7 +7,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { CardList } from '@/components/CardList';
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
-import { FloatingAction } from '@/components/FloatingAction';
 import { Column } from '@/components/Layout';
 import { SearchField } from '@/components/SearchField';
 import { StackScreen } from '@/components/StackScreen';
@@ -115,10 +114,10 @@ export function ContactListScreen(site: Partial<Site>): ReactElement {
             )}
           </FirstSyncGate>
         }
-      />
-      <FloatingAction
-        label={t('contacts.addContact')}
-        onPress={() => router.navigate({ pathname: '/contacts/new', params: { ...site } })}
+        createAction={{
+          label: t('contacts.addContact'),
+          onPress: () => router.navigate({ pathname: '/contacts/new', params: { ...site } }),
+        }}
       />
       {openContactId !== null && (
         <ContactSheet contactId={openContactId} onClose={() => setOpenContactId(null)} />

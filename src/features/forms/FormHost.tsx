@@ -9,12 +9,11 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { NO_POSITION_ANCHOR } from '@/components/CardList';
-import { KEYBOARD_CLEARANCE } from '@/components/ScrollBody';
+import { KeyboardScrollView } from '@/components/KeyboardScrollView';
 import { useAppStore } from '@/hooks/useStore';
 import { SPACING } from '@/theme/spacing';
 
@@ -58,10 +57,6 @@ export function FormHost({ source, children }: { source: FormSource; children: R
   );
 }
 
-export function FormScrollView(scrollProps: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView {...scrollProps} bottomOffset={KEYBOARD_CLEARANCE} />;
-}
-
 /** The key prevents recycling, which would carry a focused input's text over to another field. */
 function renderRow({ item }: { item: FormRow }): ReactElement {
   return <FormRowView key={item.key} row={item} />;
@@ -75,7 +70,7 @@ export function FormList({ header, onLoad }: { header?: ReactElement; onLoad?: (
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderRow}
-      renderScrollComponent={FormScrollView}
+      renderScrollComponent={KeyboardScrollView}
       ListHeaderComponent={header}
       onLoad={onLoad}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}

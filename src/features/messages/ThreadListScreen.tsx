@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/CardList';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
-import { FloatingAction } from '@/components/FloatingAction';
 import { SearchField } from '@/components/SearchField';
 import type { Process } from '@/domain/processes/process';
 import { createSearch } from '@/domain/searchText';
@@ -65,12 +64,12 @@ export function ThreadListScreen(): ReactElement {
             )}
           </FirstSyncGate>
         }
-      />
-      <FloatingAction
-        isAboveTabBar
-        icon="create-outline"
-        label={t('messages.list.newMessage')}
-        onPress={() => setIsSheetOpen(true)}
+        createAction={{
+          isAboveTabBar: true,
+          icon: 'create-outline',
+          label: t('messages.list.newMessage'),
+          onPress: () => setIsSheetOpen(true),
+        }}
       />
       {isSheetOpen && <NewThreadSheet onClose={() => setIsSheetOpen(false)} />}
     </TabScreen>

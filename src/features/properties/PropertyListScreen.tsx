@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList, ListHeading } from '@/components/CardList';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
-import { FloatingAction } from '@/components/FloatingAction';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
@@ -81,14 +80,14 @@ export function PropertyListScreen(): ReactElement {
             )}
           </FirstSyncGate>
         }
+        createAction={
+          isAdmin && {
+            isAboveTabBar: true,
+            label: t('properties.addProperty'),
+            onPress: () => router.navigate('/properties/new'),
+          }
+        }
       />
-      {isAdmin && (
-        <FloatingAction
-          isAboveTabBar
-          label={t('properties.addProperty')}
-          onPress={() => router.navigate('/properties/new')}
-        />
-      )}
     </TabScreen>
   );
 }

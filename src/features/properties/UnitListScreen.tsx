@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/CardList';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
-import { FloatingAction } from '@/components/FloatingAction';
 import { Column } from '@/components/Layout';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -69,13 +68,13 @@ function UnitList({ property }: { property: Property }): ReactElement {
             />
           )
         }
+        createAction={
+          isAdmin && {
+            label: t('properties.addUnit'),
+            onPress: () => router.navigate(`/properties/${property.id}/units/new`),
+          }
+        }
       />
-      {isAdmin && (
-        <FloatingAction
-          label={t('properties.addUnit')}
-          onPress={() => router.navigate(`/properties/${property.id}/units/new`)}
-        />
-      )}
     </StackScreen>
   );
 }

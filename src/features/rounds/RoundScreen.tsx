@@ -7,6 +7,7 @@ import { ChipGroup, ChoiceChip } from '@/components/ChoiceChip';
 import { EmptyStateScreen } from '@/components/EmptyStateScreen';
 import { FieldFrame } from '@/components/FieldFrame';
 import { HeaderProgress } from '@/components/HeaderProgress';
+import { KeyboardScrollView } from '@/components/KeyboardScrollView';
 import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { PillButton } from '@/components/PillButton';
@@ -22,7 +23,7 @@ import { draftSaved } from '@/redux/draftsSlice';
 import { selectTemplateOf } from '@/redux/selectors/processes';
 
 import { useSnapshot } from '../forms/FormContext';
-import { FormHost, FormScrollView } from '../forms/FormHost';
+import { FormHost } from '../forms/FormHost';
 import type { FormSource } from '../forms/formSnapshot';
 import { FormRowView } from '../forms/rows/FormRowView';
 import { SessionNotice } from '../shell/SessionNotice';
@@ -125,7 +126,7 @@ function RoundSites({ roundId, template, sites }: RoundProps): ReactElement {
         data={sites}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SiteRow process={item} actions={actions} />}
-        renderScrollComponent={FormScrollView}
+        renderScrollComponent={KeyboardScrollView}
         ListHeaderComponent={hasEditableSite ? <RoundSetup actions={actions} /> : null}
       />
     </StackScreen>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
-import { FloatingAction } from '@/components/FloatingAction';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { StackScreen } from '@/components/StackScreen';
@@ -70,10 +69,10 @@ export function ScheduleListScreen(): ReactElement {
               <EmptyState icon="repeat" title={t('schedules.empty.title')} body={t('schedules.empty.body')} />
             </FirstSyncGate>
           }
-        />
-        <FloatingAction
-          label={t('schedules.newSchedule')}
-          onPress={() => router.navigate('/schedules/new')}
+          createAction={{
+            label: t('schedules.newSchedule'),
+            onPress: () => router.navigate('/schedules/new'),
+          }}
         />
       </StackScreen>
     </RoleGate>

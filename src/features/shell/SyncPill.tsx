@@ -11,6 +11,7 @@ import type { RootState } from '@/redux/rootReducer';
 import { selectFailedCount, selectIsOffline, selectPendingCount } from '@/redux/selectors/syncStatus';
 import { createStylesHook } from '@/theme';
 import type { IconName } from '@/theme/appearances';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 const STATUS_ICONS = {
   failed: 'alert-circle',
@@ -45,7 +46,7 @@ export function SyncPill(): ReactElement {
     <Touchable aria-label={label} onPress={() => router.navigate('/settings')} style={styles.target}>
       <Row style={[styles.pill, needsAttention && styles.attention]}>
         <Icon name={STATUS_ICONS[status]} size={16} color={color} />
-        <AppText variant="caption" color={color} maxFontSizeMultiplier={1.4}>
+        <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {label}
         </AppText>
       </Row>

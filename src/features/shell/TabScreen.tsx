@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/Layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 import { SPACING } from '@/theme/spacing';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { RunningTimerBanner } from '../time/RunningTimerBanner';
 import { SessionNotice } from './SessionNotice';
@@ -40,11 +41,11 @@ export function TabScreen({
               color="onHeader"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             >
               {title}
             </AppText>
-            <AppText color="onHeader" maxFontSizeMultiplier={1.4}>
+            <AppText color="onHeader" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
               {formatLongDay(today)}
             </AppText>
           </Column>

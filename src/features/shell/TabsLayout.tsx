@@ -50,6 +50,7 @@ export function TabsLayout(): ReactElement {
                 tabBarBadge: hasUnread ? unreadCount : undefined,
                 tabBarIcon: ({ focused }) => (
                   <Icon
+                    isFixedSize
                     name={focused ? icon : `${icon}-outline`}
                     size={24}
                     color={focused ? 'primary' : 'secondaryText'}

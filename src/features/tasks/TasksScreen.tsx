@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList, ListHeading } from '@/components/CardList';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
-import { FloatingAction } from '@/components/FloatingAction';
 import { Column } from '@/components/Layout';
 import { PillButton } from '@/components/PillButton';
 import { SearchField } from '@/components/SearchField';
@@ -129,14 +128,14 @@ export function TasksScreen(): ReactElement {
             )}
           </FirstSyncGate>
         }
+        createAction={
+          isManager && {
+            isAboveTabBar: true,
+            label: t('processes.newProcess'),
+            onPress: () => router.navigate('/processes/new'),
+          }
+        }
       />
-      {isManager && (
-        <FloatingAction
-          isAboveTabBar
-          label={t('processes.newProcess')}
-          onPress={() => router.navigate('/processes/new')}
-        />
-      )}
       {isFilterPanelOpen && (
         <TaskFilterPanel
           filters={filters}

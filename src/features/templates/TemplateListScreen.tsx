@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/CardList';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
-import { FloatingAction } from '@/components/FloatingAction';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SearchField } from '@/components/SearchField';
@@ -68,12 +67,11 @@ function TemplateList(): ReactElement {
               icon="documents-outline"
               title={t('templates.empty.title')}
               body={t('templates.empty.body')}
-              action={createAction}
             />
           )
         }
+        createAction={createAction}
       />
-      {hasEntries && <FloatingAction {...createAction} />}
     </StackScreen>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
-import { FloatingAction } from '@/components/FloatingAction';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
@@ -89,11 +88,11 @@ export function TimeScreen(): ReactElement {
             />
           </FirstSyncGate>
         }
-      />
-      <FloatingAction
-        isAboveTabBar
-        label={t('time.entry.add')}
-        onPress={() => router.navigate(`/time-entries/new?date=${isCurrentWeek ? today : weekStart}`)}
+        createAction={{
+          isAboveTabBar: true,
+          label: t('time.entry.add'),
+          onPress: () => router.navigate(`/time-entries/new?date=${isCurrentWeek ? today : weekStart}`),
+        }}
       />
     </TabScreen>
   );

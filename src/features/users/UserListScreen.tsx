@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList, ListHeading } from '@/components/CardList';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
-import { FloatingAction } from '@/components/FloatingAction';
 import { InitialsTile } from '@/components/InitialsTile';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
@@ -89,11 +88,11 @@ function UserList(): ReactElement {
             <EmptyState icon="people-outline" title={t('users.empty.title')} body={t('users.empty.body')} />
           )
         }
-      />
-      <FloatingAction
-        icon="person-add-outline"
-        label={t('users.invite')}
-        onPress={() => router.navigate('/users/invite')}
+        createAction={{
+          icon: 'person-add-outline',
+          label: t('users.invite'),
+          onPress: () => router.navigate('/users/invite'),
+        }}
       />
     </StackScreen>
   );

@@ -1,5 +1,5 @@
 const en = {
-  search: 'Search address or form',
+  search: 'Address or form',
   views: { mine: 'Mine', review: 'To review', all: 'All' },
   groups: {
     local_copy: 'Kept on this phone',

@@ -82,7 +82,7 @@ export function ComposerPhotos({ photoUris, onRemove }: ComposerPhotosProps): Re
         >
           <Image source={{ uri }} cachePolicy="none" style={styles.photo} />
           <View style={styles.removeBadge}>
-            <Icon name="close" size={16} color="onHeader" />
+            <Icon isFixedSize name="close" size={16} color="onHeader" />
           </View>
         </Touchable>
       ))}
