@@ -51,6 +51,37 @@ describe('order', () => {
     expect(await fetchServerRows(seeded, 'fieldValues', processId)).toHaveLength(25);
   });
 
+  test('a command waits for the response to the previous one', async () => {
+    const context = await createSyncTest({ login: 'manager' });
+    const { client, seeded } = context;
+    createProcessOffline(context, seeded.users.worker.id);
+    createProcessOffline(context, seeded.users.worker.id);
+    const pendingCounts: number[] = [];
+    const recordPendingCount = () => pendingCounts.push(selectPendingCount(client.state));
+    client.device.network.injectFault('createProcess', recordPendingCount);
+    client.device.network.injectFault('createProcess', recordPendingCount);
+
+    await client.runCycle();
+
+    expect(pendingCounts).toEqual([2, 1]);
+  });
+
+  test('a connection lost during a command uses up no retry of the waiting commands', async () => {
+    const context = await createSyncTest({ login: 'manager' });
+    const { client, seeded } = context;
+    createProcessOffline(context, seeded.users.worker.id);
+    createProcessOffline(context, seeded.users.worker.id);
+    client.device.network.injectFault('createProcess', () => client.device.network.setConnected(false));
+
+    await client.runCycle();
+
+    expect(
+      selectOps(client.state)
+        .map(({ attempts }) => attempts)
+        .sort(),
+    ).toEqual([0, 1]);
+  });
+
   test('Submit waits for an answer whose push failed', async () => {
     const { client, processId, seeded } = await createSyncTest();
     client.dispatch(saveAnswers(processId, { notes: 'Dry' }));

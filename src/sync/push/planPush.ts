@@ -1,20 +1,23 @@
 import { groupBy } from '@/domain/collections';
-import { getServerRow } from '@/redux/database/aggregate';
+import { getAggregate, getAggregateId, getServerRow } from '@/redux/database/aggregate';
 import type { SyncOp } from '@/redux/database/syncOp';
 import type { RootState } from '@/redux/rootReducer';
 import { selectOps } from '@/redux/selectors/syncStatus';
 
 import { getRetryDelayMs } from '../retryPolicy';
 
-/** The rules read two documents per write, and Firestore allows a batch 20 such reads. */
-const MAX_BATCH_SIZE = 10;
-
-export function getQueueKey({ parentId, queueId }: SyncOp): string {
+function getQueueKey({ parentId, queueId }: SyncOp): string {
   return `${parentId}/${queueId}`;
 }
 
 export function selectQueues(state: RootState): SyncOp[][] {
   return [...groupBy(selectOps(state), getQueueKey).values()];
+}
+
+/** Returns the queue that `member` belongs or belonged to. */
+export function selectQueue(state: RootState, member: SyncOp): SyncOp[] {
+  const { ops } = getAggregate(state.database, getAggregateId(member));
+  return ops.filter((syncOp) => getQueueKey(syncOp) === getQueueKey(member));
 }
 
 /** Returns the IDs of the queued ops, and of the rows that they create on the server. */
@@ -32,7 +35,7 @@ export function isOpReady(syncOp: SyncOp, localOnlyIds: Set<string>, deviceTime:
 }
 
 /**
- * Returns the ops of `queue` to send in the next request: a batch of writes, one attachment or one command.
+ * Returns the ops of `queue` to send next: its document writes, one attachment or one command.
  * The writes before a command concern different rows, so their order is free. The command waits for all of them.
  */
 export function getNextOps(queue: readonly SyncOp[], canSend: (syncOp: SyncOp) => boolean): SyncOp[] {
@@ -42,5 +45,5 @@ export function getNextOps(queue: readonly SyncOp[], canSend: (syncOp: SyncOp) =
   const readyOps = leadingOps.filter(canSend);
   // Answers go before files, because a weak connection may carry only the former.
   const documentOps = readyOps.filter(({ table }) => table !== 'attachments');
-  return documentOps.length > 0 ? documentOps.slice(0, MAX_BATCH_SIZE) : readyOps.slice(0, 1);
+  return documentOps.length > 0 ? documentOps : readyOps.slice(0, 1);
 }

@@ -1,69 +1,53 @@
-import { isRefusal } from '@/domain/refusal';
-import { aggregateUpdated } from '@/redux/database/actions';
-import {
-  getAggregate,
-  getAggregateId,
-  PROCESS_CONTENT_KINDS,
-  type AggregateId,
-} from '@/redux/database/aggregate';
+import { splitIntoChunks } from '@/domain/collections';
 import type { SyncOp } from '@/redux/database/syncOp';
-import { createAggregateSelector } from '@/redux/selectors/rows';
-import { UnreachableError } from '@/services/errors';
+import { selectRowOps } from '@/redux/selectors/syncStatus';
 
 import { runConcurrently } from '../runConcurrently';
 import type { SyncContext } from '../syncContext';
-import { getNextOps, getQueueKey, isOpReady, selectLocalOnlyIds, selectQueues } from './planPush';
+import { announceWrites } from './announceWrites';
+import { getNextOps, isOpReady, selectLocalOnlyIds, selectQueue, selectQueues } from './planPush';
 import { pushCommand } from './pushCommand';
 import { pushWrites } from './pushWrites';
 
-/** Pushes the queue that `member` belongs to until it is empty or blocked. */
-async function pushQueue(
-  context: SyncContext,
-  member: SyncOp,
-  canSend: (syncOp: SyncOp) => boolean,
-  unattemptedOpIds: Set<string>,
-): Promise<void> {
-  const { getState, services } = context;
-  const readQueue = (): SyncOp[] =>
-    getAggregate(getState().database, getAggregateId(member)).ops.filter(
-      (syncOp) => getQueueKey(syncOp) === getQueueKey(member),
-    );
-  for (;;) {
-    const ops = getNextOps(readQueue(), canSend);
-    const [firstOp] = ops;
-    if (!firstOp) return;
-    for (const { id } of ops) unattemptedOpIds.delete(id);
-    await (firstOp.command ? pushCommand(context, firstOp, firstOp.command) : pushWrites(context, ops));
+/** The rules read two documents per write, and Firestore allows a batch 20 such reads. */
+const MAX_BATCH_SIZE = 10;
 
-    const isUnreachable = readQueue().some(
-      ({ id, lastError }) => id === firstOp.id && lastError === 'unreachable',
-    );
-    // If the connection is gone, this rejects and ends the cycle before the other ops use up a retry.
-    if (isUnreachable) await services.commands.execute('getSession', {});
-  }
-}
+/** Pushes one command, or one batch of writes. */
+async function pushBatch(context: SyncContext, batch: SyncOp[]): Promise<void> {
+  const [firstOp] = batch;
+  await (firstOp?.command ? pushCommand(context, firstOp, firstOp.command) : pushWrites(context, batch));
 
-const unannouncedSelectors = PROCESS_CONTENT_KINDS.map((kind) =>
-  createAggregateSelector(kind, ({ hasUnannouncedWrites }, key) =>
-    hasUnannouncedWrites ? [{ kind, key }] : [],
-  ),
-);
-
-async function announceWrites({ dispatch, services }: SyncContext, id: AggregateId): Promise<void> {
-  try {
-    await services.commands.execute('markProcessChanged', { processId: id.key });
-  } catch (error) {
-    if (error instanceof UnreachableError) return;
-    // Reassignment has advanced the process's syncedAt already.
-    if (!isRefusal(error, 'reassigned', 'not_found')) throw error;
-  }
-  dispatch(aggregateUpdated({ id, changes: { hasUnannouncedWrites: false } }));
+  const isUnreachable = batch.some((syncOp) =>
+    selectRowOps(context.getState(), syncOp).some(
+      ({ id, lastError }) => id === syncOp.id && lastError === 'unreachable',
+    ),
+  );
+  // If the connection is gone, this rejects and ends the cycle before the other ops use up a retry.
+  if (isUnreachable) await context.services.commands.execute('getSession', {});
 }
 
 /** Attempts each op that is queued and due at most once. Ops enqueued meanwhile wait for the next cycle. */
 export async function pushOps(context: SyncContext): Promise<void> {
   const { getState, services } = context;
   const unattemptedOpIds = new Set(selectQueues(getState()).flatMap((queue) => queue.map(({ id }) => id)));
+  let lastCommandPush = Promise.resolve();
+
+  /** Pushes the queue that `member` belongs to until it is empty or blocked. */
+  async function pushQueue(member: SyncOp, canSend: (syncOp: SyncOp) => boolean): Promise<void> {
+    for (;;) {
+      const ops = getNextOps(selectQueue(getState(), member), canSend);
+      if (ops.length === 0) return;
+      for (const { id } of ops) unattemptedOpIds.delete(id);
+      if (ops[0]?.command) {
+        // Commands go one at a time, because their transactions would abort each other, as in a bulk approval.
+        lastCommandPush = lastCommandPush.then(() => pushBatch(context, ops));
+        await lastCommandPush;
+      } else {
+        await runConcurrently(splitIntoChunks(ops, MAX_BATCH_SIZE), (batch) => pushBatch(context, batch));
+      }
+    }
+  }
+
   // Each pass can create records that the ops of other queues depend on.
   for (;;) {
     const localOnlyIds = selectLocalOnlyIds(getState());
@@ -71,8 +55,7 @@ export async function pushOps(context: SyncContext): Promise<void> {
       unattemptedOpIds.has(syncOp.id) && isOpReady(syncOp, localOnlyIds, services.clock.getTime());
     const readyOps = selectQueues(getState()).flatMap((queue) => getNextOps(queue, canSend).slice(0, 1));
     if (readyOps.length === 0) break;
-    await runConcurrently(readyOps, (syncOp) => pushQueue(context, syncOp, canSend, unattemptedOpIds));
+    await runConcurrently(readyOps, (syncOp) => pushQueue(syncOp, canSend));
   }
-  const unannouncedIds = unannouncedSelectors.flatMap((selectIds) => selectIds(getState()));
-  await runConcurrently(unannouncedIds, (id) => announceWrites(context, id));
+  await announceWrites(context);
 }
