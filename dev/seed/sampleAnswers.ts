@@ -9,7 +9,7 @@ import type { StarterId } from '@/domain/templates/starters';
 import { createLocalize } from '@/domain/templates/starters/localize';
 
 import { TEST_LOGINS } from '../testLogins';
-import { readPicture } from './pictures';
+import { readSampleImage } from './sampleImages';
 import { createBuildingAcceptanceSample, createBuildingProgressSample } from './samples/constructionSamples';
 import { createHandoverSample, createVacantFlatSample, createWorkSlipSample } from './samples/flatSamples';
 import {
@@ -57,15 +57,15 @@ export async function seedSampleAnswers(
 ): Promise<{ values: FormValues; attachments: Attachment[] }> {
   const values = { ...sample.values };
   const photos = await Promise.all(
-    sample.photos.map(({ picture, ...fields }) =>
-      seedAttachment(seeded, process, readPicture(picture), fields),
+    sample.photos.map(({ imageName, ...fields }) =>
+      seedAttachment(seeded, process, readSampleImage(imageName), fields),
     ),
   );
   const contentHash = computeContentHash(schema, values, photos);
   const signedAt = process.submittedAt ?? process.updatedAt;
   const signatures = await Promise.all(
-    sample.signatures.map(async ({ fieldKey, picture, signerName, signerRole }) => {
-      const attachment = await seedAttachment(seeded, process, readPicture(picture), {
+    sample.signatures.map(async ({ fieldKey, imageName, signerName, signerRole }) => {
+      const attachment = await seedAttachment(seeded, process, readSampleImage(imageName), {
         kind: 'signature',
         fieldKey,
         signerName,

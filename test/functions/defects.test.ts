@@ -6,7 +6,7 @@ import { seedRows } from '../../dev/seed/seedOrganization';
 import { seedAnswers, seedAttachment } from '../../dev/seed/seedProcess';
 import { MAIL_OUTBOX } from '../../functions/src/mail/mailOutbox';
 import { NO_GPS_FIX } from '../support/clientActions';
-import { connectAs, sendChange } from '../support/commandClient';
+import { createCommandClient, sendChange } from '../support/commandClient';
 import { createTestDefectCheck } from '../support/defectFactories';
 import { waitForMail } from '../support/mailbox';
 import { createImageBytes } from '../support/sampleFiles';
@@ -28,7 +28,7 @@ async function seedOpenDefect() {
 }
 
 async function sendStatus(user, defectId: string, status, changedAt = Date.now()) {
-  await (await connectAs(user)).execute('setDefectStatus', { defectId, status, changedAt });
+  await (await createCommandClient(user)).execute('setDefectStatus', { defectId, status, changedAt });
 }
 
 describe('approval', () => {

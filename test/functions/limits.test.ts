@@ -13,7 +13,7 @@ import { seedAnswers, seedAttachment } from '../../dev/seed/seedProcess';
 import { consumeRateLimit } from '../../functions/src/database/rateLimit';
 import { admin } from '../support/admin';
 import { NO_GPS_FIX } from '../support/clientActions';
-import { connectAs, sendChange } from '../support/commandClient';
+import { createCommandClient, sendChange } from '../support/commandClient';
 import { createField } from '../support/domainFactories';
 import { createImageBytes } from '../support/sampleFiles';
 import {
@@ -80,7 +80,7 @@ async function cancelWithComment(characterCount: number) {
 }
 
 async function publishFields(fieldCount: number) {
-  const commands = await connectAs((await seedInspection()).users.admin);
+  const commands = await createCommandClient((await seedInspection()).users.admin);
   const fields = Array.from({ length: fieldCount }, (_, index) => createField(`field${index}`, 'text'));
   const sections = [
     { key: 'first', title: 'First', fields: fields.slice(0, 250) },

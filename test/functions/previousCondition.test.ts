@@ -6,7 +6,7 @@ import { createDefectItem } from '../../dev/seed/samples/sample';
 import { seedAnswers, seedAttachment } from '../../dev/seed/seedProcess';
 import { seedTemplate, seedUnit } from '../../dev/seed/seedRecords';
 import { YEAR_MS } from '../support/clientActions';
-import { connectAs, sendChange } from '../support/commandClient';
+import { createCommandClient, sendChange } from '../support/commandClient';
 import { createImageBytes } from '../support/sampleFiles';
 import { fetchServerValues, seedInspection } from '../support/seedInspection';
 import {
@@ -111,7 +111,7 @@ test('access to a previous photo ends with a reassignment', async () => {
   });
   await approveProcess(seeded, seeded.process.id);
   const processId = await createNextProcess(seeded);
-  const commands = await connectAs(seeded.users.secondWorker);
+  const commands = await createCommandClient(seeded.users.secondWorker);
   await commands.execute('createDownloadUrl', { key });
 
   await sendChange(seeded.users.manager, processId, { type: 'assign', assigneeId: seeded.users.worker.id });

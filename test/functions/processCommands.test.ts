@@ -3,7 +3,7 @@ import { computeContentHash } from '@/domain/forms/contentHash';
 import { seedRows } from '../../dev/seed/seedOrganization';
 import { seedAnswers, seedAttachment, seedProcess } from '../../dev/seed/seedProcess';
 import { seedProperty, seedUnit } from '../../dev/seed/seedRecords';
-import { connectAs, sendChange } from '../support/commandClient';
+import { createCommandClient, sendChange } from '../support/commandClient';
 import { createField } from '../support/domainFactories';
 import { createImageBytes } from '../support/sampleFiles';
 import {
@@ -35,7 +35,7 @@ describe('createProcess', () => {
       ...fields,
     };
     await (
-      await connectAs(users.manager)
+      await createCommandClient(users.manager)
     ).execute('createProcess', {
       newProcess,
       batch: { id: 'batch', processCount: 1 },

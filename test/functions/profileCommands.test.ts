@@ -1,12 +1,12 @@
 import { seedOrganization, type SeededOrganization } from '../../dev/seed/seedOrganization';
 import { admin } from '../support/admin';
-import { connectAs } from '../support/commandClient';
+import { createCommandClient } from '../support/commandClient';
 
 const NEW_PROFILE = { name: 'Jonas Weber-Kaya', phone: '+49 30 23125 140' };
 
 async function connectWorker() {
   const seeded = await seedOrganization(admin);
-  return { seeded, commands: await connectAs(seeded.users.worker) };
+  return { seeded, commands: await createCommandClient(seeded.users.worker) };
 }
 
 async function fetchWorker({ database, users }: SeededOrganization) {

@@ -5,7 +5,7 @@ import { createPortfolioCsv } from '../../dev/seed/createPortfolioCsv';
 import { seedOrganization } from '../../dev/seed/seedOrganization';
 import { seedContact, seedProperty, seedUnit } from '../../dev/seed/seedRecords';
 import { admin } from '../support/admin';
-import { connectAs } from '../support/commandClient';
+import { createCommandClient } from '../support/commandClient';
 import { fetchServerRows } from '../support/seedInspection';
 
 const PROPERTY = {
@@ -32,7 +32,7 @@ let commands;
 
 beforeEach(async () => {
   seeded = await seedOrganization(admin);
-  commands = await connectAs(seeded.users.admin);
+  commands = await createCommandClient(seeded.users.admin);
 });
 
 /** Returns the first batch that a device with an empty local database sends for `text`. */
@@ -53,13 +53,15 @@ describe('roles', () => {
     ['saveUnit', { id: 'unit', propertyId: 'property', changes: UNIT }],
     ['importProperties', { properties: [], matchedPropertyIds: [] }],
   ])('a manager cannot run %s', async (name, input) => {
-    const managerCommands = await connectAs(seeded.users.manager);
+    const managerCommands = await createCommandClient(seeded.users.manager);
 
     await expect(managerCommands.execute(name, input)).rejects.toMatchObject({ code: 'forbidden' });
   });
 
   test('a worker can save a contact', async () => {
-    await (await connectAs(seeded.users.worker)).execute('saveContact', { id: 'contact', changes: CONTACT });
+    await (
+      await createCommandClient(seeded.users.worker)
+    ).execute('saveContact', { id: 'contact', changes: CONTACT });
 
     expect(await fetchServerRows(seeded, 'contacts')).toMatchObject([
       { ...CONTACT, id: 'contact', orgId: seeded.organization.id, deleted: false },
@@ -183,7 +185,7 @@ describe('importProperties', () => {
   });
 
   test('two imports at once create each record once', async () => {
-    const otherCommands = await connectAs(seeded.users.admin);
+    const otherCommands = await createCommandClient(seeded.users.admin);
 
     await Promise.all([commands, otherCommands].map(({ execute }) => execute('importProperties', batch)));
 

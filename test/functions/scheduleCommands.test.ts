@@ -6,7 +6,7 @@ import { addDays, toCalendarDateIn } from '@/domain/calendarDate';
 
 import { seedRows } from '../../dev/seed/seedOrganization';
 import { seedSchedule } from '../../dev/seed/seedSchedule';
-import { connectAs, sendChange } from '../support/commandClient';
+import { createCommandClient, sendChange } from '../support/commandClient';
 import { waitForMail } from '../support/mailbox';
 import { fetchServerRows } from '../support/seedInspection';
 import { seedRoundSites } from '../support/seedRound';
@@ -15,7 +15,7 @@ import { seedRoundSites } from '../support/seedRound';
 async function createTestContext(siteCount = 1) {
   const seeded = await seedRoundSites(siteCount);
   const today = toCalendarDateIn(seeded.organization.timeZone, Date.now());
-  const manager = await connectAs(seeded.users.manager);
+  const manager = await createCommandClient(seeded.users.manager);
   const scheduleId = randomUUID();
   const settings = {
     ...seeded.sites,
@@ -91,7 +91,7 @@ test('reassigning the processes of a schedule one by one sends one e-mail', asyn
 test('generating from two devices at once, and again, creates no duplicate', async () => {
   const { seedLaggingSchedule, fetchDayOffsets, manager, users, scheduleId } = await createTestContext(2);
   await seedLaggingSchedule(0, 13);
-  const worker = await connectAs(users.worker);
+  const worker = await createCommandClient(users.worker);
 
   await Promise.all([manager, worker].map((client) => client.execute('generateSchedule', { scheduleId })));
   await worker.execute('generateSchedule', { scheduleId });

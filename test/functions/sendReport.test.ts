@@ -6,7 +6,7 @@ import { selectOps } from '@/redux/selectors/syncStatus';
 import { seedAttachment } from '../../dev/seed/seedProcess';
 import { seedContact } from '../../dev/seed/seedRecords';
 import { MAIL_OUTBOX } from '../../functions/src/mail/mailOutbox';
-import { connectAs, sendChange } from '../support/commandClient';
+import { createCommandClient, sendChange } from '../support/commandClient';
 import { waitForMail } from '../support/mailbox';
 import { consumeMailQuota } from '../support/mailQuota';
 import { writeTemporaryFile } from '../support/sampleFiles';
@@ -134,7 +134,7 @@ describe('the command', () => {
       createdBy: user.id,
       ...attachmentFields,
     });
-    return (await connectAs(user)).execute('sendReport', {
+    return (await createCommandClient(user)).execute('sendReport', {
       processId: seeded.process.id,
       attachmentId: attachment.id,
       fileName: 'report.pdf',

@@ -3,7 +3,7 @@ import { seedOrganization } from '../../dev/seed/seedOrganization';
 import { seedTemplate } from '../../dev/seed/seedRecords';
 import { setClaims } from '../../functions/src/session/setClaims';
 import { admin } from '../support/admin';
-import { connectAs } from '../support/commandClient';
+import { createCommandClient } from '../support/commandClient';
 import { createField } from '../support/domainFactories';
 import { createTemplateContent, fetchServerRows } from '../support/seedInspection';
 
@@ -14,20 +14,20 @@ function createInput(knownVersion, changes = {}) {
 async function seedFirstVersion() {
   const seeded = await seedOrganization(admin);
   await seedTemplate(seeded, STAIRWELL_INSPECTION, { templateId: 'stairwell' });
-  return { seeded, commands: await connectAs(seeded.users.admin) };
+  return { seeded, commands: await createCommandClient(seeded.users.admin) };
 }
 
 async function connectAsSecondAdmin({ users, database }) {
   const user = { ...users.manager, role: 'admin' };
   await database.getCollection('users').doc(user.id).set(user);
   await setClaims(admin.auth, user);
-  return connectAs(user);
+  return createCommandClient(user);
 }
 
 test('the first publication creates version 1 and records the admin', async () => {
   const seeded = await seedOrganization(admin);
 
-  await (await connectAs(seeded.users.admin)).execute('publishTemplate', createInput(0));
+  await (await createCommandClient(seeded.users.admin)).execute('publishTemplate', createInput(0));
 
   expect(await fetchServerRows(seeded, 'templates')).toMatchObject([
     {
@@ -84,7 +84,7 @@ test('a manager cannot publish', async () => {
   const { users } = await seedOrganization(admin);
 
   await expect(
-    (await connectAs(users.manager)).execute('publishTemplate', createInput(0)),
+    (await createCommandClient(users.manager)).execute('publishTemplate', createInput(0)),
   ).rejects.toMatchObject({ code: 'forbidden' });
 });
 

@@ -5,7 +5,7 @@ import type { CommandClient } from '@/services/backend';
 import { signInDevice } from './testClient';
 
 /** Sends commands as `user`, bypassing the checks of the app. */
-export async function connectAs(user: User): Promise<CommandClient> {
+export async function createCommandClient(user: User): Promise<CommandClient> {
   return (await signInDevice(user)).commands;
 }
 
@@ -15,5 +15,7 @@ export async function sendChange(
   change: ProcessChange,
   opId?: string,
 ): Promise<void> {
-  await (await connectAs(user)).execute('changeProcess', { processId, change, deviceTime: Date.now() }, opId);
+  await (
+    await createCommandClient(user)
+  ).execute('changeProcess', { processId, change, deviceTime: Date.now() }, opId);
 }

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Property } from '@/domain/entities/property';
 import type { FormTemplate, TemplateContent } from '@/domain/entities/template';
 import type { FieldDef, SectionDef } from '@/domain/forms/schema';
 import { toFormValues, type FormValues } from '@/domain/forms/values';
-import type { Process } from '@/domain/processes/process';
+import type { NewProcess, Process } from '@/domain/processes/process';
 import type { TableName, Tables } from '@/domain/tables';
 
 import { STAIRWELL_INSPECTION } from '../../dev/seed/inspectionTemplate';
@@ -43,6 +45,24 @@ export async function seedInspection(
   const [property, template] = await Promise.all([seedProperty(seeded), seedTemplate(seeded, content)]);
   const process = await seedProcess(seeded, { template, propertyId: property.id, ...processFields });
   return { ...seeded, property, template, process };
+}
+
+/** Returns the input for a further process with the template and the property of `seeded`. */
+export function createNewProcess(
+  { template, property, users }: SeededInspection,
+  fields: Partial<NewProcess> = {},
+): NewProcess {
+  return {
+    id: randomUUID(),
+    templateId: template.templateId,
+    templateVersion: template.version,
+    propertyId: property.id,
+    unitId: null,
+    assigneeId: users.worker.id,
+    dueDate: '2027-02-01',
+    contactIds: [],
+    ...fields,
+  };
 }
 
 export async function fetchServerRows<Table extends TableName>(

@@ -5,7 +5,7 @@ import type { FormValue } from '@/domain/forms/values';
 import type { NewProcess, Process } from '@/domain/processes/process';
 
 import { seedAnswers, seedProcess } from '../../dev/seed/seedProcess';
-import { connectAs, sendChange } from './commandClient';
+import { createCommandClient, sendChange } from './commandClient';
 import { createTemplateContent, fetchServerRows, type SeededInspection } from './seedInspection';
 
 export const STAIRS_FORM = createTemplateContent([
@@ -57,7 +57,7 @@ export async function createNextProcess(
     ...fields,
   };
   const batch = { id: randomUUID(), processCount: 1 };
-  const manager = await connectAs(users.manager);
+  const manager = await createCommandClient(users.manager);
   await manager.execute('createProcess', { newProcess, batch, followUpDefectIds, deviceTime: Date.now() });
   return newProcess.id;
 }

@@ -7,7 +7,7 @@ import { selectProcess } from '@/redux/selectors/processes';
 import { selectOps } from '@/redux/selectors/syncStatus';
 
 import { seedSchedule } from '../../dev/seed/seedSchedule';
-import { connectAs } from '../support/commandClient';
+import { createCommandClient } from '../support/commandClient';
 import { fetchServerRows } from '../support/seedInspection';
 import { seedRoundSites } from '../support/seedRound';
 import { createTestClient } from '../support/testClient';
@@ -46,7 +46,7 @@ test('a round started offline is accepted although its schedule was paused, edit
     assigneeId: secondWorker.id,
     propertyIds: schedule.propertyIds.slice(1),
   };
-  await (await connectAs(manager)).execute('saveSchedule', { scheduleId: schedule.id, settings });
+  await (await createCommandClient(manager)).execute('saveSchedule', { scheduleId: schedule.id, settings });
 
   client.dispatch(startRound(schedule, 1));
   await client.runCycle();

@@ -1,7 +1,7 @@
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
 
 import { STAIRWELL_INSPECTION } from '../../seed/inspectionTemplate';
-import { readPicture } from '../../seed/pictures';
+import { readSampleImage } from '../../seed/sampleImages';
 import { seedDefect } from '../../seed/seedDefects';
 import { seedOrganization, type SeededOrganization } from '../../seed/seedOrganization';
 import { seedAttachment, seedProcess } from '../../seed/seedProcess';
@@ -13,7 +13,7 @@ async function seedRegister(seeded: SeededOrganization): Promise<string> {
   const unitId = (await seedUnit(seeded, { propertyId })).id;
   const template = await seedTemplate(seeded, STAIRWELL_INSPECTION);
   const process = await seedProcess(seeded, { template, propertyId, status: 'approved' });
-  const photo = await seedAttachment(seeded, process, readPicture('raised-paving.jpg'), {});
+  const photo = await seedAttachment(seeded, process, readSampleImage('raised-paving.jpg'), {});
   const source = { propertyId, processId: process.id };
   const today = toCalendarDate(Date.now());
   await seedDefect(seeded, {

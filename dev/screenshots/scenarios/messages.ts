@@ -1,5 +1,5 @@
 import { STAIRWELL_INSPECTION } from '../../seed/inspectionTemplate';
-import { readPicture } from '../../seed/pictures';
+import { readSampleImage } from '../../seed/sampleImages';
 import { seedMessages, seedReadReceipt } from '../../seed/seedMessages';
 import { seedOrganization, type SeededOrganization } from '../../seed/seedOrganization';
 import { seedProcess } from '../../seed/seedProcess';
@@ -39,7 +39,7 @@ async function seedThreads(seeded: SeededOrganization): Promise<void> {
     {
       authorId: worker.id,
       body: 'Second floor landing',
-      photos: [readPicture('cracked-tile.jpg')],
+      photos: [readSampleImage('cracked-tile.jpg')],
       createdAt: getPastTime(9),
     },
     { authorId: manager.id, body: 'That is clear enough. I will call the tiler.', createdAt: getPastTime(4) },
@@ -54,7 +54,7 @@ async function seedThreads(seeded: SeededOrganization): Promise<void> {
       createdAt: getPastTime(DAY_MINUTES),
     },
   ]);
-  const photos = (['cleared-path.jpg', 'raised-paving.jpg', 'stairwell.jpg'] as const).map(readPicture);
+  const photos = (['cleared-path.jpg', 'raised-paving.jpg', 'stairwell.jpg'] as const).map(readSampleImage);
   await seedMessages(seeded, winterService, [
     { authorId: worker.id, body: '', photos, createdAt: getPastTime(3 * DAY_MINUTES) },
   ]);

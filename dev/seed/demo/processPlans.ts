@@ -3,7 +3,7 @@ import type { ProcessStatus } from '@/domain/processes/process';
 import type { StarterId } from '@/domain/templates/starters';
 
 import type { LoginName } from '../../testLogins';
-import type { PictureFile } from '../pictures';
+import type { SampleImageName } from '../sampleImages';
 import { createDefectItem, type SampleValues } from '../samples/sample';
 import type { DemoPartnerId, DemoPropertyId } from './portfolio';
 
@@ -12,7 +12,7 @@ export type DemoTemplateId = StarterId | 'smokeAlarms';
 export interface MessagePlan {
   author: LoginName;
   body: string;
-  picture?: PictureFile;
+  imageName?: SampleImageName;
 }
 
 export interface ProcessPlan {
@@ -90,7 +90,7 @@ const WORKER_PLANS = assignPlans('worker', [
       {
         author: 'worker',
         body: 'Trip hazard on the way to the bins. I have closed the path.',
-        picture: 'raised-paving.jpg',
+        imageName: 'raised-paving.jpg',
       },
       { author: 'manager', body: 'Thank you. The paving will be relaid this week.' },
     ],

@@ -7,7 +7,7 @@ import { meterReadingSchema, parseValue, type FormValues } from '@/domain/forms/
 import type { Process } from '@/domain/processes/process';
 
 import { getMeterId } from '../../../functions/src/processes/prepareMeterReadings';
-import { readPicture } from '../pictures';
+import { readSampleImage } from '../sampleImages';
 import { createSampleAnswers, seedSampleAnswers } from '../sampleAnswers';
 import type { SampleAnswers } from '../samples/sample';
 import { seedMessages } from '../seedMessages';
@@ -19,11 +19,11 @@ import type { MessagePlan, ProcessPlan } from './processPlans';
 const MESSAGE_INTERVAL_MS = 13 * 60_000;
 
 async function seedThread(seeded: SeededOrganization, process: Process, plans: MessagePlan[]): Promise<void> {
-  const messageSeeds = plans.map(({ author, body, picture }, index) => ({
+  const messageSeeds = plans.map(({ author, body, imageName }, index) => ({
     authorId: seeded.users[author].id,
     body,
     createdAt: (process.startedAt ?? process.createdAt) + (index + 1) * MESSAGE_INTERVAL_MS,
-    photos: picture ? [readPicture(picture)] : [],
+    photos: imageName ? [readSampleImage(imageName)] : [],
   }));
   await seedMessages(seeded, process, messageSeeds);
 }

@@ -45,7 +45,7 @@ export function createBuildingAcceptanceSample(context: SampleContext): SampleAn
       warrantyStart: date,
       warrantyEnd: toCalendarDate(dayjs(date).add(5, 'year').toDate()),
     },
-    photos: [{ fieldKey: 'defectList.tile', picture: 'cracked-tile.jpg', caption: null }],
+    photos: [{ fieldKey: 'defectList.tile', imageName: 'cracked-tile.jpg', caption: null }],
     signatures: [
       createStaffSignature(context, 'clientSignature'),
       createContactSignature(context, 'contractorSignature', localize('Contractor', 'Fachbetrieb')),
@@ -97,7 +97,7 @@ export function createBuildingProgressSample(context: SampleContext): SampleAnsw
     photos: [
       {
         fieldKey: 'sitePhotos',
-        picture: 'scaffolding.jpg',
+        imageName: 'scaffolding.jpg',
         caption: localize('Street side', 'Straßenseite'),
       },
     ],

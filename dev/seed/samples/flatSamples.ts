@@ -126,23 +126,23 @@ export function createHandoverSample(context: SampleContext): SampleAnswers {
     photos: [
       {
         fieldKey: 'rooms.kitchen.roomCondition.2',
-        picture: 'cracked-tile.jpg',
+        imageName: 'cracked-tile.jpg',
         caption: localize('Crack of about 40 cm', 'Riss von etwa 40 cm'),
       },
       {
         fieldKey: 'rooms.kitchen.roomPhotos',
-        picture: 'kitchen.jpg',
+        imageName: 'kitchen.jpg',
         caption: localize('Fitted kitchen', 'Einbauküche'),
       },
-      { fieldKey: 'rooms.bathroom.roomPhotos', picture: 'bathroom.jpg', caption: null },
+      { fieldKey: 'rooms.bathroom.roomPhotos', imageName: 'bathroom.jpg', caption: null },
       {
         fieldKey: 'rooms.livingRoom.roomCondition.0',
-        picture: 'drill-holes.jpg',
+        imageName: 'drill-holes.jpg',
         caption: localize('Wall opposite the door', 'Wand gegenüber der Tür'),
       },
-      { fieldKey: 'rooms.livingRoom.roomPhotos', picture: 'living-room.jpg', caption: null },
-      { fieldKey: 'meters.electricity.meterPhoto', picture: 'electricity-meter.jpg', caption: null },
-      { fieldKey: 'meters.coldWater.meterPhoto', picture: 'water-meter.jpg', caption: null },
+      { fieldKey: 'rooms.livingRoom.roomPhotos', imageName: 'living-room.jpg', caption: null },
+      { fieldKey: 'meters.electricity.meterPhoto', imageName: 'electricity-meter.jpg', caption: null },
+      { fieldKey: 'meters.coldWater.meterPhoto', imageName: 'water-meter.jpg', caption: null },
     ],
     signatures: [
       createContactSignature(context, 'tenantSignature', localize('Tenant', 'Mietpartei')),
@@ -199,10 +199,10 @@ export function createVacantFlatSample(context: SampleContext): SampleAnswers {
     photos: [
       {
         fieldKey: 'workItems.painting.workPhotos',
-        picture: 'living-room.jpg',
+        imageName: 'living-room.jpg',
         caption: localize('After painting', 'Nach dem Anstrich'),
       },
-      { fieldKey: 'workItems.tiling.workPhotos', picture: 'cracked-tile.jpg', caption: null },
+      { fieldKey: 'workItems.tiling.workPhotos', imageName: 'cracked-tile.jpg', caption: null },
     ],
     signatures: [createStaffSignature(context)],
   };

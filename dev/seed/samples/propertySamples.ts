@@ -41,10 +41,10 @@ export function createPropertyInspectionSample(context: SampleContext): SampleAn
     photos: [
       {
         fieldKey: 'insideChecklist.3',
-        picture: 'stairwell.jpg',
+        imageName: 'stairwell.jpg',
         caption: localize('Lower end of the handrail', 'Unteres Ende des Handlaufs'),
       },
-      { fieldKey: 'defectList.tile', picture: 'cracked-tile.jpg', caption: null },
+      { fieldKey: 'defectList.tile', imageName: 'cracked-tile.jpg', caption: null },
     ],
     signatures: [createStaffSignature(context)],
   };
@@ -87,7 +87,7 @@ export function createSafetyCheckSample(context: SampleContext): SampleAnswers {
     photos: [
       {
         fieldKey: 'groundsChecklist.0',
-        picture: 'raised-paving.jpg',
+        imageName: 'raised-paving.jpg',
         caption: localize('Marked with a cone', 'Mit Leitkegel gesichert'),
       },
     ],
@@ -105,7 +105,7 @@ export function createWinterServiceSample({ localize }: SampleContext): SampleAn
       action: localize('Cleared and gritted', 'Geräumt und gestreut'),
       areas: [localize('Pavement', 'Gehweg'), localize('Entrance', 'Hauszugang')],
     },
-    photos: [{ fieldKey: 'sitePhoto', picture: 'cleared-path.jpg', caption: null }],
+    photos: [{ fieldKey: 'sitePhoto', imageName: 'cleared-path.jpg', caption: null }],
     signatures: [],
   };
 }

@@ -7,15 +7,15 @@ import {
 } from '@/domain/forms/values';
 import type { Localize } from '@/domain/templates/starters/localize';
 
-import type { PictureFile } from '../pictures';
+import type { SampleImageName } from '../sampleImages';
 
 export type SampleValues = Record<string, FormValue>;
 
 export interface SampleAnswers {
   /** Without the signatures, whose values depend on the stored attachments. */
   values: SampleValues;
-  photos: { fieldKey: string; picture: PictureFile; caption: string | null }[];
-  signatures: { fieldKey: string; picture: PictureFile; signerName: string; signerRole: string }[];
+  photos: { fieldKey: string; imageName: SampleImageName; caption: string | null }[];
+  signatures: { fieldKey: string; imageName: SampleImageName; signerName: string; signerRole: string }[];
 }
 
 export interface SampleContext {
@@ -69,7 +69,7 @@ export function createStaffSignature(
 ): SampleAnswers['signatures'][number] {
   return {
     fieldKey,
-    picture: 'signature-staff.png',
+    imageName: 'signature-staff.png',
     signerName: staffName,
     signerRole: localize('Property management', 'Hausverwaltung'),
   };
@@ -80,5 +80,5 @@ export function createContactSignature(
   fieldKey: string,
   signerRole: string,
 ): SampleAnswers['signatures'][number] {
-  return { fieldKey, picture: 'signature-customer.png', signerName: contactName, signerRole };
+  return { fieldKey, imageName: 'signature-customer.png', signerName: contactName, signerRole };
 }

@@ -1,7 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ContactDetails } from '@/domain/entities/contact';
-import { getAddressKey, type PropertyDetails, type UnitDetails } from '@/domain/entities/property';
+import type { PropertyDetails, UnitDetails } from '@/domain/entities/property';
+import { getAddressKey } from '@/domain/matchKeys';
 
 import type { OrganizationDatabase } from '../database/organizationDatabase';
 

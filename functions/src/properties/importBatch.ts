@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import { splitIntoChunks } from '@/domain/collections';
-import { getAddressKey } from '@/domain/entities/property';
 import type { ImportBatch } from '@/domain/import/importBatches';
 import { countRecords, type ImportCounts } from '@/domain/import/importCounts';
 import {
@@ -13,6 +12,7 @@ import {
   type StoredRecords,
   type TenantPlan,
 } from '@/domain/import/planImport';
+import { getAddressKey } from '@/domain/matchKeys';
 
 import type { OrganizationDatabase } from '../database/organizationDatabase';
 import { readRows } from '../database/readRows';

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
 import { nameSchema, type SyncedRow } from '../primitives';
-import { normalizeSearchText } from '../searchText';
 
 export const MAX_POSTCODE_LENGTH = 12;
 export const FLOOR_RANGE = { min: -20, max: 200 };
 const MAX_AREA_M2 = 1_000_000;
-/** Applies to a new unit whose occupancy nobody stated. */
+/** The `occupied` value of a new unit whose input omits it. */
 export const DEFAULT_OCCUPIED = true;
 
 /** The fields that an admin enters or imports. */
@@ -63,29 +62,4 @@ export function formatAddress(property: Pick<Property, 'street' | 'postcode' | '
 /** Returns the line below the street. A property without a name of its own has its street as `name`. */
 export function formatPropertySubtitle({ name, street, postcode, city }: PropertyDetails): string {
   return name === street ? `${postcode} ${city}` : `${name} · ${postcode} ${city}`;
-}
-
-/** Returns the same key for an ID or postcode in any case, and after a spreadsheet removed its leading zeros. */
-export function getCodeKey(code: string): string {
-  return code
-    .toLowerCase()
-    .replace(/\s/g, '')
-    .replace(/^0+(?=\d+$)/, '');
-}
-
-/**
- * Returns the same key for spellings that differ in case, accents, transcribed umlauts, spacing or punctuation.
- * A separator between digits is kept, because "1-5" and "15" are different house numbers.
- */
-export function getMatchKey(text: string): string {
-  return normalizeSearchText(text)
-    .replace(/([aou])e/g, '$1')
-    .replace(/(\d) (?=\d)/g, '$1-')
-    .replace(/ /g, '');
-}
-
-/** Returns the same key for "Mühlenstraße 4a" and "MUEHLENSTR. 4 A" with one postcode. */
-export function getAddressKey({ street, postcode }: Pick<Property, 'street' | 'postcode'>): string {
-  const streetKey = getMatchKey(street).replace(/strasse/g, 'str');
-  return `${getCodeKey(postcode)}|${streetKey}`;
 }

@@ -1,4 +1,4 @@
-import { getCodeKey } from '../entities/property';
+import { getCodeKey } from '../matchKeys';
 
 interface Identified {
   externalId?: string | null;

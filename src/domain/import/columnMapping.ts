@@ -1,4 +1,4 @@
-import { getMatchKey } from '../entities/property';
+import { getMatchKey } from '../matchKeys';
 
 export const IMPORT_FIELD_GROUPS = {
   property: [

@@ -1,4 +1,4 @@
-import { getAddressKey } from '../entities/property';
+import { getAddressKey } from '../matchKeys';
 import type { ImportField } from './columnMapping';
 import { RejectedRowError, type RowDiagnostic } from './diagnostics';
 import {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { contactDetailsSchema } from '../entities/contact';
-import { getMatchKey, propertyDetailsSchema, unitDetailsSchema } from '../entities/property';
+import { propertyDetailsSchema, unitDetailsSchema } from '../entities/property';
+import { getMatchKey } from '../matchKeys';
 import { normalizeSearchText } from '../searchText';
 
 // In these records, null means that the file does not state the value, so the stored one is kept.

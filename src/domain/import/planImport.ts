@@ -3,13 +3,12 @@ import { groupBy } from '../collections';
 import type { Contact, ContactDetails } from '../entities/contact';
 import {
   DEFAULT_OCCUPIED,
-  getAddressKey,
-  getCodeKey,
   type Property,
   type PropertyDetails,
   type Unit,
   type UnitDetails,
 } from '../entities/property';
+import { getAddressKey, getCodeKey } from '../matchKeys';
 import {
   getTenantKey,
   getUnitKey,

@@ -9,13 +9,13 @@ import { SectionCard } from '@/components/SectionCard';
 import { goBack } from '@/components/StackScreen';
 import {
   formatAddress,
-  getAddressKey,
   MAX_POSTCODE_LENGTH,
   propertyDetailsSchema,
   type Property,
   type PropertyDetails,
 } from '@/domain/entities/property';
 import { optionalNumberInput, optionalTextInput } from '@/domain/inputSchemas';
+import { getAddressKey } from '@/domain/matchKeys';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';

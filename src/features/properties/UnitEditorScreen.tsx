@@ -11,13 +11,13 @@ import { SwitchRow } from '@/components/SwitchRow';
 import {
   DEFAULT_OCCUPIED,
   FLOOR_RANGE,
-  getMatchKey,
   unitDetailsSchema,
   type Property,
   type Site,
   type Unit,
 } from '@/domain/entities/property';
 import { optionalNumberInput, optionalTextInput } from '@/domain/inputSchemas';
+import { getMatchKey } from '@/domain/matchKeys';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';

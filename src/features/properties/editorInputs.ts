@@ -1,6 +1,6 @@
 import { Platform, type KeyboardTypeOptions } from 'react-native';
 
-import { getCodeKey } from '@/domain/entities/property';
+import { getCodeKey } from '@/domain/matchKeys';
 
 /** The numeric keypads of iOS have no minus key. */
 export const SIGNED_NUMBER_KEYBOARD = Platform.select<KeyboardTypeOptions>({

@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../backend/paths';
 
-export const PICTURE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/seed/pictures');
+export const SAMPLE_IMAGE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/seed/images');
 
-/** `dev/scripts/renderPictures.ts` renders each file from the SVG of the same name. */
-export const PICTURE_FILES = [
+/** `dev/scripts/renderSampleImages.ts` renders each file from the SVG of the same name. */
+export const SAMPLE_IMAGE_NAMES = [
   'bathroom.jpg',
   'cleared-path.jpg',
   'cracked-tile.jpg',
@@ -21,8 +21,8 @@ export const PICTURE_FILES = [
   'stairwell.jpg',
   'water-meter.jpg',
 ] as const;
-export type PictureFile = (typeof PICTURE_FILES)[number];
+export type SampleImageName = (typeof SAMPLE_IMAGE_NAMES)[number];
 
-export function readPicture(pictureFile: PictureFile): Buffer {
-  return readFileSync(path.join(PICTURE_DIRECTORY, pictureFile));
+export function readSampleImage(imageName: SampleImageName): Buffer {
+  return readFileSync(path.join(SAMPLE_IMAGE_DIRECTORY, imageName));
 }
