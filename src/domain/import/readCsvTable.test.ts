@@ -18,6 +18,16 @@ test.each([
 });
 
 test.each([
+  ['Mühlenweg 4;01067;Köln', 'Köln'],
+  ['Straße 4;01067;Genève', 'Genève'],
+])('the short Windows-1252 row %s is not taken for another encoding', (row, city) => {
+  const { properties } = parsePropertyCsv(Buffer.from(`Straße;PLZ;Ort\n${row}\n`, 'latin1'));
+
+  expect(properties).toMatchObject([{ city }]);
+});
+
+test.each([
+  ['a control character', FILE_TEXT.replace('Dresden', 'Dresden\x1b')],
   ['commas', FILE_TEXT.replaceAll(';', ',')],
   ['tabs', FILE_TEXT.replaceAll(';', '\t')],
   ['pipes', FILE_TEXT.replaceAll(';', '|')],

@@ -1,5 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { detect } from 'chardet';
+import { analyse, type EncodingName } from 'chardet';
 import Papa from 'papaparse';
 
 import { IMPORT_FIELDS, inferColumnIndexes, type ColumnMapping } from './columnMapping';
@@ -9,6 +9,8 @@ export const MAX_IMPORT_BYTES = 20_000_000;
 export const MAX_IMPORT_ROW_COUNT = 100_000;
 export const MAX_IMPORT_COLUMN_COUNT = 1_000;
 
+/** Among all encodings that chardet knows, German addresses often rank first as ISO-8859-2 or Shift_JIS. */
+const ENCODINGS: EncodingName[] = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
 const LINE_FEED = 0x0a;
 const DIGIT_ZERO = 0x30;
 /** No field accepts a value this long, so a truncated cell is still reported as invalid. */
@@ -72,11 +74,7 @@ function countLinesWithDigit(bytes: Uint8Array): number {
 }
 
 function decodeText(bytes: Uint8Array): string {
-  try {
-    return legacyHookDecode(bytes, detect(bytes) ?? undefined);
-  } catch (error) {
-    throw new ImportFileError('not_text', `The encoding is not supported: ${String(error)}`);
-  }
+  return legacyHookDecode(bytes, analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name);
 }
 
 function cleanCell(cell: string): string {
@@ -89,7 +87,7 @@ function normalizeCell(cell: string): string {
     cell
       .normalize('NFC')
       .replace(/[\u200b\u200e\u200f\u202a-\u202e]/g, '')
-      .replace(/\s+/g, ' ')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim()
       // Exports write ="01067" or '01067 to keep a spreadsheet from reading a number.
       .replace(/^="(.*)"$|^'(?=[\d+-])/, '$1')
