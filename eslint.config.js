@@ -16,6 +16,17 @@ const ALLOWED_IMPORTS = {
   components: ['hooks', 'services', 'i18n', 'theme', 'domain'],
   features: ['components', 'hooks', 'sync', 'redux', 'services', 'i18n', 'theme', 'domain'],
 };
+/** The `lib` of tsconfig.json declares these, and Node has some of them. */
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+];
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 
 const importZones = [
@@ -76,6 +87,17 @@ module.exports = defineConfig([
     files: ['{app,src}/**/*.{ts,tsx}'],
     ignores: ['src/api/**', ...TEST_FILES],
     rules: { 'no-restricted-imports': ['error', { patterns: ['firebase/*', '@react-navigation/*'] }] },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', 'Buffer', 'crypto'],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((member) => ({ ...member, message: 'Hermes does not implement it.' })),
+      ],
+    },
   },
   {
     files: ['src/domain/**/*.ts'],

@@ -4,7 +4,7 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
   );
 }
 
-/** `Map.groupBy`, which Node 20 lacks. */
+/** `Map.groupBy`, which Hermes and Node 20 lack. */
 export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {
