@@ -72,7 +72,10 @@ export function importAttachmentFile({ source, ...fields }: NewAttachment): AppT
     const remoteKey = createMediaKey(fields.processId, id, fields.kind);
     const path = getMediaPath(userId, { processId: fields.processId, remoteKey });
     const { byteCount, sha256 } = await storeFile(services.files, source, path);
-    if (byteCount === 0) throw new StorageError(`File at path (${path}) is empty`);
+    if (byteCount === 0) {
+      await services.files.deleteFile(path);
+      throw new StorageError(`File at path (${path}) is empty`);
+    }
     if (byteCount > MAX_UPLOAD_BYTES) {
       await services.files.deleteFile(path);
       throw new RefusalError(

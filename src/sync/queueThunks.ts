@@ -8,13 +8,13 @@ import { selectCurrentUser } from '@/redux/selectors/session';
 import { selectOps } from '@/redux/selectors/syncStatus';
 import type { AppThunk } from '@/redux/store';
 
-import { RESTARTED_OP } from './retryPolicy';
+import { RESTART_CHANGES } from './retryPolicy';
 
 /** Makes failed and delayed ops due at once. The triggers then start a cycle. */
 export function retryOps(ops: readonly SyncOp[]): AppThunk {
   return (dispatch) => {
     const attemptedOps = ops.filter(({ state, attempts }) => state !== 'rejected' && attempts > 0);
-    dispatch(opsUpdated(attemptedOps.map((syncOp) => ({ syncOp, changes: RESTARTED_OP }))));
+    dispatch(opsUpdated(attemptedOps.map((syncOp) => ({ syncOp, changes: RESTART_CHANGES }))));
   };
 }
 

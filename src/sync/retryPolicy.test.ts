@@ -1,11 +1,11 @@
 import type { SyncErrorCode, SyncOp } from '@/redux/database/syncOp';
 
-import { getFailureChanges, getRetryDelayMs, RESTARTED_OP } from './retryPolicy';
+import { getFailureChanges, getRetryDelayMs, RESTART_CHANGES } from './retryPolicy';
 
 const FAILURE_TIME = 1_000_000;
 
 function failOp(failureCount: number, errorCode: SyncErrorCode = 'unreachable') {
-  const syncOp = { ...RESTARTED_OP, attempts: failureCount - 1 } as SyncOp;
+  const syncOp = { ...RESTART_CHANGES, attempts: failureCount - 1 } as SyncOp;
   return { ...syncOp, ...getFailureChanges(syncOp, errorCode, FAILURE_TIME) };
 }
 

@@ -10,7 +10,7 @@ const TRANSIENT_ERRORS: readonly SyncErrorCode[] = [
   'unexpected',
 ];
 
-export const RESTARTED_OP = {
+export const RESTART_CHANGES = {
   state: 'pending',
   attempts: 0,
   lastAttemptAt: null,

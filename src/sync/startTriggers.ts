@@ -1,4 +1,5 @@
 import { networkChanged } from '@/redux/connectionSlice';
+import type { SyncOp } from '@/redux/database/syncOp';
 import { selectOps } from '@/redux/selectors/syncStatus';
 import type { AppStore } from '@/redux/store';
 import type { Services } from '@/services';
@@ -13,6 +14,10 @@ const LOCAL_CHANGE_DELAY_MS = 1000;
 const ANSWER_DELAY_MS = 15_000;
 /** With unsent changes, a cycle that did not complete is repeated sooner than SYNC_INTERVAL_MS. */
 const FAILED_CYCLE_DELAY_MS = 30_000;
+
+function getChangeDelayMs({ table }: SyncOp): number {
+  return table === 'fieldValues' ? ANSWER_DELAY_MS : LOCAL_CHANGE_DELAY_MS;
+}
 
 /**
  * Runs a cycle at launch, on reconnect, on return to the foreground, after a local change, when a retry is due,
@@ -95,8 +100,4 @@ export function startTriggers(store: AppStore, services: Services, requestCycle:
     unsubscribeLifecycle();
     cancelTimer();
   };
-}
-
-function getChangeDelayMs({ table }: { table: string }): number {
-  return table === 'fieldValues' ? ANSWER_DELAY_MS : LOCAL_CHANGE_DELAY_MS;
 }

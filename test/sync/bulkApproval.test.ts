@@ -6,12 +6,11 @@ import { selectPendingCount } from '@/redux/selectors/syncStatus';
 
 import { seedAnswers, seedProcess } from '../../dev/seed/seedProcess';
 import { CHECKLIST_FORM, LOOSE_HANDRAIL } from '../support/checklistForm';
+import { NO_GPS_FIX } from '../support/clientActions';
 import { createTestDefectCheck } from '../support/defectFactories';
 import { fetchServerRows, seedInspection } from '../support/seedInspection';
 import { createSyncTest } from '../support/syncTest';
 import { createTestClient } from '../support/testClient';
-
-const NO_FIX = { status: 'unavailable', reason: 'no_fix' };
 
 async function seedSubmissions(processCount) {
   const seeded = await seedInspection({ status: 'submitted' }, CHECKLIST_FORM);
@@ -63,7 +62,7 @@ test('a selection does not approve a later submission', async () => {
   });
   await changeAsManager({ type: 'return', expectedSubmissionCount: 1, comment: 'Please add a photo.' });
   await changeAsWorker({ type: 'start' });
-  await changeAsWorker({ type: 'submit', gps: NO_FIX });
+  await changeAsWorker({ type: 'submit', gps: NO_GPS_FIX });
   await client.runCycle();
 
   expect(() => client.dispatch(approveProcesses([seeded.process]))).toThrow('cannot be approved');
@@ -71,8 +70,8 @@ test('a selection does not approve a later submission', async () => {
 
 test('a submission without a location has a warning and stays selectable', async () => {
   const { client, changeAsWorker } = await createSyncTest({ login: 'manager' });
-  await changeAsWorker({ type: 'submit', gps: NO_FIX });
+  await changeAsWorker({ type: 'submit', gps: NO_GPS_FIX });
   await client.runCycle();
 
-  expect(selectReviewItems(client.state)).toMatchObject([{ blocker: null, impreciseSubmitGps: NO_FIX }]);
+  expect(selectReviewItems(client.state)).toMatchObject([{ blocker: null, impreciseSubmitGps: NO_GPS_FIX }]);
 });

@@ -146,14 +146,23 @@ describe('local copies', () => {
     expect(await readLocalFile(client, photo)).toBeNull();
   });
 
-  test('a local copy is sent when the process is assigned back, and the user learns to submit again', async () => {
-    const { client, processId, seeded, changeAsManager } = await createLocalCopy(reassignProcess);
+  test('a local copy is sent when the process is assigned back', async () => {
+    const { client, seeded, changeAsManager } = await createLocalCopy(reassignProcess);
     await changeAsManager({ type: 'assign', assigneeId: seeded.users.worker.id });
 
     await client.runCycle();
     await client.runCycle();
 
     expect(await fetchServerValues(seeded)).toEqual({ notes: 'Dry' });
+  });
+
+  test('the refused Submit of a local copy is reported after the process is assigned back', async () => {
+    const { client, processId, seeded, changeAsManager } = await createLocalCopy(reassignProcess);
+    await changeAsManager({ type: 'assign', assigneeId: seeded.users.worker.id });
+
+    await client.runCycle();
+    await client.runCycle();
+
     expect(selectProcessAggregate(client.state, processId)).toMatchObject({
       ops: [],
       refusedOp: { command: { input: { change: { type: 'submit' } } } },

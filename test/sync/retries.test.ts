@@ -33,6 +33,7 @@ describe('backoff', () => {
 
   test('a cycle skips an op whose retry is not due', async () => {
     const { client, processId } = await createSyncTest();
+    jest.spyOn(client.device.clock, 'getTime').mockReturnValue(Date.now());
     client.dispatch(saveAnswers(processId, { notes: 'Dry' }));
     client.device.network.injectFault('writeRows', 'lost_request');
     await client.runCycle();

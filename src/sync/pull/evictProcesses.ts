@@ -5,7 +5,6 @@ import { listEntries } from '@/redux/database/shardedMap';
 import { draftRemoved, getMessageDraftKey } from '@/redux/draftsSlice';
 import { getProcessDirectory } from '@/redux/persistence/filePaths';
 import type { RootState } from '@/redux/rootReducer';
-import { syncStateChanged } from '@/redux/syncStateSlice';
 
 import type { SyncContext } from '../syncContext';
 import type { RetentionPlan } from './retention';
@@ -60,17 +59,5 @@ export async function evictProcesses(context: SyncContext, plan: RetentionPlan):
     // The user may have attached a file since the eviction.
     if (selectHasOps(getState(), processId)) continue;
     await services.files.deleteDirectory(getProcessDirectory(user.id, processId));
-  }
-}
-
-/** Removes the defect register, which a demoted manager may no longer read. */
-export async function evictDefects({ dispatch, getState, services }: SyncContext): Promise<void> {
-  const { defects, ...cursors } = getState().syncState.cursors;
-  dispatch(syncStateChanged({ cursors }));
-  // A cursor that outlives its rows would skip them after a later promotion.
-  await services.persistence.waitUntilStored();
-  for (const [key, aggregate] of listEntries(getState().database.property)) {
-    const { defects: defectRows, ...rows } = aggregate.rows;
-    if (defectRows) dispatch(aggregateUpdated({ id: { kind: 'property', key }, changes: { rows } }));
   }
 }

@@ -10,7 +10,8 @@ import type { RowFilter } from '@/services/backend';
 
 import { runConcurrently } from '../runConcurrently';
 import type { SyncContext } from '../syncContext';
-import { evictDefects, evictProcesses } from './evictProcesses';
+import { evictDefects } from './evictDefects';
+import { evictProcesses } from './evictProcesses';
 import { pullContent, type ContentKind } from './pullContent';
 import { getFinalCursor, pullPages } from './pullPages';
 import { pullProcessRow, setAccessRevoked, storeProcesses } from './pullProcessRow';

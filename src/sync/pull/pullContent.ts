@@ -25,9 +25,10 @@ export async function pullContent(context: SyncContext, kind: ContentKind, proce
     dispatch(aggregateUpdated({ id, changes: { cursors: { ...cursors, [table]: cursor } } }));
   }
 
-  await runConcurrently<LocalTable>(CONTENT_TABLES[kind], async (table) => {
+  const tables: LocalTable[] = CONTENT_TABLES[kind];
+  const finalCursor = getFinalCursor(process.syncedAt ?? 0);
+  await runConcurrently(tables, async (table) => {
     const startAfter = getAggregate(getState().database, id).cursors?.[table];
-    const finalCursor = getFinalCursor(process.syncedAt ?? 0);
     await pullPages(
       context,
       { table, parentId: process.id, orderBy: 'syncedAt', startAfter },
@@ -36,9 +37,9 @@ export async function pullContent(context: SyncContext, kind: ContentKind, proce
         if (cursor.value < finalCursor.value) storeCursor(table, cursor);
       },
     );
-    if (startAfter?.value !== finalCursor.value) storeCursor(table, finalCursor);
   });
   if (getAggregate(getState().database, id).contentSyncedAt !== process.syncedAt) {
-    dispatch(aggregateUpdated({ id, changes: { contentSyncedAt: process.syncedAt } }));
+    const cursors = Object.fromEntries(tables.map((table) => [table, finalCursor]));
+    dispatch(aggregateUpdated({ id, changes: { cursors, contentSyncedAt: process.syncedAt } }));
   }
 }

@@ -5,7 +5,7 @@ import { getProcessChange, isFormWrite, type SyncOp } from '@/redux/database/syn
 import { selectProcessAggregate } from '@/redux/selectors/processes';
 import { selectOps } from '@/redux/selectors/syncStatus';
 
-import { RESTARTED_OP } from '../retryPolicy';
+import { RESTART_CHANGES } from '../retryPolicy';
 import type { SyncContext } from '../syncContext';
 
 function isManagerChange(syncOp: SyncOp): boolean {
@@ -24,7 +24,7 @@ export function reconcileLocalCopies({ dispatch, getState, user }: SyncContext):
     const refusal = isAccessRevoked ? 'reassigned' : getEditRefusal(serverProcess, user.id);
     if (!refusal) {
       const rejectedOps = formWrites.filter(({ state }) => state === 'rejected');
-      dispatch(opsUpdated(rejectedOps.map((syncOp) => ({ syncOp, changes: RESTARTED_OP }))));
+      dispatch(opsUpdated(rejectedOps.map((syncOp) => ({ syncOp, changes: RESTART_CHANGES }))));
     } else if (formWrites.some(({ state, lastError }) => state !== 'rejected' || lastError !== refusal)) {
       dispatch(formWritesRejected({ processId, refusal }));
     }

@@ -14,10 +14,10 @@ export function selectQueues(state: RootState): SyncOp[][] {
   return [...groupBy(selectOps(state), getQueueKey).values()];
 }
 
-/** Returns the queue that `member` belongs or belonged to. */
-export function selectQueue(state: RootState, member: SyncOp): SyncOp[] {
-  const { ops } = getAggregate(state.database, getAggregateId(member));
-  return ops.filter((syncOp) => getQueueKey(syncOp) === getQueueKey(member));
+/** Returns the queue that `queuedOp` belongs or belonged to. */
+export function selectQueue(state: RootState, queuedOp: SyncOp): SyncOp[] {
+  const { ops } = getAggregate(state.database, getAggregateId(queuedOp));
+  return ops.filter((syncOp) => getQueueKey(syncOp) === getQueueKey(queuedOp));
 }
 
 /** Returns the IDs of the queued ops, and of the rows that they create on the server. */

@@ -4,7 +4,8 @@ import type { SyncOp } from '@/redux/database/syncOp';
 
 import { fetchServerRow } from '../fetchServerRow';
 import { isTransientError } from '../retryPolicy';
-import { getErrorCode, type SyncContext } from '../syncContext';
+import type { SyncContext } from '../syncContext';
+import { getErrorCode } from '../syncErrors';
 import { recordFailure, throwIfAccountError } from './recordFailure';
 
 /** Pushes one command. Afterwards its op is removed or has a recorded failure. */

@@ -32,10 +32,10 @@ export async function pushOps(context: SyncContext): Promise<void> {
   const unattemptedOpIds = new Set(selectQueues(getState()).flatMap((queue) => queue.map(({ id }) => id)));
   let lastCommandPush = Promise.resolve();
 
-  /** Pushes the queue that `member` belongs to until it is empty or blocked. */
-  async function pushQueue(member: SyncOp, canSend: (syncOp: SyncOp) => boolean): Promise<void> {
+  /** Pushes the queue that `queuedOp` belongs to until it is empty or blocked. */
+  async function pushQueue(queuedOp: SyncOp, canSend: (syncOp: SyncOp) => boolean): Promise<void> {
     for (;;) {
-      const ops = getNextOps(selectQueue(getState(), member), canSend);
+      const ops = getNextOps(selectQueue(getState(), queuedOp), canSend);
       if (ops.length === 0) return;
       for (const { id } of ops) unattemptedOpIds.delete(id);
       if (ops[0]?.command) {

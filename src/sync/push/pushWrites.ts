@@ -6,7 +6,8 @@ import { isWriteTo, type SyncOp } from '@/redux/database/syncOp';
 import { getMediaPath } from '@/redux/persistence/filePaths';
 import { selectRowOps } from '@/redux/selectors/syncStatus';
 
-import { FileMissingError, type SyncContext } from '../syncContext';
+import type { SyncContext } from '../syncContext';
+import { FileMissingError } from '../syncErrors';
 import { recordFailure } from './recordFailure';
 import { resolveDeniedWrite } from './resolveDeniedWrite';
 

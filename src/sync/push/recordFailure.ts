@@ -4,7 +4,8 @@ import type { SyncOp } from '@/redux/database/syncOp';
 import { SessionExpiredError } from '@/services/errors';
 
 import { getFailureChanges } from '../retryPolicy';
-import { getErrorCode, type SyncContext } from '../syncContext';
+import type { SyncContext } from '../syncContext';
+import { getErrorCode } from '../syncErrors';
 
 /** An account error applies to every op, so it ends the cycle and uses up no retry. */
 export function throwIfAccountError(error: unknown): void {
