@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { useServices } from '@/services/ServicesContext';
-import { getErrorCode } from '@/sync/syncContext';
+import { getErrorCode } from '@/sync/syncErrors';
 
 export interface ToastAction {
   label: string;

@@ -153,13 +153,13 @@ test('typing an answer or a draft does not recompute the unread count', async ()
   const { worker, processId, writeMessage } = await createThreadClients();
   await writeMessage(worker, 'On site now.');
   selectUnreadCount(worker.state);
-  selectThreadSummaries.resetRecomputations();
+  selectUnreadCount.resetRecomputations();
 
   worker.dispatch(saveAnswers(processId, { notes: 'D' }));
   worker.dispatch(saveMessageDraft(processId, 'T'));
   selectUnreadCount(worker.state);
 
-  expect(selectThreadSummaries.recomputations()).toBe(0);
+  expect(selectUnreadCount.recomputations()).toBe(0);
 });
 
 test('the draft stays if a photo cannot be stored', async () => {

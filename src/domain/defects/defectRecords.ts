@@ -6,7 +6,7 @@ import { getFixFields, type ChecklistItemReference, type Defect } from '../entit
 import type { FormTemplate } from '../entities/template';
 import { groupPhotosByKey } from '../forms/formAttachments';
 import { listFormDefects } from '../forms/formDefects';
-import { resolveForm } from '../forms/resolveForm';
+import { listFieldGroups } from '../forms/resolveForm';
 import { SEVERITIES, type FormValues } from '../forms/values';
 import { MAX_PHOTO_COUNT, MAX_TEXT_LENGTH } from '../limits';
 import type { Process } from '../processes/process';
@@ -28,7 +28,7 @@ function getSubmission(process: Process): { userId: string; time: number } {
 
 function indexChecklistItems({ template, values }: SubmittedForm): Map<string, ChecklistItemReference> {
   const itemsByKey = new Map<string, ChecklistItemReference>();
-  for (const { instance, fields } of resolveForm(template.schema, values).flatMap(({ groups }) => groups)) {
+  for (const { instance, fields } of listFieldGroups(template.schema, values)) {
     for (const { field, itemKeys } of fields.filter(({ field }) => field.type === 'checklist')) {
       for (const [itemIndex, itemKey] of itemKeys.entries()) {
         itemsByKey.set(itemKey, {

@@ -1,5 +1,5 @@
 import { joinLabels } from '../joinLabels';
-import { resolveForm, type ResolvedField } from './resolveForm';
+import { listFieldGroups, type ResolvedField } from './resolveForm';
 import type { FormSchema } from './schema';
 import {
   checklistItemSchema,
@@ -51,11 +51,9 @@ export function canRecordDefects({ sections }: FormSchema): boolean {
 
 /** Returns the defects of the visible fields in form order. */
 export function listFormDefects(schema: FormSchema, values: FormValues): FormDefect[] {
-  return resolveForm(schema, values)
-    .flatMap(({ groups }) => groups)
-    .flatMap(({ instance, fields }) =>
-      fields.flatMap((field) => listFieldDefects(field, values, instance?.name)),
-    );
+  return listFieldGroups(schema, values).flatMap(({ instance, fields }) =>
+    fields.flatMap((field) => listFieldDefects(field, values, instance?.name)),
+  );
 }
 
 /** Returns a copy with the most severe defects first. */

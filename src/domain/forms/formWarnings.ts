@@ -1,5 +1,5 @@
 import { gpsResultSchema, type GpsResult } from './gps';
-import { resolveForm } from './resolveForm';
+import { listFieldGroups } from './resolveForm';
 import type { FieldType, FormSchema } from './schema';
 import {
   isLowerReading,
@@ -37,14 +37,12 @@ function findWarningCause(fieldType: FieldType, value: FormValue | undefined): W
 }
 
 export function listFormWarnings(schema: FormSchema, values: FormValues): FormWarning[] {
-  return resolveForm(schema, values)
-    .flatMap(({ groups }) => groups)
-    .flatMap(({ instance, fields }) =>
-      fields.flatMap(({ field, valueKey }) => {
-        const cause = findWarningCause(field.type, values[valueKey]);
-        return cause
-          ? [{ ...cause, valueKey, label: instance ? `${instance.name} · ${field.label}` : field.label }]
-          : [];
-      }),
-    );
+  return listFieldGroups(schema, values).flatMap(({ instance, fields }) =>
+    fields.flatMap(({ field, valueKey }) => {
+      const cause = findWarningCause(field.type, values[valueKey]);
+      return cause
+        ? [{ ...cause, valueKey, label: instance ? `${instance.name} · ${field.label}` : field.label }]
+        : [];
+    }),
+  );
 }

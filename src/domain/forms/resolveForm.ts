@@ -95,13 +95,15 @@ function isSameGroup(first: FieldGroup, second: FieldGroup): boolean {
   );
 }
 
-/** True if two results of `resolveForm` for one schema have the same instances, fields and items. */
-export function isSameLayout(first: ResolvedSection[], second: ResolvedSection[]): boolean {
-  return haveEqualItems(first, second, (firstSection, secondSection) =>
-    haveEqualItems(firstSection.groups, secondSection.groups, isSameGroup),
-  );
+/** True if two resolutions of one section have the same instances, fields and items. */
+export function isSameLayout(first: ResolvedSection, second: ResolvedSection): boolean {
+  return haveEqualItems(first.groups, second.groups, isSameGroup);
+}
+
+export function listFieldGroups(schema: FormSchema, values: FormValues): FieldGroup[] {
+  return resolveForm(schema, values).flatMap(({ groups }) => groups);
 }
 
 export function listVisibleFields(schema: FormSchema, values: FormValues): ResolvedField[] {
-  return resolveForm(schema, values).flatMap(({ groups }) => groups.flatMap(({ fields }) => fields));
+  return listFieldGroups(schema, values).flatMap(({ fields }) => fields);
 }

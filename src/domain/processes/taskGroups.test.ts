@@ -1,5 +1,5 @@
 import { createTestProcess } from '../../../test/support/domainFactories';
-import { getTaskGroup, groupTasks } from './taskGroups';
+import { getTaskGroup, groupTasks, sortTasks } from './taskGroups';
 
 const TODAY = '2027-02-01';
 
@@ -15,12 +15,26 @@ test.each([
 });
 
 test('work still to do is sorted by due date', () => {
-  const [upcoming] = groupTasks(
-    [createTestProcess({ dueDate: '2027-03-01' }), createTestProcess({ dueDate: '2027-02-09' })],
-    TODAY,
+  const tasks = sortTasks([
+    createTestProcess({ dueDate: '2027-03-01' }),
+    createTestProcess({ dueDate: '2027-02-09' }),
+  ]);
+
+  expect(tasks.map(({ dueDate }) => dueDate)).toEqual(['2027-02-09', '2027-03-01']);
+});
+
+test('the oldest submission comes first', () => {
+  const tasks = sortTasks(
+    [2, 1].map((submittedAt) => createTestProcess({ status: 'submitted', submittedAt })),
   );
 
-  expect(upcoming.processes.map(({ dueDate }) => dueDate)).toEqual(['2027-02-09', '2027-03-01']);
+  expect(tasks.map(({ submittedAt }) => submittedAt)).toEqual([1, 2]);
+});
+
+test('the most recently closed process comes first', () => {
+  const tasks = sortTasks([1, 2].map((closedAt) => createTestProcess({ status: 'approved', closedAt })));
+
+  expect(tasks.map(({ closedAt }) => closedAt)).toEqual([2, 1]);
 });
 
 test('a local copy is listed first and is not overdue', () => {

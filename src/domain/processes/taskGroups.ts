@@ -18,12 +18,19 @@ function compareByDueDate(first: Process, second: Process): number {
   return first.createdAt - second.createdAt;
 }
 
-const COMPARATORS: Partial<Record<TaskGroup, typeof compareByDueDate>> = {
-  submitted: (first, second) => (first.submittedAt ?? 0) - (second.submittedAt ?? 0),
-  closed: (first, second) => (second.closedAt ?? 0) - (first.closedAt ?? 0),
-};
+/** Returns the processes in list order, so that a search or a filter does not have to sort again. */
+export function sortTasks(processes: readonly Process[]): Process[] {
+  const openProcesses = processes.filter((process) => !isClosed(process));
+  return [
+    ...openProcesses.filter(({ status }) => status !== 'submitted').sort(compareByDueDate),
+    ...openProcesses
+      .filter(({ status }) => status === 'submitted')
+      .sort((first, second) => (first.submittedAt ?? 0) - (second.submittedAt ?? 0)),
+    ...processes.filter(isClosed).sort((first, second) => (second.closedAt ?? 0) - (first.closedAt ?? 0)),
+  ];
+}
 
-/** Returns the non-empty groups in display order, each sorted. */
+/** Returns the non-empty groups in display order. Each keeps the order of `processes`. */
 export function groupTasks(
   processes: readonly Process[],
   today: string,
@@ -34,8 +41,6 @@ export function groupTasks(
   );
   return TASK_GROUPS.flatMap((group) => {
     const groupProcesses = processesByGroup.get(group);
-    return groupProcesses
-      ? [{ group, processes: groupProcesses.sort(COMPARATORS[group] ?? compareByDueDate) }]
-      : [];
+    return groupProcesses ? [{ group, processes: groupProcesses }] : [];
   });
 }

@@ -46,7 +46,7 @@ export function groupByRound(processes: readonly Process[]): Map<string | undefi
   return groupBy(sites, ({ round }) => round?.roundId);
 }
 
-/** Keeps one process per round: the least advanced, whose group the round is listed in. */
+/** Keeps one process per round: the least advanced, whose group the round is listed in. Keeps the order. */
 export function collapseRounds(processes: readonly Process[]): Process[] {
   const representatives = [...groupByRound(processes).values()].flatMap(
     (sites) =>
@@ -54,7 +54,8 @@ export function collapseRounds(processes: readonly Process[]): Process[] {
       sites.find(({ status }) => status === 'submitted') ??
       sites.slice(0, 1),
   );
-  return [...processes.filter(({ round }) => round === null), ...representatives];
+  const representativeSet = new Set(representatives);
+  return processes.filter((process) => process.round === null || representativeSet.has(process));
 }
 
 /** A cancelled site does not count. */

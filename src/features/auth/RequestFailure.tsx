@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice';
 import type { PressAction } from '@/hooks/usePressAction';
 import { SignInError } from '@/services/authenticator';
 import { UnreachableError } from '@/services/errors';
-import { getErrorCode } from '@/sync/syncContext';
+import { getErrorCode } from '@/sync/syncErrors';
 
 /** Explains inline why a request failed, and offers a retry if the server did not answer. */
 export function RequestFailure({ error, onRetry }: { error: unknown; onRetry: PressAction }): ReactElement {

@@ -4,7 +4,7 @@ import { SINGLE_SIGN_ON_CALLBACK_PATH } from '@/domain/signIn';
 import { useSession } from '@/hooks/useSession';
 import { SignInError } from '@/services/authenticator';
 import { useServices } from '@/services/ServicesContext';
-import { getErrorCode } from '@/sync/syncContext';
+import { getErrorCode } from '@/sync/syncErrors';
 
 type SignInMethod = 'password' | 'single_sign_on';
 

@@ -40,7 +40,8 @@ function EditableField({
   const values = useAppSelector((state) => selectFormValues(state, process.id));
   const row = useMemo(
     () =>
-      listSectionRows(resolveForm(template.schema, values))
+      resolveForm(template.schema, values)
+        .flatMap(listSectionRows)
         .filter(isAnswerRow)
         .find(({ key }) => key === valueKey),
     [template, values, valueKey],

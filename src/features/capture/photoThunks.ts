@@ -16,7 +16,7 @@ import { getMediaPath } from '@/redux/persistence/filePaths';
 import type { RootState } from '@/redux/rootReducer';
 import { selectCurrentUser } from '@/redux/selectors/session';
 import type { AppThunk } from '@/redux/store';
-import { FileMissingError } from '@/sync/syncContext';
+import { FileMissingError } from '@/sync/syncErrors';
 
 const PICKER_DRAFT_KEY = 'photoPickerTarget';
 

@@ -20,15 +20,20 @@ export function listCardProgress(
   errors: ReadonlyMap<string, ValidationCode>,
 ): CardProgress[] {
   const cards: CardProgress[] = [];
+  let currentCard: CardProgress | undefined;
   for (const row of rows) {
-    const currentCard = cards.at(-1);
-    if (row.type === 'cardHeader') {
-      cards.push({ key: row.key, title: row.cardTitle, answeredCount: 0, totalCount: 0 });
+    if (currentCard && isAnswerRow(row)) {
+      if (errors.has(row.key)) {
+        currentCard.totalCount += 1;
+      } else if (isRequiredRow(row)) {
+        currentCard.totalCount += 1;
+        currentCard.answeredCount += 1;
+      }
+    } else if (row.type === 'cardHeader') {
+      currentCard = { key: row.key, title: row.cardTitle, answeredCount: 0, totalCount: 0 };
+      cards.push(currentCard);
     } else if (row.type === 'repeatableHeader' && row.instanceCount === 0) {
       cards.push({ key: row.key, title: row.section.title, answeredCount: 0, totalCount: 0 });
-    } else if (currentCard && isAnswerRow(row) && (isRequiredRow(row) || errors.has(row.key))) {
-      currentCard.totalCount += 1;
-      if (!errors.has(row.key)) currentCard.answeredCount += 1;
     }
   }
   return cards;

@@ -1,11 +1,11 @@
 import { getDefectCheckKey, listDefectChecks } from '@/domain/defects/defectChecks';
 import type { OpenDefect } from '@/domain/entities/processContext';
-import type { FieldGroup, ResolvedField, ResolvedSection } from '@/domain/forms/resolveForm';
+import type { FieldGroup, ResolvedSection } from '@/domain/forms/resolveForm';
 import type { FieldDef, SectionDef } from '@/domain/forms/schema';
 import type { FormValues } from '@/domain/forms/values';
 
 /** The card that a row lies in: a plain section, or one instance of a repeatable section. */
-export interface CardReference {
+interface CardReference {
   cardKey: string;
   cardTitle: string;
 }
@@ -44,20 +44,11 @@ export function isAnswerRow(row: FormRow): row is AnswerRow {
   return 'cardKey' in row;
 }
 
-function listFieldRows({ field, valueKey, itemKeys }: ResolvedField, card: CardReference): FormRow[] {
-  const fieldRow: AnswerRow = {
-    cardKey: card.cardKey,
-    cardTitle: card.cardTitle,
-    type: 'field',
-    key: valueKey,
-    label: field.label,
-    field,
-    itemIndex: 0,
-  };
-  if (field.type !== 'checklist' && field.type !== 'defect_list') return [fieldRow];
+/** Returns the rows that follow the `fieldRow` of a checklist or defect list. */
+function listItemRows(fieldRow: AnswerRow, itemKeys: readonly string[]): FormRow[] {
+  const { key: valueKey, field, cardTitle } = fieldRow;
   const type = field.type === 'checklist' ? 'checklistItem' : 'defect';
   return [
-    fieldRow,
     ...itemKeys.map((key, itemIndex): AnswerRow => ({
       ...fieldRow,
       type,
@@ -65,26 +56,32 @@ function listFieldRows({ field, valueKey, itemKeys }: ResolvedField, card: CardR
       itemIndex,
       label: field.options?.[itemIndex] ?? field.label,
     })),
-    {
-      type: 'listFooter',
-      key: `${valueKey}/footer`,
-      field,
-      valueKey,
-      itemCount: itemKeys.length,
-      cardTitle: card.cardTitle,
-    },
+    { type: 'listFooter', key: `${valueKey}/footer`, field, valueKey, itemCount: itemKeys.length, cardTitle },
   ];
 }
 
 function listCardRows(section: SectionDef, { instance, fields }: FieldGroup): FormRow[] {
   const areAllFieldsHidden = fields.length === 0 && section.fields.length > 0;
   if (areAllFieldsHidden && !instance) return [];
-  const card = { cardKey: instance?.valueKey ?? section.key, cardTitle: instance?.name ?? section.title };
-  return [
-    { type: 'cardHeader', key: card.cardKey, section, cardTitle: card.cardTitle },
-    ...fields.flatMap((field) => listFieldRows(field, card)),
-    { type: 'cardFooter', key: `${card.cardKey}/footer` },
-  ];
+  const cardKey = instance?.valueKey ?? section.key;
+  const cardTitle = instance?.name ?? section.title;
+  const rows: FormRow[] = [{ type: 'cardHeader', key: cardKey, section, cardTitle }];
+  for (const { field, valueKey: key, itemKeys } of fields) {
+    const fieldRow: AnswerRow = {
+      cardKey,
+      cardTitle,
+      type: 'field',
+      key,
+      label: field.label,
+      field,
+      itemIndex: 0,
+    };
+    rows.push(fieldRow);
+    if (field.type === 'checklist' || field.type === 'defect_list')
+      rows.push(...listItemRows(fieldRow, itemKeys));
+  }
+  rows.push({ type: 'cardFooter', key: `${cardKey}/footer` });
+  return rows;
 }
 
 /** An answered defect keeps its row after it has left `openDefects`, because the answer is signed and printed. */
@@ -101,14 +98,12 @@ export function listDefectCheckRows(values: FormValues, openDefects: readonly Op
   ];
 }
 
-export function listSectionRows(sections: ResolvedSection[]): FormRow[] {
-  return sections.flatMap(({ section, groups }): FormRow[] => {
-    const cardRows = groups.flatMap((group) => listCardRows(section, group));
-    if (!section.isRepeatable) return cardRows;
-    return [
-      { type: 'repeatableHeader', key: section.key, section, instanceCount: groups.length },
-      ...cardRows,
-      { type: 'repeatableFooter', key: `${section.key}/footer`, section, instanceCount: groups.length },
-    ];
-  });
+export function listSectionRows({ section, groups }: ResolvedSection): FormRow[] {
+  const cardRows = groups.flatMap((group) => listCardRows(section, group));
+  if (!section.isRepeatable) return cardRows;
+  return [
+    { type: 'repeatableHeader', key: section.key, section, instanceCount: groups.length },
+    ...cardRows,
+    { type: 'repeatableFooter', key: `${section.key}/footer`, section, instanceCount: groups.length },
+  ];
 }

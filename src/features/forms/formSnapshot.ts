@@ -6,7 +6,7 @@ import type { Attachment } from '@/domain/entities/attachment';
 import type { Meter } from '@/domain/entities/meter';
 import type { ProcessContext } from '@/domain/entities/processContext';
 import type { TemplateContent } from '@/domain/entities/template';
-import { isSameLayout, resolveForm, type ResolvedSection } from '@/domain/forms/resolveForm';
+import { isSameLayout, resolveForm } from '@/domain/forms/resolveForm';
 import type { ValidationCode } from '@/domain/forms/validateAnswer';
 import { validateForm } from '@/domain/forms/validateForm';
 import type { FormValue, FormValues } from '@/domain/forms/values';
@@ -50,10 +50,10 @@ export function createSnapshotSelector({
   selectValues,
 }: FormSource): (state: RootState) => FormSnapshot {
   const { schema, isGpsRequired } = template;
-  const getSections = lruMemoize(resolveForm, { resultEqualityCheck: isSameLayout });
+  const rowGetters = schema.sections.map(() => lruMemoize(listSectionRows, isSameLayout));
   const getCheckRows = lruMemoize(listDefectCheckRows, { resultEqualityCheck: haveShallowEqualItems });
-  const getRows = lruMemoize((checkRows: FormRow[], sections: ResolvedSection[]) =>
-    checkRows.concat(listSectionRows(sections)),
+  const concatenateRows = lruMemoize((checkRows: FormRow[], ...sectionRows: FormRow[][]) =>
+    checkRows.concat(...sectionRows),
   );
   const getProgress = lruMemoize(listCardProgress, { resultEqualityCheck: haveShallowEqualItems });
   const getSnapshot = lruMemoize(
@@ -63,8 +63,11 @@ export function createSnapshotSelector({
       meters: readonly Meter[],
       context?: ProcessContext,
     ) => {
-      const sections = getSections(schema, values);
-      const rows = getRows(getCheckRows(values, context?.openDefects), sections);
+      const sections = resolveForm(schema, values);
+      const rows = concatenateRows(
+        getCheckRows(values, context?.openDefects),
+        ...sections.map((section, sectionIndex) => rowGetters[sectionIndex]?.(section) ?? []),
+      );
       const errors = new Map(
         validateForm(schema, values, { attachments, meters, isGpsRequired, sections }).map(
           ({ key, code }) => [key, code],
@@ -73,7 +76,7 @@ export function createSnapshotSelector({
       return { values, meters, context, errors, rows, progress: getProgress(rows, errors) };
     },
   );
-  return (state) => {
+  return lruMemoize((state: RootState) => {
     const process = processId ? selectProcess(state, processId) : undefined;
     if (!process) return getSnapshot(selectValues(state), NO_ROWS, NO_ROWS);
     return getSnapshot(
@@ -82,5 +85,5 @@ export function createSnapshotSelector({
       selectMeters(state, process),
       selectProcessContext(state, process.id),
     );
-  };
+  });
 }

@@ -16,7 +16,7 @@ import type { ImportPreview } from '@/domain/import/importPreview';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useSession } from '@/hooks/useSession';
 import { useServices } from '@/services/ServicesContext';
-import { getErrorCode } from '@/sync/syncContext';
+import { getErrorCode } from '@/sync/syncErrors';
 import { createStylesHook } from '@/theme';
 import type { Appearance } from '@/theme/appearances';
 

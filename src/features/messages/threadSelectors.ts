@@ -1,5 +1,6 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { indexById } from '@/domain/collections';
 import { isUnread, type Message } from '@/domain/entities/message';
 import { sortMessages } from '@/domain/messages/timeline';
 import { isParticipant, type Process } from '@/domain/processes/process';
@@ -53,32 +54,39 @@ export function selectThreadRefusal(state: RootState, processId: string): 'reass
   return selectProcess(state, processId)?.deleted === false ? null : 'closed';
 }
 
-const selectThreadEntries = createAggregateSelector('thread', (aggregate, processId) => [
-  [processId, aggregate] as const,
-]);
+const getThreadsSelector = lruMemoize((userId: string) =>
+  createAggregateSelector('thread', (aggregate) => [getThread(aggregate, userId)]),
+);
 
-/** Lists the threads in which the user takes part, the one with the latest message first. */
-export const selectThreadSummaries = createSelector(
-  [selectProcesses, selectThreadEntries, (state: RootState) => selectCurrentUser(state).id],
-  (processes, threadEntries, userId): ThreadSummary[] => {
-    const aggregatesByProcessId = new Map(threadEntries);
-    const summariesByLastMessage = new Map<Message, ThreadSummary>();
-    for (const process of processes) {
-      const aggregate = aggregatesByProcessId.get(process.id);
-      if (!aggregate) continue;
-      const { messages, unreadMessages, hasOwnMessage } = getThread(aggregate, userId);
+/** Lists the threads in which the user takes part, in no particular order. */
+const selectUnsortedSummaries = createSelector(
+  [
+    createSelector([selectProcesses], indexById),
+    (state: RootState) => getThreadsSelector(selectCurrentUser(state).id)(state),
+    (state: RootState) => selectCurrentUser(state).id,
+  ],
+  (processesById, threads, userId): ThreadSummary[] => {
+    const summaries: ThreadSummary[] = [];
+    for (const { messages, unreadMessages, hasOwnMessage } of threads) {
       const lastMessage = messages.at(-1);
+      const process = lastMessage && processesById.get(lastMessage.processId);
       // The process names an author only after the server has received their message.
-      if (lastMessage && (hasOwnMessage || isParticipant(process, userId))) {
-        summariesByLastMessage.set(lastMessage, { process, lastMessage, unreadCount: unreadMessages.length });
+      if (process && (hasOwnMessage || isParticipant(process, userId))) {
+        summaries.push({ process, lastMessage, unreadCount: unreadMessages.length });
       }
     }
-    return sortMessages([...summariesByLastMessage.keys()])
-      .reverse()
-      .flatMap((lastMessage) => summariesByLastMessage.get(lastMessage) ?? []);
+    return summaries;
   },
 );
 
-export const selectUnreadCount = createSelector([selectThreadSummaries], (summaries) =>
+/** The thread with the latest message comes first. */
+export const selectThreadSummaries = createSelector([selectUnsortedSummaries], (summaries) => {
+  const summariesByLastMessage = new Map(summaries.map((summary) => [summary.lastMessage, summary]));
+  return sortMessages([...summariesByLastMessage.keys()])
+    .reverse()
+    .flatMap((lastMessage) => summariesByLastMessage.get(lastMessage) ?? []);
+});
+
+export const selectUnreadCount = createSelector([selectUnsortedSummaries], (summaries) =>
   summaries.reduce((total, { unreadCount }) => total + unreadCount, 0),
 );

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { indexById } from '@/domain/collections';
 import { formatAddress } from '@/domain/entities/property';
 import { getTemplateVersionId } from '@/domain/entities/template';
-import { groupTasks } from '@/domain/processes/taskGroups';
+import { groupTasks, sortTasks } from '@/domain/processes/taskGroups';
 import { collapseRounds } from '@/domain/schedules/rounds';
 import { createSearch } from '@/domain/searchText';
 import { useAppSelector } from '@/hooks/useStore';
@@ -17,7 +17,7 @@ import { isInView, matchesFilters, type TaskFilters, type TaskView } from './tas
 
 const selectTaskSearch = createSelector(
   [
-    selectProcesses,
+    createSelector([selectProcesses], sortTasks),
     createSelector([selectTemplateVersions], indexById),
     createSelector([selectProperties], indexById),
     createSelector([selectUsers], indexById),

@@ -1,6 +1,6 @@
-export const SHARD_COUNT = 64;
+const SHARD_COUNT = 64;
 
-export type Shard<Value> = Readonly<Record<string, Value>>;
+type Shard<Value> = Readonly<Record<string, Value>>;
 /** An immutable map split by key hash, so that an update copies, and a diff compares, only one shard. */
 export type ShardedMap<Value> = readonly Shard<Value>[];
 
@@ -38,9 +38,10 @@ export function setEntries<Value>(
     if (value === undefined) Reflect.deleteProperty(shard, key);
     else shard[key] = value;
   }
-  return changedShards.size === 0
-    ? map
-    : map.map((shard, shardIndex) => changedShards.get(shardIndex) ?? shard);
+  if (changedShards.size === 0) return map;
+  const updatedMap = [...map];
+  for (const [shardIndex, shard] of changedShards) updatedMap[shardIndex] = shard;
+  return updatedMap;
 }
 
 export function listEntries<Value>(map: ShardedMap<Value>): [string, Value][] {
@@ -56,7 +57,21 @@ export function diffShards<Value>(previous: Shard<Value>, next: Shard<Value>): s
   ];
 }
 
+/** Returns the shards of `next` that have another reference than in `previous`. */
+export function listChangedShards<Value>(
+  previous: ShardedMap<Value>,
+  next: ShardedMap<Value>,
+): [shardIndex: number, shard: Shard<Value>][] {
+  const changedShards: [number, Shard<Value>][] = [];
+  if (previous === next) return changedShards;
+  next.forEach((shard, shardIndex) => {
+    if (shard !== previous[shardIndex]) changedShards.push([shardIndex, shard]);
+  });
+  return changedShards;
+}
+
 export function diffShardedMaps<Value>(previous: ShardedMap<Value>, next: ShardedMap<Value>): string[] {
-  if (previous === next) return [];
-  return next.flatMap((shard, shardIndex) => diffShards(previous[shardIndex] ?? {}, shard));
+  return listChangedShards(previous, next).flatMap(([shardIndex, shard]) =>
+    diffShards(previous[shardIndex] ?? {}, shard),
+  );
 }

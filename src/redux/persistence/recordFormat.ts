@@ -1,5 +1,5 @@
 /** Each record carries the version, so that a migration can stop between two writes and resume. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /**
  * AsyncStorage on iOS keeps values of up to 1,024 characters in a manifest and longer ones in files. A crash

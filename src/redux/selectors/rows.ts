@@ -1,5 +1,3 @@
-import { lruMemoize } from '@reduxjs/toolkit';
-
 import { haveEqualItems } from '@/domain/collections';
 import type { Tables } from '@/domain/tables';
 
@@ -11,7 +9,7 @@ import {
   type AggregateKind,
 } from '../database/aggregate';
 import { getRow, listRows } from '../database/applyOps';
-import { SHARD_COUNT, type Shard, type ShardedMap } from '../database/shardedMap';
+import { listChangedShards, type ShardedMap } from '../database/shardedMap';
 import type { LocalTable } from '../database/syncOp';
 import type { RootState } from '../rootReducer';
 
@@ -47,18 +45,23 @@ export function createAggregateSelector<Item>(
   kind: AggregateKind,
   listItems: (aggregate: Aggregate, key: string) => readonly Item[],
 ): (state: RootState) => readonly Item[] {
-  const shardSelectors = Array.from({ length: SHARD_COUNT }, () =>
-    lruMemoize(
-      (shard: Shard<Aggregate> = {}) =>
-        Object.entries(shard).flatMap(([key, aggregate]) => listItems(aggregate, key)),
-      { resultEqualityCheck: haveEqualItems },
-    ),
-  );
-  const concatenateLists = lruMemoize((...lists: Item[][]) => lists.flat());
-  const listAllItems = lruMemoize((map: ShardedMap<Aggregate>) =>
-    concatenateLists(...shardSelectors.map((selectItems, shardIndex) => selectItems(map[shardIndex]))),
-  );
-  return (state) => listAllItems(state.database[kind]);
+  let previousMap: ShardedMap<Aggregate> = [];
+  const itemsByShard: Item[][] = [];
+  let allItems: readonly Item[] = [];
+
+  return (state) => {
+    const map = state.database[kind];
+    if (map === previousMap) return allItems;
+    let hasChanged = false;
+    for (const [shardIndex, shard] of listChangedShards(previousMap, map)) {
+      const items = Object.entries(shard).flatMap(([key, aggregate]) => listItems(aggregate, key));
+      hasChanged ||= !haveEqualItems(items, itemsByShard[shardIndex] ?? []);
+      itemsByShard[shardIndex] = items;
+    }
+    previousMap = map;
+    if (hasChanged) allItems = itemsByShard.flat();
+    return allItems;
+  };
 }
 
 /** The rows are in no particular order. */

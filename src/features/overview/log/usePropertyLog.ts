@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { LogQuery, PropertyLog } from '@/domain/overview/propertyLog';
 import { useSession } from '@/hooks/useSession';
 import { useServices } from '@/services/ServicesContext';
-import { getErrorCode } from '@/sync/syncContext';
+import { getErrorCode } from '@/sync/syncErrors';
 
 import { fetchPropertyLog, type LogProgress } from './fetchPropertyLog';
 
