@@ -66,6 +66,30 @@ const en = {
       send_email: 'E-mail to a contact',
     },
   },
+  setup: {
+    title: 'Get started',
+    progress: '{{completeCount}} of {{stepCount}}',
+    body: 'Three steps, and your team can get its first task.',
+    readyBody: 'You can now create the first process and assign it.',
+    properties: {
+      title: 'Add your properties',
+      body: 'From a spreadsheet or by hand',
+      done_one: '{{count, number}} property added',
+      done_other: '{{count, number}} properties added',
+    },
+    templates: {
+      title: 'Publish a form',
+      body: 'Ready-made or your own',
+      done_one: '{{count}} form published',
+      done_other: '{{count}} forms published',
+    },
+    users: {
+      title: 'Invite your team',
+      body: 'Caretakers and managers',
+      done_one: '{{count}} colleague invited',
+      done_other: '{{count}} colleagues invited',
+    },
+  },
   administration: {
     title: 'Administration',
     templates: { title: 'Templates', body: 'Build and publish forms' },
@@ -162,6 +186,30 @@ const de: typeof en = {
       delete: 'Vorgang gelöscht',
       send_report: 'Protokoll per E-Mail',
       send_email: 'E-Mail an einen Kontakt',
+    },
+  },
+  setup: {
+    title: 'Erste Schritte',
+    progress: '{{completeCount}} von {{stepCount}}',
+    body: 'Drei Schritte bis zur ersten Aufgabe für Ihr Team.',
+    readyBody: 'Sie können jetzt den ersten Vorgang anlegen und zuweisen.',
+    properties: {
+      title: 'Objekte anlegen',
+      body: 'Aus einer Tabelle oder von Hand',
+      done_one: '{{count, number}} Objekt angelegt',
+      done_other: '{{count, number}} Objekte angelegt',
+    },
+    templates: {
+      title: 'Formular wählen',
+      body: 'Anpassen und veröffentlichen',
+      done_one: '{{count}} veröffentlicht',
+      done_other: '{{count}} veröffentlicht',
+    },
+    users: {
+      title: 'Team einladen',
+      body: 'Per E-Mail',
+      done_one: '{{count}} Person eingeladen',
+      done_other: '{{count}} Personen eingeladen',
     },
   },
   administration: {
