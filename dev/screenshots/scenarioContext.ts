@@ -12,7 +12,7 @@ import { ROOT_DIRECTORY } from '../backend/paths';
 import { TEST_PASSWORD } from '../testLogins';
 
 export const PREVIEW_ORIGIN = `http://localhost:${PORTS.metro}`;
-export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const ACTION_TIMEOUT_MS = Number(process.env.QUERY_TIMEOUT_MS ?? 60_000);
 const BUNDLE_TIMEOUT_MS = 600_000;
 const ANIMATION_DURATION_MS = 600;

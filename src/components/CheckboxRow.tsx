@@ -14,6 +14,8 @@ interface CheckboxRowProps {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   hue?: Hue;
+  /** Puts the box at the end, in line with those of the rows below. */
+  isTrailing?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +25,7 @@ export function CheckboxRow({
   isChecked,
   onChange,
   hue = 'primary',
+  isTrailing = false,
   accessibilityLabel = label,
   style,
 }: CheckboxRowProps): ReactElement {
@@ -51,13 +54,14 @@ export function CheckboxRow({
           {label}
         </AppText>
       }
-      style={[styles.row, style]}
+      style={[styles.row, isTrailing && styles.trailing, style]}
     />
   );
 }
 
 const useStyles = createStylesHook(({ sizes, spacing }) => ({
   row: { minHeight: sizes.touchTarget, gap: spacing.md },
+  trailing: { flexDirection: 'row-reverse', justifyContent: 'space-between', paddingRight: spacing.md },
   corners: { borderRadius: spacing.sm },
   box: { borderWidth: 1.5 },
   label: { flexShrink: 1 },

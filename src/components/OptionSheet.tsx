@@ -2,11 +2,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toggleItem } from '@/domain/collections';
+import { MAX_ROUND_SITE_COUNT } from '@/domain/limits';
 import { createSearch } from '@/domain/searchText';
 import { createStylesHook } from '@/theme';
 import type { Appearance } from '@/theme/appearances';
 
 import { AppText } from './AppText';
+import { CheckboxRow } from './CheckboxRow';
 import { NoMatchState } from './EmptyState';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -19,6 +21,8 @@ import { SheetList } from './SheetList';
 import { Touchable } from './Touchable';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
+/** No field accepts more options than this. */
+const MAX_SELECT_ALL_COUNT = MAX_ROUND_SITE_COUNT;
 
 export interface Option {
   id: string;
@@ -86,18 +90,34 @@ export function OptionRow({
 }
 
 function SearchableOptions(sheetProps: OptionSheetProps): ReactElement {
-  const { options } = sheetProps;
+  const { options, selectedIds, onChange, isMultiple } = sheetProps;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const searchOptions = useMemo(
     () => createSearch(options, ({ label, detail = '' }) => `${label} ${detail}`),
     [options],
   );
+  const matches = searchOptions(query);
+  const unselectedIds = matches.map(({ id }) => id).filter((id) => !selectedIds.includes(id));
+
+  function toggleMatches(isChecked: boolean): void {
+    if (isChecked) onChange([...selectedIds, ...unselectedIds]);
+    else onChange(selectedIds.filter((selectedId) => !matches.some(({ id }) => id === selectedId)));
+  }
+
   return (
     <>
       <SearchField placeholder={t('common.search')} query={query} onChange={setQuery} />
+      {isMultiple && matches.length > 1 && matches.length <= MAX_SELECT_ALL_COUNT && (
+        <CheckboxRow
+          label={t('common.selectAll', { count: matches.length })}
+          isChecked={unselectedIds.length === 0}
+          onChange={toggleMatches}
+          isTrailing
+        />
+      )}
       <SheetList
-        data={searchOptions(query)}
+        data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <OptionRow {...sheetProps} option={item} />}
         ListEmptyComponent={<NoMatchState />}

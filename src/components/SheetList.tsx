@@ -1,6 +1,9 @@
-import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/theme/spacing';
 
 import { NO_POSITION_ANCHOR, RowSeparator } from './CardList';
 import { Column } from './Layout';
@@ -24,3 +27,10 @@ export function SheetList<Item>({
     </Column>
   );
 }
+
+/** The scrolling part of a tall `Sheet` whose buttons stay in view. */
+export function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+  return <BottomSheetScrollView contentContainerStyle={styles.content}>{children}</BottomSheetScrollView>;
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

@@ -63,7 +63,12 @@ export function StackScreen({
               {bindUnitNumber(title)}
             </AppText>
             {subtitle ? (
-              <AppText color="onHeader" numberOfLines={1} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+              <AppText
+                color="onHeader"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             ) : null}

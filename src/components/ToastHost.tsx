@@ -5,7 +5,6 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import type { ToastAction } from '@/hooks/useToast';
 import { createStylesHook } from '@/theme';
-import { SPACING } from '@/theme/spacing';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -57,7 +56,7 @@ export function ToastHost(): ReactElement {
       config={TOAST_CONFIG}
       position="bottom"
       avoidKeyboard={false}
-      bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + SPACING.md)}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
     />
   );
 }

@@ -40,7 +40,7 @@ async function seedRegister() {
   const unit = await seedUnit(seeded, { propertyId: seeded.property.id });
   const handrail = await seedDefect(seeded, { ...source, severity: 'danger' });
   const lamp = await seedDefect(seeded, { ...source, description: 'Lamp flickers' });
-  await seedDefect(seeded, { ...source, unitId: unit.id, description: 'Tap drips' });
+  await seedDefect(seeded, { ...source, processId: 'flatCheck', unitId: unit.id, description: 'Tap drips' });
   return { ...seeded, handrail, lamp };
 }
 
@@ -143,4 +143,27 @@ test('a manager creates a follow-up from the defects of one site', async () => {
       expect.objectContaining({ followUpDefectIds: [seeded.handrail.id, seeded.lamp.id] }),
     ),
   );
+});
+
+test('an approved process offers a follow-up for its defects until they have one', async () => {
+  const seeded = await seedRegister();
+  await launchAppAs(seeded.users.manager, `/processes/${seeded.process.id}`);
+
+  await press('Create follow-up');
+  await selectOption('Form', 'Stairwell inspection');
+  await press('Create');
+  await screen.findByText('Created as a draft');
+  await press('Back');
+
+  expect(await screen.findAllByText('Follow-up created')).toHaveLength(2);
+  expect(screen.queryByRole('button', { name: 'Create follow-up' })).toBeNull();
+});
+
+test('the search of the register matches a description', async () => {
+  await launchAppAs((await seedRegister()).users.manager, '/defects');
+
+  await enterText('Defect or street', 'lamp');
+
+  expect(screen.getByText('Lamp flickers')).toBeOnTheScreen();
+  expect(screen.queryByText('Handrail is loose')).toBeNull();
 });

@@ -92,7 +92,7 @@ describe('without changing records', () => {
   test('a process with a defect says why it cannot be selected', async () => {
     await launchAppAs(seeded.users.manager, '/overview/review');
 
-    expect(await screen.findByText('1 defect: open to review')).toBeOnTheScreen();
+    expect(await screen.findByText('1 defect: review separately')).toBeOnTheScreen();
     expect(screen.queryByRole('checkbox', { name: /Defect Road/ })).toBeNull();
   });
 

@@ -1,7 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getStarterTemplate } from '@/domain/templates/starters';
 import { UNDO_PERIOD_MS } from '@/features/rounds/deferredSubmit';
 
+import { seedDefect } from '../../dev/seed/seedDefects';
+import { seedProcess } from '../../dev/seed/seedProcess';
+import { seedTemplate } from '../../dev/seed/seedRecords';
 import { seedSchedule } from '../../dev/seed/seedSchedule';
 import { launchAppAs, performAction, press, renderApp, setConnected } from '../support/renderApp';
 import { fetchServerRows } from '../support/seedInspection';
@@ -113,4 +117,30 @@ test('an exception opens the form of the site with the weather filled in', async
 
   expect(await screen.findByLabelText('Action: Not possible')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Weather: Black ice' })).toBeChecked();
+});
+
+test('a site shows that it has an open defect', async () => {
+  const seeded = await seedRoundSites(2);
+  await seedSchedule(seeded, seeded.sites);
+  await seedDefect(seeded, { propertyId: seeded.sites.propertyIds[1], processId: 'earlier' });
+  await launchAppAs(seeded.users.worker);
+
+  await press('Start round: Winter service');
+  await press('Start');
+
+  expect(await screen.findByLabelText('Exception at Site 2, 1 open defect')).toBeOnTheScreen();
+});
+
+test("a manager's review of a round lists only its sites", async () => {
+  const seeded = await seedRoundSites(3);
+  const template = await seedTemplate(seeded, getStarterTemplate('winterService', 'en'));
+  for (const [siteIndex, propertyId] of seeded.sites.propertyIds.entries()) {
+    const round = siteIndex < 2 ? { scheduleId: 'winter', roundId: 'monday', siteIndex } : null;
+    await seedProcess(seeded, { template, propertyId, round, status: 'submitted' });
+  }
+  await launchAppAs(seeded.users.manager, '/rounds/monday');
+
+  await press('Review and approve (2)');
+
+  expect(await screen.findByRole('heading', { name: 'To review (2)' })).toBeOnTheScreen();
 });

@@ -65,27 +65,7 @@ async function seedCheckWithDefects(seeded: SeededOrganization): Promise<void> {
   await seedAnswers(seeded, process, createSampleAnswers('safetyCheck', 'en').values);
 }
 
-export default async function captureOverview({
-  admin,
-  page,
-  t,
-  signIn,
-  setOffline,
-  press,
-  capture,
-}: ScenarioContext): Promise<void> {
-  const seeded = await seedOrganization(admin);
-  await Promise.all([seedWinterSeason(seeded), seedCheckWithDefects(seeded)]);
-  await signIn(seeded.users.manager);
-  await capture('tasks');
-  await press(t('overview.title'));
-  await capture('counts');
-  for (const list of ['overdue', 'vacant'] as const) {
-    await press(new RegExp(`^${t(`overview.counts.${list}`)}:`));
-    await capture(list);
-    await press(t('common.back'));
-  }
-
+async function captureReview({ t, press, capture }: ScenarioContext): Promise<void> {
   await press(`${t('overview.counts.review')}: 4`);
   await press(t('overview.review.selectAll', { count: 3 }), 'checkbox');
   await capture('review');
@@ -93,26 +73,41 @@ export default async function captureOverview({
   await capture('review-dialog');
   await press(t('common.cancel'));
   await press(t('common.back'));
+}
 
-  await press(new RegExp(`^${t('overview.log.title')}`));
-  await press(t('tasks.filters.property'));
-  await press('Florastraße 12', 'radio');
+async function captureLog(context: ScenarioContext): Promise<void> {
+  const { t, setOffline, press, pressByPrefix, selectOption, capture } = context;
+  await pressByPrefix(t('overview.log.title'));
+  await selectOption(t('tasks.filters.property'), 'Florastraße 12');
   await press(t('overview.log.create'));
   await capture('log-form');
-  await press(t('tasks.filters.kind'));
-  await press(t('terms.kind.safety'), 'radio');
+  await selectOption(t('tasks.filters.kind'), t('terms.kind.safety'));
   await press(t('overview.log.create'));
-  await page.getByText(t('overview.log.emptyTitle')).waitFor();
-  await capture('log-empty');
+  await capture('log-empty', t('overview.log.emptyTitle'));
   await press(t('overview.log.change'));
-  await press(t('tasks.filters.kind'));
-  await press(t('terms.kind.winter_service'), 'radio');
+  await selectOption(t('tasks.filters.kind'), t('terms.kind.winter_service'));
   await setOffline(true);
   await press(t('overview.log.create'));
-  await page.getByText(t('overview.log.failedTitle')).waitFor();
-  await capture('log-failed');
+  await capture('log-failed', t('overview.log.failedTitle'));
   await setOffline(false);
   await press(t('common.retry'));
-  await page.getByText('PDF', { exact: true }).waitFor();
-  await capture('log');
+  await capture('log', /^PDF$/);
+}
+
+export default async function captureOverview(context: ScenarioContext): Promise<void> {
+  const { admin, t, signIn, press, pressByPrefix, scrollToText, capture } = context;
+  const seeded = await seedOrganization(admin);
+  await Promise.all([seedWinterSeason(seeded), seedCheckWithDefects(seeded)]);
+  await signIn(seeded.users.manager);
+  await press(t('overview.title'));
+  await capture('counts');
+  await scrollToText(t('overview.chart.caption'));
+  await capture('chart');
+  for (const list of ['overdue', 'vacant'] as const) {
+    await pressByPrefix(`${t(`overview.counts.${list}`)}:`);
+    await capture(list);
+    await press(t('common.back'));
+  }
+  await captureReview(context);
+  await captureLog(context);
 }

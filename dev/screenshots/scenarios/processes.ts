@@ -4,45 +4,28 @@ import { seedProcess } from '../../seed/seedProcess';
 import { seedContact, seedProperty, seedTemplate, seedUnit } from '../../seed/seedRecords';
 import type { ScenarioContext } from '../scenarioContext';
 
-export default async function captureProcesses({
-  admin,
-  page,
-  t,
-  signIn,
-  openApp,
-  press,
-  capture,
-}: ScenarioContext): Promise<void> {
-  const seeded = await seedOrganization(admin);
-  const template = await seedTemplate(seeded, STAIRWELL_INSPECTION);
-  const property = await seedProperty(seeded);
-  const unit = await seedUnit(seeded, { propertyId: property.id });
-  const site = { propertyId: property.id, unitId: unit.id };
-  const contact = await seedContact(seeded, site);
-  const submittedProcess = await seedProcess(seeded, {
-    template,
-    ...site,
-    contactIds: [contact.id],
-    status: 'submitted',
-  });
-  await signIn(seeded.users.manager);
-
+async function captureNewProcess(
+  context: ScenarioContext,
+  street: string,
+  assigneeName: string,
+): Promise<void> {
+  const { t, press, selectOption, capture } = context;
   await press(t('processes.newProcess'));
   await press(t('processes.editor.create'));
   await capture('new-errors');
-  await press(t('processes.fields.template'));
-  await press(template.title, 'radio');
-  await press(t('processes.fields.property'));
-  await press(property.street, 'radio');
+  await selectOption(t('processes.fields.template'), STAIRWELL_INSPECTION.title);
+  await selectOption(t('processes.fields.property'), street);
   await press(t('processes.fields.assignee'));
   await capture('assignee-sheet');
-  await press(seeded.users.worker.name, 'radio');
+  await press(assigneeName, 'radio');
   await capture('new');
   await press(t('common.back'));
   await capture('discard-prompt');
   await press(t('common.discardPrompt.keepEditing'));
   await press(t('processes.editor.create'));
+}
 
+async function captureMenu({ t, press, capture }: ScenarioContext): Promise<void> {
   await press(t('processes.actions.more'));
   await capture('menu');
   await press(t('processes.actions.cancel'));
@@ -51,16 +34,39 @@ export default async function captureProcesses({
   await press(t('processes.actions.more'));
   await press(t('processes.actions.edit'));
   await capture('edit');
+}
+
+export default async function captureProcesses(context: ScenarioContext): Promise<void> {
+  const { admin, t, signIn, openApp, setOffline, press, waitForText, scrollToText, capture } = context;
+  const seeded = await seedOrganization(admin);
+  const template = await seedTemplate(seeded, STAIRWELL_INSPECTION);
+  const property = await seedProperty(seeded, { street: 'Paul-Lincke-Ufer 112a' });
+  const unit = await seedUnit(seeded, { propertyId: property.id });
+  const site = { propertyId: property.id, unitId: unit.id };
+  const contact = await seedContact(seeded, { ...site, name: 'Katharina Brandt-Oppermann' });
+  const submittedProcess = await seedProcess(seeded, {
+    template,
+    ...site,
+    contactIds: [contact.id],
+    status: 'submitted',
+  });
+  await signIn(seeded.users.manager);
+  await captureNewProcess(context, property.street, seeded.users.worker.name);
+  await captureMenu(context);
 
   await openApp(`/processes/${submittedProcess.id}`);
-  await page.getByText(t('processes.history.title')).waitFor();
-  await capture('submitted');
+  await capture('submitted', t('processes.history.title'));
+  await scrollToText(contact.name);
+  await capture('contacts');
+  await scrollToText(t('processes.history.start'));
+  await capture('history');
   await press(t('processes.actions.return'));
-  await page.getByLabel(t('processes.returnDialog.comment')).waitFor();
+  await waitForText(t('processes.returnDialog.body'));
   await press(t('processes.actions.return'));
   await capture('return-dialog');
 
   await openApp('/processes/unknown');
-  await page.getByText(t('processes.unavailable.title')).waitFor();
-  await capture('unavailable');
+  await capture('unavailable', t('processes.unavailable.title'));
+  await setOffline(true);
+  await capture('not-downloaded', t('processes.unavailable.offlineTitle'));
 }

@@ -1,16 +1,9 @@
 import { seedDemoCompany } from '../../seed/seedDemoCompany';
 import type { ScenarioContext } from '../scenarioContext';
 
-export default async function captureTasks({
-  admin,
-  page,
-  t,
-  signIn,
-  press,
-  capture,
-}: ScenarioContext): Promise<void> {
-  const { users } = await seedDemoCompany(admin);
-  await signIn(users.admin);
+export default async function captureTasks(context: ScenarioContext): Promise<void> {
+  const { admin, t, signIn, setOffline, press, pressByPrefix, fillField, capture } = context;
+  await signIn((await seedDemoCompany(admin)).users.admin);
   await capture('all');
 
   await press(t('common.filters'));
@@ -19,12 +12,13 @@ export default async function captureTasks({
   await press(t('common.reset'));
   await press(t('common.close'));
 
-  await page.getByLabel(t('tasks.search')).fill('no such street');
+  await fillField(t('tasks.search'), 'no such street');
   await capture('no-match');
   await press(t('common.reset'));
 
-  await press(new RegExp(`^${t('tasks.views.review')}`), 'radio');
+  await pressByPrefix(t('tasks.views.review'), 'radio');
   await capture('to-review');
+  await setOffline(true);
   await press(t('tasks.views.mine'), 'radio');
   await capture('empty');
 }

@@ -6,12 +6,15 @@ export default async function captureWorkerDay({
   admin,
   t,
   signIn,
-  press,
+  openApp,
+  pressByPrefix,
   capture,
 }: ScenarioContext): Promise<void> {
   await signIn((await seedDemoCompany(admin)).users.worker);
   for (const tabName of ['properties', 'messages', 'time', 'settings', 'tasks'] as const) {
-    await press(new RegExp(`^${t(`common.tabs.${tabName}`)}`), 'tab');
+    await pressByPrefix(t(`common.tabs.${tabName}`), 'tab');
     await capture(tabName);
   }
+  await openApp('/overview');
+  await capture('forbidden', t('common.forbidden.title'));
 }

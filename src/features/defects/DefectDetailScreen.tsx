@@ -25,9 +25,9 @@ import { MissingRecordScreen } from '../properties/MissingRecordScreen';
 import { RoleGate } from '../shell/RoleGate';
 import { DefectTags } from './DefectListRow';
 import { DefectPhotos } from './DefectPhotos';
-import { selectDefect } from './defectSelectors';
+import { getFollowUpHref } from './defectRoutes';
+import { selectDefect, selectOpenFollowUps } from './defectSelectors';
 import { setDefectStatus } from './defectThunks';
-import { openFollowUp } from './openFollowUp';
 import { OUTCOME_APPEARANCES } from './outcomeAppearances';
 
 function SummaryCard({ defect }: { defect: Defect }): ReactElement {
@@ -90,6 +90,7 @@ function DefectActions({ defect }: { defect: Defect }): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const { showSuccess } = useToast();
+  const followUp = useAppSelector((state) => selectOpenFollowUps(state).get(defect.id));
 
   function markFixed(): void {
     dispatch(setDefectStatus(defect, 'fixed'));
@@ -116,8 +117,10 @@ function DefectActions({ defect }: { defect: Defect }): ReactElement {
       <PillButton
         isFlexible
         variant="tinted"
-        label={t('defects.followUp.create')}
-        onPress={() => openFollowUp([defect])}
+        label={t(followUp ? 'defects.followUp.open' : 'defects.followUp.create')}
+        onPress={() =>
+          router.navigate(followUp ? `/processes/${followUp.id}` : getFollowUpHref(defect, [defect]))
+        }
       />
       <PillButton isFlexible label={t('defects.detail.markFixed')} onPress={markFixed} />
     </>

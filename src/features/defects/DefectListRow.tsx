@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CheckboxRow } from '@/components/CheckboxRow';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { RowCheckbox } from '@/components/RowCheckbox';
 import { SeverityTag, Tag } from '@/components/Tag';
 import type { Defect } from '@/domain/entities/defect';
 import type { Site } from '@/domain/entities/property';
@@ -16,6 +16,7 @@ import { selectSiteLabel } from '@/redux/selectors/processes';
 import { selectRow } from '@/redux/selectors/rows';
 import { SEVERITY_APPEARANCES } from '@/theme/appearances';
 
+import { selectOpenFollowUps } from './defectSelectors';
 import { OUTCOME_APPEARANCES } from './outcomeAppearances';
 
 interface DefectTagsProps {
@@ -23,9 +24,10 @@ interface DefectTagsProps {
   today: string;
 }
 
-export function DefectTags({ defect: { severity, dueDate, fix }, today }: DefectTagsProps): ReactElement {
+export function DefectTags({ defect: { id, severity, dueDate, fix }, today }: DefectTagsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const hasFollowUp = useAppSelector((state) => selectOpenFollowUps(state).has(id));
   return (
     <>
       <SeverityTag severity={severity} />
@@ -39,6 +41,7 @@ export function DefectTags({ defect: { severity, dueDate, fix }, today }: Defect
           label={t(dueDate < today ? 'defects.overdue' : 'defects.due', { date: formatDate(dueDate) })}
         />
       )}
+      {!fix && hasFollowUp && <Tag icon="flag-outline" hue="primary" label={t('defects.followUp.planned')} />}
     </>
   );
 }
@@ -78,11 +81,10 @@ export function DefectListRow({
       subtitle={joinLabels(siteLabel, defect.location)}
       trailing={
         selection && (
-          <CheckboxRow
-            label=""
-            accessibilityLabel={defect.description}
+          <RowCheckbox
+            label={defect.description}
             isChecked={selection.isSelected}
-            onChange={selection.onToggle}
+            onToggle={selection.onToggle}
           />
         )
       }

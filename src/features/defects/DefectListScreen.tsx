@@ -1,99 +1,25 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@/components/CardList';
-import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
+import { NoMatchState } from '@/components/EmptyState';
+import { Column } from '@/components/Layout';
 import { PillButton } from '@/components/PillButton';
+import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackScreen } from '@/components/StackScreen';
-import { toggleItem } from '@/domain/collections';
-import { DEFECT_STATUSES, type Defect, type DefectStatus } from '@/domain/entities/defect';
+import { DEFECT_STATUSES, type DefectStatus } from '@/domain/entities/defect';
 import type { Site } from '@/domain/entities/property';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { selectSiteLabel } from '@/redux/selectors/processes';
 
-import { FirstSyncGate } from '../shell/FirstSyncGate';
 import { RoleGate } from '../shell/RoleGate';
 import { DefectListRow } from './DefectListRow';
-import { selectDefectsByStatus } from './defectSelectors';
-import { openFollowUp } from './openFollowUp';
-
-function NoDefectsState({ status }: { status: DefectStatus }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <FirstSyncGate>
-      <EmptyState
-        icon={status === 'open' ? 'checkmark-done-outline' : 'construct-outline'}
-        title={t(status === 'open' ? 'defects.noneOpen' : 'defects.empty.fixedTitle')}
-        body={t(`defects.empty.${status}`)}
-      />
-    </FirstSyncGate>
-  );
-}
-
-interface FollowUpSelectionProps {
-  site: Partial<Site>;
-  openDefects: Defect[];
-  onClose: () => void;
-}
-
-/** A process belongs to one site, so the first choice narrows the list to that site. */
-function FollowUpSelection({ site, openDefects, onClose }: FollowUpSelectionProps): ReactElement {
-  const { t } = useTranslation();
-  const today = useToday();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const selectedDefects = openDefects.filter(({ id }) => selectedIds.includes(id));
-  const [firstDefect] = selectedDefects;
-  const selectableDefects = firstDefect
-    ? openDefects.filter(
-        ({ propertyId, unitId }) => propertyId === firstDefect.propertyId && unitId === firstDefect.unitId,
-      )
-    : openDefects;
-
-  function continueToProcess(): void {
-    onClose();
-    openFollowUp(selectedDefects);
-  }
-
-  return (
-    <StackScreen
-      title={t('defects.followUp.create')}
-      footer={
-        <>
-          <PillButton variant="tinted" label={t('common.cancel')} onPress={onClose} />
-          <PillButton
-            isFlexible
-            isDisabled={!firstDefect}
-            label={t('defects.followUp.continue', { defectCount: selectedDefects.length })}
-            onPress={continueToProcess}
-          />
-        </>
-      }
-    >
-      <CardList
-        data={selectableDefects}
-        keyExtractor={({ id }) => id}
-        ListHeaderComponent={
-          <Notice icon="information-circle-outline" hue="primary" body={t('defects.followUp.choose')} />
-        }
-        renderItem={({ item }) => (
-          <DefectListRow
-            defect={item}
-            today={today}
-            impliedSite={site}
-            selection={{
-              isSelected: selectedIds.includes(item.id),
-              onToggle: () => setSelectedIds((ids) => toggleItem(ids, item.id)),
-            }}
-          />
-        )}
-      />
-    </StackScreen>
-  );
-}
+import { selectDefectsByStatus, selectDefectSearch } from './defectSelectors';
+import { NoDefectsState } from './NoDefectsState';
 
 function DefectList(site: Partial<Site>): ReactElement {
   const { propertyId, unitId = null } = site;
@@ -101,11 +27,10 @@ function DefectList(site: Partial<Site>): ReactElement {
   const { formatCount } = useFormatters();
   const today = useToday();
   const [status, setStatus] = useState<DefectStatus>('open');
-  const [isSelecting, setIsSelecting] = useState(false);
+  const [query, setQuery] = useState('');
   const defects = useAppSelector((state) => selectDefectsByStatus(state, site));
   const siteLabel = useAppSelector((state) => propertyId && selectSiteLabel(state, { propertyId, unitId }));
-  if (isSelecting)
-    return <FollowUpSelection site={site} openDefects={defects.open} onClose={() => setIsSelecting(false)} />;
+  const searchDefects = useAppSelector((state) => selectDefectSearch(state, site, status));
 
   const segments = DEFECT_STATUSES.map((value) => ({
     value,
@@ -122,16 +47,25 @@ function DefectList(site: Partial<Site>): ReactElement {
             isFlexible
             icon="add"
             label={t('defects.followUp.create')}
-            onPress={() => setIsSelecting(true)}
+            onPress={() => router.navigate({ pathname: '/defects/follow-up', params: { ...site } })}
           />
         ) : null
       }
     >
       <CardList
-        data={defects[status]}
+        data={searchDefects(query)}
         keyExtractor={({ id }) => id}
-        ListHeaderComponent={<SegmentedControl segments={segments} value={status} onChange={setStatus} />}
-        ListEmptyComponent={<NoDefectsState status={status} />}
+        ListHeaderComponent={
+          <Column gap="md">
+            <SegmentedControl segments={segments} value={status} onChange={setStatus} />
+            {(defects[status].length > 0 || query !== '') && (
+              <SearchField placeholder={t('defects.search')} query={query} onChange={setQuery} />
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          query === '' ? <NoDefectsState status={status} /> : <NoMatchState onReset={() => setQuery('')} />
+        }
         renderItem={({ item }) => <DefectListRow defect={item} today={today} impliedSite={site} />}
       />
     </StackScreen>

@@ -8,6 +8,7 @@ import { StackScreen } from '@/components/StackScreen';
 import { useToday } from '@/hooks/useToday';
 
 import { TaskOrRoundRow } from '../rounds/TaskOrRoundRow';
+import { FirstSyncGate } from '../shell/FirstSyncGate';
 import { useOverdueTasks } from './useOverdueTasks';
 
 export function OverdueScreen(): ReactElement {
@@ -27,11 +28,13 @@ export function OverdueScreen(): ReactElement {
         }
         ListEmptyComponent={
           isEmpty ? (
-            <EmptyState
-              icon="checkmark-done-outline"
-              title={t('overview.overdue.emptyTitle')}
-              body={t('overview.overdue.emptyBody')}
-            />
+            <FirstSyncGate>
+              <EmptyState
+                icon="checkmark-done-outline"
+                title={t('overview.overdue.emptyTitle')}
+                body={t('overview.overdue.emptyBody')}
+              />
+            </FirstSyncGate>
           ) : (
             <NoMatchState onReset={() => setQuery('')} />
           )

@@ -12,6 +12,7 @@ import { joinLabels } from '@/domain/joinLabels';
 import { useAppSelector } from '@/hooks/useStore';
 
 import { useUnitFormatters } from '../properties/useUnitFormatters';
+import { FirstSyncGate } from '../shell/FirstSyncGate';
 import { selectVacancySearch } from './overviewSelectors';
 
 export function VacantUnitsScreen(): ReactElement {
@@ -41,11 +42,13 @@ export function VacantUnitsScreen(): ReactElement {
         }
         ListEmptyComponent={
           isEmpty ? (
-            <EmptyState
-              icon="key-outline"
-              title={t('overview.vacant.emptyTitle')}
-              body={t('overview.vacant.emptyBody')}
-            />
+            <FirstSyncGate>
+              <EmptyState
+                icon="key-outline"
+                title={t('overview.vacant.emptyTitle')}
+                body={t('overview.vacant.emptyBody')}
+              />
+            </FirstSyncGate>
           ) : (
             <NoMatchState onReset={() => setQuery('')} />
           )

@@ -10,6 +10,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useAppDispatch } from '@/hooks/useStore';
 import { changeProcess } from '@/redux/processThunks';
 
+import { ProcessDefectsCard } from '../defects/ProcessDefectsCard';
 import { ProcessMessagesCard } from '../messages/ProcessMessagesCard';
 import { ProcessReportCard } from '../reports/ProcessReportCard';
 import { ProcessTimeCard } from '../time/ProcessTimeCard';
@@ -83,6 +84,7 @@ function ProcessDetail({ process, template }: LoadedProcess): ReactElement {
       <ScrollBody refreshControl={<RefreshControl {...refreshProps} />}>
         <ProcessSummaryCard process={process} template={template} />
         <ProcessNotices process={process} />
+        <ProcessDefectsCard process={process} />
         <ProcessContactsCard process={process} />
         <ProcessMessagesCard processId={process.id} />
         <ProcessTimeCard processId={process.id} />

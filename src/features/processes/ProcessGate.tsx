@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, LoadingState } from '@/components/EmptyState';
+import { ScrollBody } from '@/components/ScrollBody';
 import { goBack, StackScreen } from '@/components/StackScreen';
 import type { FormTemplate } from '@/domain/entities/template';
 import type { Process } from '@/domain/processes/process';
@@ -47,23 +48,25 @@ export function ProcessGate({ processId, needsContent = false, children }: Proce
   if (process && template && !(needsContent && isContentMissing)) return children({ process, template });
   return (
     <StackScreen title={template?.title ?? t('processes.title')}>
-      {result?.attemptIndex !== attemptIndex && <LoadingState />}
-      {result?.attemptIndex === attemptIndex &&
-        (result.isPulled ? (
-          <EmptyState
-            icon="document-outline"
-            title={t('processes.unavailable.title')}
-            body={t('processes.unavailable.body')}
-            action={{ label: t('common.close'), onPress: goBack }}
-          />
-        ) : (
-          <EmptyState
-            icon="cloud-offline-outline"
-            title={t('processes.unavailable.offlineTitle')}
-            body={t('processes.unavailable.offlineBody')}
-            action={{ label: t('common.retry'), onPress: () => setAttemptIndex(attemptIndex + 1) }}
-          />
-        ))}
+      <ScrollBody>
+        {result?.attemptIndex !== attemptIndex && <LoadingState />}
+        {result?.attemptIndex === attemptIndex &&
+          (result.isPulled ? (
+            <EmptyState
+              icon="document-outline"
+              title={t('processes.unavailable.title')}
+              body={t('processes.unavailable.body')}
+              action={{ label: t('common.close'), onPress: goBack }}
+            />
+          ) : (
+            <EmptyState
+              icon="cloud-offline-outline"
+              title={t('processes.unavailable.offlineTitle')}
+              body={t('processes.unavailable.offlineBody')}
+              action={{ label: t('common.retry'), onPress: () => setAttemptIndex(attemptIndex + 1) }}
+            />
+          ))}
+      </ScrollBody>
     </StackScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CardList } from '@/components/CardList';
 import { ChipGroup, ChoiceChip } from '@/components/ChoiceChip';
@@ -9,10 +10,8 @@ import { FieldFrame } from '@/components/FieldFrame';
 import { HeaderProgress } from '@/components/HeaderProgress';
 import { KeyboardScrollView } from '@/components/KeyboardScrollView';
 import { Column } from '@/components/Layout';
-import { Notice } from '@/components/Notice';
-import { PillButton } from '@/components/PillButton';
 import { SectionCard } from '@/components/SectionCard';
-import { goBack, StackScreen } from '@/components/StackScreen';
+import { StackScreen } from '@/components/StackScreen';
 import type { FormTemplate } from '@/domain/entities/template';
 import type { Process } from '@/domain/processes/process';
 import { getSharedSchema } from '@/domain/schedules/roundForm';
@@ -29,12 +28,13 @@ import { FormRowView } from '../forms/rows/FormRowView';
 import { SessionNotice } from '../shell/SessionNotice';
 import {
   getSharedDraftKey,
+  isRoundComplete,
   selectHasEditableSite,
-  selectReceivedCount,
   selectRoundSites,
   selectSharedValues,
 } from './roundSelectors';
 import { SiteRow } from './SiteRow';
+import { useRoundFooter } from './useRoundFooter';
 import { useSiteActions, type SiteActions } from './useSiteActions';
 
 interface RoundProps {
@@ -76,33 +76,17 @@ function RoundSetup({
   );
 }
 
-function RoundReceipt({ roundId, siteCount }: { roundId: string; siteCount: number }): ReactElement {
-  const { t } = useTranslation();
-  const receivedCount = useAppSelector((state) => selectReceivedCount(state, roundId));
-  const isReceived = receivedCount >= siteCount;
-  return (
-    <Column isFlexible gap="md">
-      <Notice
-        icon={isReceived ? 'cloud-done-outline' : 'cloud-upload-outline'}
-        hue={isReceived ? 'success' : 'warning'}
-        title={t('schedules.round.received', { receivedCount, siteCount })}
-        body={isReceived ? undefined : t('schedules.round.remainder')}
-      />
-      <PillButton label={t('common.done')} onPress={goBack} />
-    </Column>
-  );
-}
-
 function RoundSites({ roundId, template, sites }: RoundProps): ReactElement {
   const { t } = useTranslation();
   const { formatLongDay } = useFormatters();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Process>>(null);
   const actions = useSiteActions(roundId, template.schema, () =>
-    listRef.current?.scrollToTop({ animated: true }),
+    listRef.current?.scrollToTop({ animated: !isMotionReduced }),
   );
   const hasEditableSite = useAppSelector((state) => selectHasEditableSite(state, roundId));
+  const footer = useRoundFooter(roundId, sites);
   const { doneCount, siteCount } = getRoundProgress(sites);
-  const isComplete = siteCount > 0 && doneCount === siteCount;
   return (
     <StackScreen
       title={template.title}
@@ -110,7 +94,7 @@ function RoundSites({ roundId, template, sites }: RoundProps): ReactElement {
       headerContent={
         <HeaderProgress
           label={
-            isComplete
+            isRoundComplete(sites)
               ? t('schedules.round.complete')
               : t('schedules.round.progress', { doneCount, siteCount })
           }
@@ -118,7 +102,7 @@ function RoundSites({ roundId, template, sites }: RoundProps): ReactElement {
           maxValue={siteCount}
         />
       }
-      footer={isComplete && <RoundReceipt roundId={roundId} siteCount={siteCount} />}
+      footer={footer}
     >
       <SessionNotice />
       <CardList

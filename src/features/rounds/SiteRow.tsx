@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
+import { AppText, type ForegroundColor } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
@@ -13,7 +13,7 @@ import { isSiteDone } from '@/domain/schedules/rounds';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PressAction } from '@/hooks/usePressAction';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectEditRefusal, selectSiteLabel } from '@/redux/selectors/processes';
+import { selectEditRefusal, selectProcessContext, selectSiteLabel } from '@/redux/selectors/processes';
 import { selectProcessSyncState } from '@/redux/selectors/syncStatus';
 import { createStylesHook } from '@/theme';
 import { STATUS_APPEARANCES, type IconName } from '@/theme/appearances';
@@ -33,21 +33,57 @@ interface SiteRowProps {
 function SideButton({
   icon,
   label,
+  color = 'text',
   accessibilityLabel,
   onPress,
 }: {
   icon: IconName;
   label: string;
+  color?: ForegroundColor;
   accessibilityLabel: string;
   onPress: PressAction;
 }): ReactElement {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={useStyles().sideButton}>
-      <Icon name={icon} size={22} color="text" />
-      <AppText variant="caption" maxFontSizeMultiplier={1.2}>
+      <Icon name={icon} size={22} color={color} />
+      <AppText variant="caption" color={color} isCentered maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>
     </Touchable>
+  );
+}
+
+/** One tap skips the form, so this button is where the earlier defects of a site show. */
+function OpenFormButton({
+  processId,
+  site,
+  onPress,
+}: {
+  processId: string;
+  site: string;
+  onPress: PressAction;
+}): ReactElement {
+  const { t } = useTranslation();
+  const count = useAppSelector((state) => selectProcessContext(state, processId)?.openDefects?.length ?? 0);
+  const exceptionLabel = t('schedules.round.exceptionAt', { site });
+  if (count === 0)
+    return (
+      <SideButton
+        icon="create-outline"
+        label={t('schedules.round.exception')}
+        accessibilityLabel={exceptionLabel}
+        onPress={onPress}
+      />
+    );
+  const label = t('schedules.round.openDefects', { count });
+  return (
+    <SideButton
+      icon="construct-outline"
+      color="warning"
+      label={label}
+      accessibilityLabel={`${exceptionLabel}, ${label}`}
+      onPress={onPress}
+    />
   );
 }
 
@@ -96,7 +132,7 @@ export function SiteRow({ process, actions }: SiteRowProps): ReactElement {
     return (
       <Row style={[styles.card, styles.recorded]}>
         <Row style={styles.content}>
-          <Icon name="checkmark-circle" size={44} color="success" />
+          <Icon isFixedSize name="checkmark-circle" size={44} color="success" />
           <Column isFlexible>
             <AppText variant="rowTitle">{site}</AppText>
             <AppText color="success">{actions.recordedTexts[process.id]}</AppText>
@@ -121,6 +157,7 @@ export function SiteRow({ process, actions }: SiteRowProps): ReactElement {
         style={styles.content}
       >
         <Icon
+          isFixedSize
           name={answerText ? 'ellipse-outline' : 'arrow-forward-circle-outline'}
           size={44}
           color="primary"
@@ -131,12 +168,7 @@ export function SiteRow({ process, actions }: SiteRowProps): ReactElement {
         </Column>
       </Touchable>
       {answerText !== null && (
-        <SideButton
-          icon="create-outline"
-          label={t('schedules.round.exception')}
-          accessibilityLabel={t('schedules.round.exceptionAt', { site })}
-          onPress={() => actions.openForm(process.id)}
-        />
+        <OpenFormButton processId={process.id} site={site} onPress={() => actions.openForm(process.id)} />
       )}
     </Row>
   );
@@ -156,6 +188,7 @@ const useStyles = createStylesHook(({ colors, radius, shadows, spacing }) => ({
   },
   sideButton: {
     width: 84,
+    paddingHorizontal: 2,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

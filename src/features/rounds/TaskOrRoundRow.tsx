@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { StatusTag, Tag } from '@/components/Tag';
+import { joinLabels } from '@/domain/joinLabels';
 import type { Process } from '@/domain/processes/process';
-import { getRoundProgress } from '@/domain/schedules/rounds';
+import { getRoundProgress, isSiteDone } from '@/domain/schedules/rounds';
 import { useAppSelector } from '@/hooks/useStore';
 import { useUserName } from '@/hooks/useUserName';
 import { selectTemplateOf } from '@/redux/selectors/processes';
@@ -34,7 +35,10 @@ export function TaskOrRoundRow({ process, today }: { process: Process; today: st
     <ListRow
       leading={<IconTile {...KIND_APPEARANCES[template.kind]} />}
       title={template.title}
-      subtitle={`${t('schedules.siteCount', { count: sites.length })} · ${isOwnTask ? t('schedules.round.title') : assigneeName}`}
+      subtitle={joinLabels(
+        t('schedules.siteCount', { count: sites.length }),
+        isOwnTask ? t('schedules.round.title') : assigneeName,
+      )}
       onPress={() => router.navigate(`/rounds/${roundId}`)}
     >
       <Tag
@@ -42,6 +46,7 @@ export function TaskOrRoundRow({ process, today }: { process: Process; today: st
         hue={progress.doneCount === progress.siteCount ? 'success' : 'primary'}
         label={t('schedules.round.progress', progress)}
       />
+      {isSiteDone(process) && <StatusTag status={process.status} />}
       {sites.some(({ status }) => status === 'returned') && <StatusTag status="returned" />}
       <DueDateTag process={process} today={today} />
       <SyncTag syncState={syncState} />

@@ -4,7 +4,7 @@ import type { FormSchema } from '@/domain/forms/schema';
 import type { FormValue } from '@/domain/forms/values';
 import type { Process } from '@/domain/processes/process';
 import { pickSharedValues } from '@/domain/schedules/roundForm';
-import { groupByRound, isSiteDone } from '@/domain/schedules/rounds';
+import { getRoundProgress, groupByRound, isSiteDone } from '@/domain/schedules/rounds';
 import type { RootState } from '@/redux/rootReducer';
 import {
   selectEditRefusal,
@@ -24,6 +24,11 @@ const selectSitesByRound = createSelector([selectProcesses], groupByRound);
 
 export function selectRoundSites(state: RootState, roundId: string | undefined): readonly Process[] {
   return selectSitesByRound(state).get(roundId) ?? NO_SITES;
+}
+
+export function isRoundComplete(sites: readonly Process[]): boolean {
+  const { doneCount, siteCount } = getRoundProgress(sites);
+  return siteCount > 0 && doneCount === siteCount;
 }
 
 /** Counts the sites that the server has as submitted or approved. */

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { StackScreen } from '@/components/StackScreen';
 import { Tag } from '@/components/Tag';
 import type { Schedule } from '@/domain/entities/schedule';
+import { joinLabels } from '@/domain/joinLabels';
 import { findNextDate } from '@/domain/schedules/occurrences';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
@@ -38,7 +39,10 @@ function ScheduleRow({ schedule, today }: { schedule: Schedule; today: string })
     <ListRow
       leading={<IconTile {...KIND_APPEARANCES[template?.kind ?? 'custom']} />}
       title={template?.title ?? ''}
-      subtitle={`${t('schedules.siteCount', { count: schedule.propertyIds.length })} · ${assignee?.name ?? t('common.unknownUser')}`}
+      subtitle={joinLabels(
+        t('schedules.siteCount', { count: schedule.propertyIds.length }),
+        assignee?.name ?? t('common.unknownUser'),
+      )}
       onPress={() => router.navigate(`/schedules/${schedule.id}`)}
     >
       <Tag icon="repeat" hue="navy" label={t(`schedules.frequency.${schedule.frequency}`)} />

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { EmptyState, LoadingState } from '@/components/EmptyState';
 import { NewerFormatError } from '@/redux/persistence/recordFormat';
@@ -38,14 +38,21 @@ function LaunchStatus({ sessionState, onRetry }: LaunchScreenProps): ReactElemen
 }
 
 export function LaunchScreen(screenProps: LaunchScreenProps): ReactElement {
+  const styles = useStyles();
   return (
-    <View style={useStyles().screen}>
+    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
       <StatusBar style="auto" />
       <LaunchStatus {...screenProps} />
-    </View>
+    </ScrollView>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+const useStyles = createStylesHook(({ colors, spacing }) => ({
+  screen: { backgroundColor: colors.page },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.page,
+  },
 }));

@@ -19,33 +19,58 @@ interface TaskCountsProps {
   onSelect: (group: TaskGroup) => void;
 }
 
+/** Pressable only while its group has rows to scroll to. */
+function CountTile({
+  group,
+  taskCount,
+  onPress,
+}: {
+  group: TaskGroup;
+  taskCount: number;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const countText = useAppSelector(selectHasSynced) || taskCount > 0 ? String(taskCount) : '–';
+  const label = t(`tasks.groups.${group}`);
+  const tileProps = { 'aria-label': `${label}: ${countText}`, style: styles.tile };
+  const content = (
+    <>
+      <AppText variant="screenTitle" color="onHeader" maxFontSizeMultiplier={1.3}>
+        {countText}
+      </AppText>
+      <AppText variant="caption" color="onHeader" isCentered maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+    </>
+  );
+  if (taskCount === 0)
+    return (
+      <Column accessible {...tileProps}>
+        {content}
+      </Column>
+    );
+  return (
+    <Touchable {...tileProps} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}
+
 export function TaskCounts({ groups, onSelect }: TaskCountsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasSynced = useAppSelector(selectHasSynced);
   const isManager = useAppSelector((state) => selectHasRole(state, 'manager'));
   return (
     <Row>
-      {COUNTED_GROUPS.map((countedGroup) => {
-        const taskCount =
-          groups.find(({ group }) => group === countedGroup)?.processes.length ?? (hasSynced ? 0 : '–');
-        const label = t(`tasks.groups.${countedGroup}`);
-        return (
-          <Touchable
-            key={countedGroup}
-            aria-label={`${label}: ${taskCount}`}
-            onPress={() => onSelect(countedGroup)}
-            style={styles.tile}
-          >
-            <AppText variant="screenTitle" color="onHeader" maxFontSizeMultiplier={1.3}>
-              {taskCount}
-            </AppText>
-            <AppText variant="caption" color="onHeader" isCentered maxFontSizeMultiplier={1.3}>
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {COUNTED_GROUPS.map((countedGroup) => (
+        <CountTile
+          key={countedGroup}
+          group={countedGroup}
+          taskCount={groups.find(({ group }) => group === countedGroup)?.processes.length ?? 0}
+          onPress={() => onSelect(countedGroup)}
+        />
+      ))}
       {isManager && (
         <Column style={styles.overviewButton}>
           <RoundIconButton

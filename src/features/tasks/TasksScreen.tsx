@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CardList, ListHeading } from '@/components/CardList';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
@@ -48,6 +49,7 @@ export function TasksScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const isManager = useAppSelector((state) => selectHasRole(state, 'manager'));
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TaskListItem>>(null);
   const [managerView, setManagerView] = useState<TaskView>('all');
   const [query, setQuery] = useState('');
@@ -64,7 +66,8 @@ export function TasksScreen(): ReactElement {
 
   function scrollToGroup(group: TaskGroup): void {
     const index = items.findIndex(({ id }) => id === group);
-    if (index !== -1) void listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.02 });
+    if (index !== -1)
+      void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced, viewPosition: 0.02 });
   }
 
   function resetFilters(): void {

@@ -4,6 +4,7 @@ const en = {
   openDefects: 'Open defects',
   status: { open: 'Open', fixed: 'Fixed' },
   change: { open: 'Defect reopened', fixed: 'Defect marked as fixed' },
+  search: 'Defect or street',
   showAll: 'Show all defects',
   noneOpen: 'No open defects',
   empty: {
@@ -31,6 +32,8 @@ const en = {
     choose: 'Choose the defects of one property or unit.',
     continue: 'Continue ({{defectCount}})',
     tag: 'Follow-up',
+    planned: 'Follow-up created',
+    open: 'Open follow-up',
   },
   check: {
     title: 'Earlier defects',
@@ -60,10 +63,11 @@ const de: typeof en = {
   openDefects: 'Offene Mängel',
   status: { open: 'Offen', fixed: 'Behoben' },
   change: { open: 'Mangel wieder geöffnet', fixed: 'Mangel als behoben markiert' },
+  search: 'Mangel oder Straße',
   showAll: 'Alle Mängel anzeigen',
   noneOpen: 'Keine offenen Mängel',
   empty: {
-    open: 'Mängel erscheinen hier, sobald Sie einen Bericht freigeben, der sie festhält.',
+    open: 'Mängel erscheinen hier, sobald Sie ein Protokoll freigeben, das sie festhält.',
     fixedTitle: 'Noch nichts behoben',
     fixed: 'Ein Mangel erscheint hier, wenn er vor Ort als behoben gemeldet wird oder Sie ihn so markieren.',
   },
@@ -87,6 +91,8 @@ const de: typeof en = {
     choose: 'Wählen Sie Mängel eines Objekts oder einer Einheit.',
     continue: 'Weiter ({{defectCount}})',
     tag: 'Folgevorgang',
+    planned: 'Folgevorgang angelegt',
+    open: 'Zum Folgevorgang',
   },
   check: {
     title: 'Frühere Mängel',
@@ -96,12 +102,12 @@ const de: typeof en = {
     result: 'Ergebnis',
   },
   previous: {
-    notice: 'Verglichen mit dem Bericht vom {{date}}',
+    notice: 'Verglichen mit dem Protokoll vom {{date}}',
     answer: 'Zuvor: {{answer}}',
     changedAnswer: 'Geändert · zuvor: {{answer}}',
     photoLabel: '{{label}}, zuvor',
     changesTitle: 'Änderungen seit dem {{date}}',
-    noChanges: 'Keine Bewertung und keine Anzahl weicht vom vorigen Bericht ab.',
+    noChanges: 'Keine Bewertung und keine Anzahl weicht vom vorigen Protokoll ab.',
     item: 'Position',
     before: 'Zuvor',
     now: 'Jetzt',

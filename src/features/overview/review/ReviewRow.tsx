@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { CheckboxRow } from '@/components/CheckboxRow';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { RowCheckbox } from '@/components/RowCheckbox';
 import { Tag } from '@/components/Tag';
 import { joinLabels } from '@/domain/joinLabels';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -15,7 +14,6 @@ import { useUserName } from '@/hooks/useUserName';
 import { formatAnswer } from '@/i18n/formatAnswer';
 import { selectSiteLabel, selectTemplateOf } from '@/redux/selectors/processes';
 import { KIND_APPEARANCES, RATING_APPEARANCES } from '@/theme/appearances';
-import { SIZES, SPACING } from '@/theme/spacing';
 
 import type { ReviewItem } from './reviewSelectors';
 
@@ -44,12 +42,10 @@ export function ReviewRow({ item, isSelected, onToggle }: ReviewRowProps): React
   const siteLabel = useAppSelector((state) => selectSiteLabel(state, process));
   const workerName = useUserName(submission?.actorId ?? process.assigneeId);
   const checkbox = (
-    <CheckboxRow
-      label=""
-      accessibilityLabel={t('overview.review.select', { name: joinLabels(siteLabel, template?.title) })}
+    <RowCheckbox
+      label={t('overview.review.select', { name: joinLabels(siteLabel, template?.title) })}
       isChecked={isSelected}
-      onChange={onToggle}
-      style={styles.checkbox}
+      onToggle={onToggle}
     />
   );
   return (
@@ -82,7 +78,3 @@ export function ReviewRow({ item, isSelected, onToggle }: ReviewRowProps): React
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  checkbox: { width: SIZES.touchTarget, justifyContent: 'flex-end', marginRight: -SPACING.sm },
-});

@@ -15,6 +15,7 @@ import { useToast } from '@/hooks/useToast';
 import { STATUS_APPEARANCES } from '@/theme/appearances';
 import { SPACING } from '@/theme/spacing';
 
+import { FirstSyncGate } from '../../shell/FirstSyncGate';
 import { approveProcesses } from './approveProcesses';
 import { ReviewRow } from './ReviewRow';
 import { selectReviewItems, type ReviewItem } from './reviewSelectors';
@@ -24,12 +25,15 @@ function getSubmissionKey({ process }: ReviewItem): string {
   return `${process.id}:${process.submissionCount}`;
 }
 
-export function ReviewScreen(): ReactElement {
+/** With `roundId`, lists only the sites of that round. */
+export function ReviewScreen({ roundId }: { roundId?: string }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const { showSuccess } = useToast();
-  const items = useAppSelector(selectReviewItems, shallowEqual);
+  const items = useAppSelector(selectReviewItems, shallowEqual).filter(
+    ({ process }) => !roundId || process.round?.roundId === roundId,
+  );
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
   const selectableItems = items.filter(({ blocker }) => blocker === null);
   const selectedItems = selectableItems.filter((item) => selectedKeys.includes(getSubmissionKey(item)));
@@ -84,16 +88,19 @@ export function ReviewScreen(): ReactElement {
               onChange={(isChecked) =>
                 setSelectedKeys(isChecked ? selectableItems.map(getSubmissionKey) : [])
               }
+              isTrailing
               style={styles.selectAll}
             />
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="checkmark-done-outline"
-            title={t('tasks.empty.review.title')}
-            body={t('tasks.empty.review.body')}
-          />
+          <FirstSyncGate>
+            <EmptyState
+              icon="checkmark-done-outline"
+              title={t('tasks.empty.review.title')}
+              body={t('tasks.empty.review.body')}
+            />
+          </FirstSyncGate>
         }
       />
     </StackScreen>
@@ -101,5 +108,5 @@ export function ReviewScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  selectAll: { flexDirection: 'row-reverse', justifyContent: 'space-between', paddingHorizontal: SPACING.lg },
+  selectAll: { paddingLeft: SPACING.xs, paddingRight: SPACING.lg },
 });
