@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
+import Toast from 'react-native-toast-message';
 
 import type { PressAction } from '@/hooks/usePressAction';
 import { createStylesHook } from '@/theme';
@@ -41,6 +42,8 @@ export function ActionDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  // A toast lies above every portal, and could cover the buttons.
+  useEffect(() => Toast.hide(), []);
   return (
     <ModalPortal>
       <Modal
@@ -52,42 +55,41 @@ export function ActionDialog({
         style={{ paddingBottom: keyboardHeight }}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView
-          role="dialog"
-          aria-label={title}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <Column gap="sm" style={styles.heading}>
-            {icon && <IconTile icon={icon} hue={hue} size={64} isRound />}
-            <AppText role="heading" variant="section" isCentered>
-              {title}
-            </AppText>
-            {body ? (
-              <AppText color="secondaryText" isCentered>
-                {body}
+        <Column role="dialog" aria-label={title} style={styles.frame}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Column gap="sm" style={styles.heading}>
+              {icon && <IconTile icon={icon} hue={hue} size={64} isRound />}
+              <AppText role="heading" variant="section" isCentered>
+                {title}
               </AppText>
-            ) : null}
-          </Column>
-          {children}
-          <Row isWrapping>
-            {cancelLabel !== null && (
+              {body ? (
+                <AppText color="secondaryText" isCentered>
+                  {body}
+                </AppText>
+              ) : null}
+            </Column>
+            {children}
+          </ScrollView>
+          <Column style={styles.buttons}>
+            <Row isWrapping>
+              {cancelLabel !== null && (
+                <PillButton
+                  isFlexible
+                  variant="tinted"
+                  hue="neutral"
+                  label={cancelLabel ?? t('common.cancel')}
+                  onPress={onCancel}
+                />
+              )}
               <PillButton
                 isFlexible
-                variant="tinted"
-                hue="neutral"
-                label={cancelLabel ?? t('common.cancel')}
-                onPress={onCancel}
+                hue={hue === 'danger' ? 'danger' : 'primary'}
+                label={confirmLabel}
+                onPress={onConfirm}
               />
-            )}
-            <PillButton
-              isFlexible
-              hue={hue === 'danger' ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={onConfirm}
-            />
-          </Row>
-        </ScrollView>
+            </Row>
+          </Column>
+        </Column>
       </Modal>
     </ModalPortal>
   );
@@ -95,6 +97,13 @@ export function ActionDialog({
 
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   dialog: { maxHeight: '92%', margin: spacing.lg, borderRadius: radius.dialog, backgroundColor: colors.card },
-  content: { gap: spacing.xl, paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+  content: {
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.sm,
+  },
+  frame: { flexShrink: 1 },
+  buttons: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.xxl },
   heading: { alignItems: 'center' },
 }));

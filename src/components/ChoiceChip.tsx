@@ -5,6 +5,7 @@ import type { PressAction } from '@/hooks/usePressAction';
 import { createStylesHook, useTheme } from '@/theme';
 import type { IconName } from '@/theme/appearances';
 import type { Hue } from '@/theme/colors';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -36,12 +37,18 @@ export function ChoiceChip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
+      aria-selected={role === 'button' ? isSelected : undefined}
       onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && { backgroundColor: colors[hue], borderColor: colors[hue] }]}>
         {icon && <Icon name={icon} size={16} color={isSelected ? 'onHue' : hue} />}
-        <AppText variant="label" color={isSelected ? 'onHue' : 'text'} style={styles.label}>
+        <AppText
+          variant="label"
+          color={isSelected ? 'onHue' : 'text'}
+          maxFontSizeMultiplier={role === 'button' ? MAX_CHROME_FONT_SCALE : undefined}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

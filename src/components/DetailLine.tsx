@@ -19,18 +19,20 @@ export function DetailLine({ icon, label, value, color }: DetailLineProps): Reac
   return (
     <Row accessible aria-label={`${label}: ${value}`} style={styles.line}>
       {icon && <Icon name={icon} size={18} />}
-      <AppText color="secondaryText" style={styles.label}>
-        {label}
-      </AppText>
-      <AppText variant="label" color={color} style={styles.value}>
-        {value}
-      </AppText>
+      <Row isFlexible isWrapping style={styles.texts}>
+        <AppText color="secondaryText" style={styles.text}>
+          {label}
+        </AppText>
+        <AppText variant="label" color={color} style={styles.text}>
+          {value}
+        </AppText>
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
-  label: { maxWidth: '50%' },
-  value: { flex: 1, textAlign: 'right' },
+  texts: { justifyContent: 'space-between', rowGap: 0 },
+  text: { maxWidth: '100%' },
 });

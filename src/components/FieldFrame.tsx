@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { createStylesHook } from '@/theme';
 
@@ -18,8 +19,8 @@ export interface FieldFrameProps {
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   if (!message) return null;
   return (
-    <Row gap="xs">
-      <Icon name="alert-circle" size={16} color="danger" />
+    <Row gap="xs" style={styles.error}>
+      <Icon name="alert-circle" size={18} color="danger" />
       <Column isFlexible>
         <AppText role="alert" color="danger">
           {message}
@@ -56,6 +57,8 @@ export function FieldFrame({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ error: { alignItems: 'flex-start' } });
 
 /** The outline that text inputs and pickers share. */
 export const useInputBoxStyles = createStylesHook(({ colors, radius, sizes, spacing }) => ({

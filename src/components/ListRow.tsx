@@ -17,7 +17,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron. It lies outside the pressable area, so it may contain buttons. */
   trailing?: ReactNode;
-  /** A figure in place of the chevron. */
+  /** A figure in place of the chevron. It ends the line of the title, or wraps below it. */
   value?: string;
   /** Tags below the subtitle. */
   children?: ReactNode;
@@ -38,11 +38,23 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const contentStyle = [styles.content, variant === 'card' && styles.cardContent];
+  const titleText = (
+    <AppText variant="rowTitle" style={styles.title}>
+      {bindUnitNumber(title)}
+    </AppText>
+  );
   const content = (
     <>
       {leading}
       <Column isFlexible>
-        <AppText variant="rowTitle">{bindUnitNumber(title)}</AppText>
+        {value === undefined ? (
+          titleText
+        ) : (
+          <Row isWrapping style={styles.titleRow}>
+            {titleText}
+            <AppText variant="rowTitle">{value}</AppText>
+          </Row>
+        )}
         {subtitle ? <AppText color="secondaryText">{subtitle}</AppText> : null}
         {children ? (
           <Row isWrapping style={styles.tags}>
@@ -50,7 +62,6 @@ export function ListRow({
           </Row>
         ) : null}
       </Column>
-      {value !== undefined && <AppText variant="rowTitle">{value}</AppText>}
       {onPress && trailing === undefined && value === undefined && <Icon name="chevron-forward" size={18} />}
     </>
   );
@@ -78,6 +89,8 @@ const useStyles = createStylesHook(({ colors, radius, shadows, sizes, spacing })
     alignItems: 'center',
     gap: spacing.md,
   },
+  titleRow: { justifyContent: 'space-between', rowGap: 0 },
+  title: { maxWidth: '100%' },
   cardContent: { padding: spacing.md },
   cardTrailing: { paddingRight: spacing.md },
   tags: { marginTop: 6, rowGap: spacing.xs, columnGap: 6 },

@@ -23,6 +23,8 @@ import { Touchable } from './Touchable';
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
 /** No field accepts more options than this. */
 const MAX_SELECT_ALL_COUNT = MAX_ROUND_SITE_COUNT;
+const CHECKBOX_ICONS = { selected: 'checkbox', unselected: 'square-outline' } as const;
+const RADIO_ICONS = { selected: 'checkmark-circle', unselected: 'ellipse-outline' } as const;
 
 export interface Option {
   id: string;
@@ -54,6 +56,7 @@ export function OptionRow({
 }): ReactElement {
   const styles = useStyles();
   const isSelected = selectedIds.includes(option.id);
+  const icons = isMultiple ? CHECKBOX_ICONS : RADIO_ICONS;
   function toggleOption(): void {
     if (isMultiple) {
       onChange(toggleItem(selectedIds, option.id));
@@ -81,8 +84,8 @@ export function OptionRow({
         {option.detail ? <AppText color="secondaryText">{option.detail}</AppText> : null}
       </Column>
       <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
+        name={isSelected ? icons.selected : icons.unselected}
+        size={28}
         color={isSelected ? 'primary' : 'secondaryText'}
       />
     </Touchable>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import type { PressAction } from '@/hooks/usePressAction';
@@ -45,6 +45,7 @@ export function PillButton({
   const { colors } = useTheme();
   const styles = useStyles();
   const foreground = variant === 'filled' ? 'onHue' : hue;
+  const iconSize = isCompact ? 18 : 20;
   const variantStyles = {
     filled: { backgroundColor: colors[hue] },
     tinted: { backgroundColor: colors.tint[hue] },
@@ -66,17 +67,20 @@ export function PillButton({
     >
       {(isRunning) => (
         <>
-          {isRunning ? (
-            <ActivityIndicator size={18} color={colors[foreground]} />
-          ) : (
-            icon && <Icon name={icon} size={isCompact ? 18 : 20} color={foreground} />
+          {isRunning && (
+            <ActivityIndicator
+              size={iconSize}
+              color={colors[foreground]}
+              style={!icon && StyleSheet.absoluteFill}
+            />
           )}
+          {!isRunning && icon && <Icon name={icon} size={iconSize} color={foreground} />}
           <AppText
             variant={isCompact ? 'label' : 'rowTitle'}
             color={foreground}
             isCentered
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            style={styles.label}
+            style={[styles.label, isRunning && !icon && styles.coveredLabel]}
           >
             {label}
           </AppText>
@@ -102,4 +106,6 @@ const useStyles = createStylesHook(({ radius, sizes, spacing }) => ({
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, gap: 6 },
   flexible: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   label: { flexShrink: 1 },
+  // The label keeps its width under the spinner, so that a row of buttons does not wrap.
+  coveredLabel: { opacity: 0 },
 }));

@@ -70,7 +70,7 @@ const useStyles = createStylesHook(({ colors, isDark, radius, shadows, sizes, sp
     backgroundColor: isDark ? colors.headerStart : colors.headerEnd,
     boxShadow: shadows.raised,
   },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.lg },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

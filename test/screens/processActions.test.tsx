@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { seedOrganization } from '../../dev/seed/seedOrganization';
 import { seedProcess } from '../../dev/seed/seedProcess';
 import { seedContact, seedUnit } from '../../dev/seed/seedRecords';
+import { admin } from '../support/admin';
 import { sendChange } from '../support/commandClient';
 import { openFormAsWorker, submitForm, waitForServerStatus } from '../support/formSteps';
 import {
@@ -80,6 +82,12 @@ describe('New process', () => {
     await press('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('offers an admin without templates to create one', async () => {
+    await launchAppAs((await seedOrganization(admin)).users.admin, '/processes/new');
+
+    expect(screen.getByRole('button', { name: 'New template' })).toBeOnTheScreen();
   });
 
   test('is not available to a worker', async () => {

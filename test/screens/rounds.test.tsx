@@ -128,7 +128,7 @@ test('a site shows that it has an open defect', async () => {
   await press('Start round: Winter service');
   await press('Start');
 
-  expect(await screen.findByLabelText('Exception at Site 2, 1 open defect')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Exception at Site 2, 1 defect')).toBeOnTheScreen();
 });
 
 test("a manager's review of a round lists only its sites", async () => {
@@ -143,4 +143,13 @@ test("a manager's review of a round lists only its sites", async () => {
   await press('Review and approve (2)');
 
   expect(await screen.findByRole('heading', { name: 'To review (2)' })).toBeOnTheScreen();
+});
+
+test("Start warns while today's round is unfinished", async () => {
+  await startRoundOffline(2);
+  await press('Back');
+
+  await press('Start round: Winter service');
+
+  expect(await screen.findByText('Start another round?')).toBeOnTheScreen();
 });

@@ -1,9 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/Notice';
 import { MultiSelectField, SelectField } from '@/components/SelectField';
 import { MAX_ROUND_SITE_COUNT } from '@/domain/limits';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectHasRole } from '@/redux/selectors/session';
 
 import { selectPropertyOptions, useTemplateOptions } from './processOptions';
 
@@ -16,6 +19,17 @@ interface TemplateFieldProps {
 export function TemplateField({ templateId, isInvalid, onChange }: TemplateFieldProps): ReactElement {
   const { t } = useTranslation();
   const options = useTemplateOptions();
+  const isAdmin = useAppSelector((state) => selectHasRole(state, 'admin'));
+  if (options.length === 0 && isAdmin) {
+    return (
+      <Notice
+        icon="documents-outline"
+        hue={isInvalid ? 'danger' : 'primary'}
+        body={t('processes.editor.publishTemplateFirst')}
+        actions={[{ label: t('templates.newTemplate'), onPress: () => router.navigate('/templates/new') }]}
+      />
+    );
+  }
   return (
     <SelectField
       label={t('processes.fields.template')}

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
@@ -11,6 +11,7 @@ import { captureGps } from '@/services/captureGps';
 import { useServices } from '@/services/ServicesContext';
 
 import type { LoadedProcess } from './ProcessGate';
+import { useProcessContacts } from './useProcessContacts';
 
 interface SubmitOptions extends LoadedProcess {
   onInvalid: () => void;
@@ -29,6 +30,7 @@ export function useSubmitProcess({
   const { store, persistence } = useSession();
   const confirm = useConfirm();
   const navigation = useNavigation();
+  const canSendReport = useProcessContacts(process).some(({ email }) => email);
 
   return async () => {
     Keyboard.dismiss();
@@ -58,13 +60,14 @@ export function useSubmitProcess({
     services.haptics.play('success');
     // The user may have left the screen while the location was being determined.
     if (navigation.isFocused()) onSubmitted?.();
-    await confirm({
+    const isConfirmed = await confirm({
       icon: 'checkmark',
       hue: 'success',
       title: t('forms.submitted.title'),
       body: t(selectIsOffline(store.getState()) ? 'forms.submitted.offline' : 'forms.submitted.online'),
-      confirmLabel: t('common.done'),
-      cancelLabel: null,
+      confirmLabel: t(canSendReport ? 'reports.send.shortAction' : 'common.done'),
+      cancelLabel: canSendReport ? t('common.done') : null,
     });
+    if (isConfirmed && canSendReport) router.navigate(`/processes/${process.id}/report?action=send`);
   };
 }

@@ -9,18 +9,22 @@ import type { Schedule } from '@/domain/entities/schedule';
 import { canStartRound } from '@/domain/schedules/rounds';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useToday } from '@/hooks/useToday';
 import { selectSchedules } from '@/redux/selectors/rows';
 import { selectCurrentUser } from '@/redux/selectors/session';
 import { KIND_APPEARANCES } from '@/theme/appearances';
 
 import { useLatestTemplate } from '../schedules/useLatestTemplate';
+import { selectHasOpenRound } from './roundSelectors';
 import { startRound } from './roundThunks';
 
 function RoundStarter({ schedule }: { schedule: Schedule }): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const today = useToday();
   const template = useLatestTemplate(schedule.templateId);
+  const hasOpenRound = useAppSelector((state) => selectHasOpenRound(state, schedule.id, today));
   if (!template) return null;
   const { title, kind, version } = template;
   const sites = t('schedules.siteCount', { count: schedule.propertyIds.length });
@@ -28,9 +32,11 @@ function RoundStarter({ schedule }: { schedule: Schedule }): ReactElement | null
   async function confirmStart(): Promise<void> {
     const isConfirmed = await confirm({
       icon: KIND_APPEARANCES[kind].icon,
-      hue: 'primary',
-      title: t('schedules.round.startTitle'),
-      body: t('schedules.round.startBody', { title, sites }),
+      hue: hasOpenRound ? 'warning' : 'primary',
+      title: t(hasOpenRound ? 'schedules.round.startAnotherTitle' : 'schedules.round.startTitle'),
+      body: hasOpenRound
+        ? t('schedules.round.startAnotherBody')
+        : t('schedules.round.startBody', { title, sites }),
       confirmLabel: t('schedules.round.start'),
     });
     if (isConfirmed) router.navigate(`/rounds/${dispatch(startRound(schedule, version))}`);

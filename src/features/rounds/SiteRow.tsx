@@ -17,6 +17,7 @@ import { selectEditRefusal, selectProcessContext, selectSiteLabel } from '@/redu
 import { selectProcessSyncState } from '@/redux/selectors/syncStatus';
 import { createStylesHook } from '@/theme';
 import { STATUS_APPEARANCES, type IconName } from '@/theme/appearances';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { SyncTag } from '../shell/SyncTag';
 import { selectDeferredSubmit } from './deferredSubmit';
@@ -24,6 +25,7 @@ import type { SiteActions } from './useSiteActions';
 
 /** Large enough for a gloved finger, and the same in every state, so that no row moves under it. */
 const SITE_ROW_HEIGHT = 88;
+const MARK_SIZE = 40;
 
 interface SiteRowProps {
   process: Process;
@@ -43,8 +45,9 @@ function SideButton({
   accessibilityLabel: string;
   onPress: PressAction;
 }): ReactElement {
+  const styles = useStyles();
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={useStyles().sideButton}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={[styles.side, styles.sideButton]}>
       <Icon name={icon} size={22} color={color} />
       <AppText variant="caption" color={color} isCentered maxFontSizeMultiplier={1.2}>
         {label}
@@ -88,32 +91,41 @@ function OpenFormButton({
 }
 
 function SiteStatus({ process, site }: { process: Process; site: string }): ReactElement {
+  const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const styles = useStyles();
   const syncState = useAppSelector((state) => selectProcessSyncState(state, process.id));
   const submitTime = process.history.findLast(({ type }) => type === 'submit')?.deviceTime;
   const isDone = isSiteDone(process);
+  const isPending = syncState === 'pending';
   return (
-    <Touchable
-      onPress={() => router.navigate(`/processes/${process.id}`)}
-      style={[styles.card, styles.content]}
-    >
-      <IconTile
-        {...(isDone ? { icon: 'checkmark', hue: 'success' } : STATUS_APPEARANCES[process.status])}
-        isRound
-      />
-      <Column isFlexible gap="xs">
-        <AppText variant="rowTitle">{site}</AppText>
-        <Row isWrapping gap="xs">
-          <StatusTag status={process.status} />
-          <SyncTag syncState={syncState} />
-        </Row>
+    <Touchable onPress={() => router.navigate(`/processes/${process.id}`)} style={styles.card}>
+      <Row style={styles.content}>
+        <IconTile
+          {...(isDone ? { icon: 'checkmark', hue: 'success' } : STATUS_APPEARANCES[process.status])}
+          size={MARK_SIZE}
+          isRound
+        />
+        <Column isFlexible>
+          <AppText variant="rowTitle">{site}</AppText>
+          <Row isWrapping gap="xs">
+            <StatusTag status={process.status} />
+            {!isPending && <SyncTag syncState={syncState} />}
+          </Row>
+        </Column>
+      </Row>
+      <Column style={styles.side}>
+        {isDone && submitTime !== undefined && (
+          <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+            {formatTime(submitTime)}
+          </AppText>
+        )}
+        {isPending && (
+          <Column role="img" aria-label={t('sync.rowState.pending')}>
+            <Icon name="cloud-upload-outline" color="warning" />
+          </Column>
+        )}
       </Column>
-      {isDone && submitTime !== undefined && (
-        <AppText variant="label" color="secondaryText">
-          {formatTime(submitTime)}
-        </AppText>
-      )}
     </Touchable>
   );
 }
@@ -132,7 +144,7 @@ export function SiteRow({ process, actions }: SiteRowProps): ReactElement {
     return (
       <Row style={[styles.card, styles.recorded]}>
         <Row style={styles.content}>
-          <Icon isFixedSize name="checkmark-circle" size={44} color="success" />
+          <Icon isFixedSize name="checkmark-circle" size={MARK_SIZE} color="success" />
           <Column isFlexible>
             <AppText variant="rowTitle">{site}</AppText>
             <AppText color="success">{actions.recordedTexts[process.id]}</AppText>
@@ -159,7 +171,7 @@ export function SiteRow({ process, actions }: SiteRowProps): ReactElement {
         <Icon
           isFixedSize
           name={answerText ? 'ellipse-outline' : 'arrow-forward-circle-outline'}
-          size={44}
+          size={MARK_SIZE}
           color="primary"
         />
         <Column isFlexible>
@@ -175,25 +187,24 @@ export function SiteRow({ process, actions }: SiteRowProps): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors, radius, shadows, spacing }) => ({
-  card: { gap: 0, borderRadius: radius.card, backgroundColor: colors.card, boxShadow: shadows.row },
+  card: {
+    flexDirection: 'row',
+    gap: 0,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.row,
+  },
   recorded: { backgroundColor: colors.tint.success },
   content: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minHeight: SITE_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
   },
-  sideButton: {
-    width: 84,
-    paddingHorizontal: 2,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.divider,
-  },
+  side: { width: 84, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  sideButton: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 }));

@@ -47,6 +47,14 @@ export function selectHasEditableSite(state: RootState, roundId: string): boolea
   return selectRoundSites(state, roundId).some(({ id }) => selectEditRefusal(state, id) === null);
 }
 
+/** Whether the user can still record a site in a round of `scheduleId` that is due on `date`. */
+export function selectHasOpenRound(state: RootState, scheduleId: string, date: string): boolean {
+  return selectProcesses(state).some(
+    ({ id, round, dueDate }) =>
+      round?.scheduleId === scheduleId && dueDate === date && selectEditRefusal(state, id) === null,
+  );
+}
+
 export function selectObsoleteDraftKey(state: RootState): string | undefined {
   return Object.keys(state.drafts).find(
     (key) =>

@@ -8,6 +8,7 @@ import { CardList, ListHeading } from '@/components/CardList';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { PillButton } from '@/components/PillButton';
+import { ScrollBody } from '@/components/ScrollBody';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { Process } from '@/domain/processes/process';
@@ -19,6 +20,8 @@ import { selectHasRole } from '@/redux/selectors/session';
 import { selectSubmittedProcesses } from '../overview/review/reviewSelectors';
 import { RoundStarters } from '../rounds/RoundStarters';
 import { TaskOrRoundRow } from '../rounds/TaskOrRoundRow';
+import { SetupChecklist } from '../settings/setup/SetupChecklist';
+import { selectNeedsSetup } from '../settings/setup/setupSelectors';
 import { FirstSyncGate } from '../shell/FirstSyncGate';
 import { TabScreen } from '../shell/TabScreen';
 import { TaskCounts } from './TaskCounts';
@@ -45,7 +48,7 @@ function ViewSwitcher({
   return <SegmentedControl segments={segments} value={view} onChange={onChange} />;
 }
 
-export function TasksScreen(): ReactElement {
+function TaskList(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const isManager = useAppSelector((state) => selectHasRole(state, 'manager'));
@@ -147,6 +150,19 @@ export function TasksScreen(): ReactElement {
           onClose={() => setIsFilterPanelOpen(false)}
         />
       )}
+    </TabScreen>
+  );
+}
+
+export function TasksScreen(): ReactElement {
+  const { t } = useTranslation();
+  if (!useAppSelector(selectNeedsSetup)) return <TaskList />;
+  return (
+    <TabScreen title={t('common.tabs.tasks')}>
+      <ScrollBody>
+        <RoundStarters />
+        <SetupChecklist />
+      </ScrollBody>
     </TabScreen>
   );
 }

@@ -7,7 +7,7 @@ import { CardList } from '@/components/CardList';
 import { CheckboxRow } from '@/components/CheckboxRow';
 import { EmptyState } from '@/components/EmptyState';
 import { PillButton } from '@/components/PillButton';
-import { StackScreen } from '@/components/StackScreen';
+import { goBack, StackScreen } from '@/components/StackScreen';
 import { toggleItem } from '@/domain/collections';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -54,6 +54,7 @@ export function ReviewScreen({ roundId }: { roundId?: string }): ReactElement {
     dispatch(approveProcesses(selectedItems.map(({ process }) => process)));
     setSelectedKeys([]);
     showSuccess(t('overview.review.approved', { count }));
+    if (roundId && count === items.length) goBack();
   }
 
   return (
