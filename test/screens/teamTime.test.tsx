@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { seedRows } from '../../dev/seed/seedOrganization';
 import { seedTimeEntries } from '../../dev/seed/seedTimeEntries';
 import { press, setConnected } from '../support/renderApp';
 import { seedInspection } from '../support/seedInspection';
@@ -86,8 +87,32 @@ test('the export warns of a timer that was started after the screen opened', asy
   await press('Export CSV');
 
   expect(await screen.findByLabelText('Timesheet March 2026')).toHaveTextContent(
-    /One timer is still running/,
+    /One running timer is not counted/,
   );
+});
+
+test('the export names a person whose entries overlap', async () => {
+  const { seeded } = await openTeamHours();
+  await seedTimeEntries(seeded, [{ start: '2026-03-04T08:10', end: '2026-03-04T09:00' }]);
+
+  await press('Export CSV');
+
+  expect(await screen.findByLabelText('Timesheet March 2026')).toHaveTextContent(
+    /Overlaps count twice: Jonas Weber\./,
+  );
+});
+
+test('a worker without hours is named from the month of their first sign-in', async () => {
+  const { seeded } = await openTeamHours();
+  const firstSignInAt = Date.parse('2026-03-02T08:00');
+  await seedRows(seeded, 'users', [{ ...seeded.users.secondWorker, firstSignInAt }]);
+
+  await press('Previous month');
+  await screen.findByLabelText('February 2026: 5:00 h');
+  expect(screen.queryByText(/^No hours from/)).toBeNull();
+  await press('Next month');
+
+  expect(await screen.findByText('No hours from Aylin Demir.')).toBeOnTheScreen();
 });
 
 test('without a connection the month is neither shown nor exportable, until the connection returns', async () => {

@@ -1,16 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { seedTimeEntries } from '../../dev/seed/seedTimeEntries';
-import {
-  enterText,
-  navigateTo,
-  performAction,
-  pickDateTime,
-  press,
-  selectOption,
-  setConnected,
-} from '../support/renderApp';
+import { enterText, navigateTo, pickDateTime, press, selectOption, setConnected } from '../support/renderApp';
 import { fetchServerRows, seedInspection } from '../support/seedInspection';
+import { setSwitch } from '../support/templateSteps';
 import { launchAppAtNoon, pickEntryTimes } from '../support/timeSteps';
 
 const MORNING_ENTRY = { start: '2026-03-11T08:00', end: '2026-03-11T10:00', note: 'Cleared the cellar' };
@@ -22,10 +15,6 @@ async function openTimeTab(seeds: (typeof MORNING_ENTRY)[] = []) {
   const expectServerEntries = (expected) =>
     waitFor(async () => expect(await fetchServerRows(seeded, 'timeEntries')).toMatchObject(expected));
   return { device, expectServerEntries };
-}
-
-async function switchOnNextDay() {
-  await performAction(() => fireEvent(screen.getByLabelText('Ends next day'), 'valueChange', true));
 }
 
 test('an entry that is added offline is listed at once and sent after a reconnect', async () => {
@@ -65,7 +54,7 @@ test('"Ends next day" clears the error of an end before the start', async () => 
   await press('Save');
   await screen.findByRole('alert');
 
-  await switchOnNextDay();
+  await setSwitch('Ends next day', true);
 
   await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
   expect(screen.getByText('8:00 h')).toBeOnTheScreen();
@@ -76,7 +65,7 @@ test('after saving night work in another week, the list shows that week with the
   await press('Add time');
   await pickDateTime('Date', '2026-10-24T12:00');
   await pickEntryTimes('22:00', '06:00');
-  await switchOnNextDay();
+  await setSwitch('Ends next day', true);
 
   await press('Save');
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, type ForegroundColor } from '@/components/AppText';
 import { formatStopwatch } from '@/i18n/formatDuration';
 import { useServices } from '@/services/ServicesContext';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -21,7 +22,13 @@ export function ElapsedTime({ start, color }: { start: number; color: Foreground
     }, [clock, start]),
   );
   return (
-    <AppText role="timer" variant="section" color={color} maxFontSizeMultiplier={1.4} style={styles.digits}>
+    <AppText
+      role="timer"
+      variant="section"
+      color={color}
+      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      style={styles.digits}
+    >
       {formatStopwatch(elapsedMs)}
     </AppText>
   );

@@ -10,6 +10,7 @@ import { RoundIconButton } from '@/components/RoundIconButton';
 import { Touchable } from '@/components/Touchable';
 import type { TimeEntry } from '@/domain/entities/timeEntry';
 import { SPACING } from '@/theme/spacing';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { ElapsedTime } from './ElapsedTime';
 import { useEntryTitle, useProcessLabel } from './processLabels';
@@ -30,7 +31,12 @@ export function RunningTimerRow({ timer, onStop }: { timer: TimeEntry; onStop: (
         <Icon name="stopwatch-outline" size={24} color="onHeader" />
         <Column isFlexible>
           <ElapsedTime start={start} color="onHeader" />
-          <AppText variant="caption" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="caption"
+            color="onHeader"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {processLabel ? `${title} · ${processLabel.templateTitle}` : title}
           </AppText>
         </Column>

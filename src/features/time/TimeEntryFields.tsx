@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch, type Control, type FieldError } from 'react-hook-form';
+import { useController, useWatch, type Control, type FieldError as InputError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ControlledTextField } from '@/components/ControlledTextField';
 import { DateField, TimeField } from '@/components/DateTimeFields';
+import { FieldError } from '@/components/FieldFrame';
 import { Column, Row } from '@/components/Layout';
 import { SectionCard } from '@/components/SectionCard';
 import { SelectField } from '@/components/SelectField';
@@ -36,7 +37,7 @@ export function EntryTimesCard({
   const breakText = useController({ control, name: 'breakText' });
   const validFields = schema.safeParse(useWatch({ control })).data;
 
-  function translateError(error: FieldError | undefined): string | undefined {
+  function translateError(error: InputError | undefined): string | undefined {
     return error && t(`time.errors.${error.message as EntryErrorCode}`);
   }
 
@@ -54,13 +55,15 @@ export function EntryTimesCard({
             <TimeField
               label={t(`time.fields.${field.name}`)}
               isRequired
-              error={translateError(fieldState.error)}
+              error={field.value ? undefined : translateError(fieldState.error)}
               value={field.value || null}
               onChange={field.onChange}
             />
           </Column>
         ))}
       </Row>
+      {/* This error concerns both times, and is too long for half the width. */}
+      <FieldError message={endTime.field.value ? translateError(endTime.fieldState.error) : undefined} />
       <SwitchRow
         label={t('time.fields.isEndingNextDay')}
         hint={t('time.entry.nightWorkHint')}

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList } from '@/components/CardList';
-import { EmptyState } from '@/components/EmptyState';
+import { CardList, RowSeparator } from '@/components/CardList';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
@@ -81,11 +80,12 @@ export function TimeScreen(): ReactElement {
         }
         ListEmptyComponent={
           <FirstSyncGate>
-            <EmptyState
-              icon="time-outline"
+            {/* Below the chart, an EmptyState would push "Add time" out of view. */}
+            <ListRow
+              leading={<IconTile icon="time-outline" hue="navy" />}
               title={t('time.week.emptyTitle')}
-              body={t('time.week.emptyBody')}
-            />
+              subtitle={t('time.week.emptyBody')}
+            /><RowSeparator />
           </FirstSyncGate>
         }
         createAction={{

@@ -10,6 +10,7 @@ import { summarizeDay } from '@/domain/time/periods';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatDuration } from '@/i18n/formatDuration';
 import { createStylesHook } from '@/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { useProcessOptions } from './processLabels';
 import { RunningTimerRow } from './RunningTimerRow';
@@ -59,10 +60,10 @@ export function TimerPanel({ today }: { today: string }): ReactElement {
       ) : (
         <Row style={styles.idleRow}>
           <Column isFlexible accessible>
-            <AppText variant="section" color="onHeader" maxFontSizeMultiplier={1.4}>
+            <AppText variant="section" color="onHeader" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
               {formatDuration(summarizeDay(entries, today).totalMinutes)}
             </AppText>
-            <AppText variant="caption" color="onHeader" maxFontSizeMultiplier={1.4}>
+            <AppText variant="caption" color="onHeader" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
               {t('tasks.today')}
             </AppText>
           </Column>

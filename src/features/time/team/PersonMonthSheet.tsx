@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/Sheet';
 import { SheetList } from '@/components/SheetList';
-import { findOverlappingIds } from '@/domain/time/overlaps';
 
 import { TimeEntryRow } from '../TimeEntryRow';
 import { useDayList } from '../useDayList';
@@ -17,13 +16,12 @@ export function PersonMonthSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const overlappingIds = findOverlappingIds(person.entries);
   const listProps = useDayList(person.entries, (entry) => (
     <TimeEntryRow
       variant="plain"
       entry={entry}
       processLabel={entry.processLabel}
-      isOverlapping={overlappingIds.has(entry.id)}
+      isOverlapping={person.overlappingIds.has(entry.id)}
     />
   ));
   return (

@@ -10,7 +10,6 @@ import { PillButton } from '@/components/PillButton';
 import { SectionCard } from '@/components/SectionCard';
 import { StackScreen } from '@/components/StackScreen';
 import { Tag } from '@/components/Tag';
-import { findOverlappingIds } from '@/domain/time/overlaps';
 import { getMonthStart } from '@/domain/time/periods';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePressAction, type PressAction } from '@/hooks/usePressAction';
@@ -20,8 +19,8 @@ import { formatDuration } from '@/i18n/formatDuration';
 import { RoleGate } from '../../shell/RoleGate';
 import { PeriodStepper } from '../PeriodStepper';
 import type { PersonMonth, TeamMonth } from './fetchTeamMonth';
+import { MonthWarningsNotice } from './MonthWarningsNotice';
 import { PersonMonthSheet } from './PersonMonthSheet';
-import { RunningTimersNotice } from './RunningTimersNotice';
 import { TimesheetExportDialog } from './TimesheetExportDialog';
 import { useTeamMonth, type TeamMonthState } from './useTeamMonth';
 
@@ -36,7 +35,7 @@ function PersonRow({ person, onPress }: { person: PersonMonth; onPress: () => vo
       value={formatDuration(person.totalMinutes)}
       onPress={onPress}
     >
-      {findOverlappingIds(person.entries).size > 0 && (
+      {person.overlappingIds.size > 0 && (
         <Tag icon="copy-outline" hue="danger" label={t('time.overlap.tag')} />
       )}
     </ListRow>
@@ -115,7 +114,7 @@ function TeamTime(): ReactElement {
                 onStep={(offset) => setMonthStart(getMonthStart(monthStart, offset))}
               />
             </SectionCard>
-            <RunningTimersNotice count={month?.runningTimerCount ?? 0} />
+            {month && <MonthWarningsNotice month={month} />}
           </Column>
         }
         ListEmptyComponent={<EmptyMonth status={status} onRetry={reloadMonth} />}

@@ -13,7 +13,7 @@ import { selectCurrentUser } from '@/redux/selectors/session';
 import { useServices } from '@/services/ServicesContext';
 
 import type { TeamMonth } from './fetchTeamMonth';
-import { RunningTimersNotice } from './RunningTimersNotice';
+import { MonthWarningsNotice } from './MonthWarningsNotice';
 import { createTimesheetRows } from './timesheetRows';
 
 export function TimesheetExportDialog({
@@ -46,8 +46,8 @@ export function TimesheetExportDialog({
       onConfirm={shareTimesheet}
       onCancel={onClose}
     >
-      <RunningTimersNotice count={month.runningTimerCount} />
-      <FieldFrame label={t('time.export.excelLanguage')}>
+      <MonthWarningsNotice month={month} />
+      <FieldFrame label={t('time.export.excelLanguage')} hint={t('time.export.excelLanguageHint')}>
         <SegmentedControl
           segments={LANGUAGES.map((value) => ({ value, label: t(`time.export.languages.${value}`) }))}
           value={excelLanguage}

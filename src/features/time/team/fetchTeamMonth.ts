@@ -1,10 +1,12 @@
 import { groupBy, indexById } from '@/domain/collections';
 import { isFinished, sortByStart, type FinishedTimeEntry, type TimeEntry } from '@/domain/entities/timeEntry';
+import type { User } from '@/domain/entities/user';
 import { sortByText } from '@/domain/searchText';
 import { sumDurationMinutes } from '@/domain/time/duration';
+import { findOverlappingIds } from '@/domain/time/overlaps';
 import { filterByPeriod, getPeriod, type Period } from '@/domain/time/periods';
 import { getRowLocation } from '@/redux/database/aggregate';
-import { selectRow } from '@/redux/selectors/rows';
+import { selectRow, selectUsers } from '@/redux/selectors/rows';
 import type { RowFilter } from '@/services/backend';
 import { fetchServerRow } from '@/sync/fetchServerRow';
 import { pullPages } from '@/sync/pull/pullPages';
@@ -19,6 +21,7 @@ export interface PersonMonth {
   name: string | undefined;
   /** In chronological order. */
   entries: (FinishedTimeEntry & { processLabel: ProcessLabel | undefined })[];
+  overlappingIds: ReadonlySet<string>;
   totalMinutes: number;
 }
 
@@ -29,6 +32,8 @@ export interface TeamMonth {
   totalMinutes: number;
   /** Timers of the month that have no end yet, and are therefore in no total. */
   runningTimerCount: number;
+  /** Field workers who could have recorded time, and whose phones may not have synced. */
+  workerNamesWithoutEntries: string[];
 }
 
 /** Returns the server's entries of all users, with the current user's unsent changes applied. */
@@ -63,12 +68,27 @@ async function fetchProcessLabels(
   return labels;
 }
 
+function listWorkerNamesWithoutEntries(
+  users: readonly User[],
+  entries: TimeEntry[],
+  period: Period,
+): string[] {
+  const userIdsWithEntries = new Set(entries.map(({ userId }) => userId));
+  const workers = users.filter(
+    ({ role, active, firstSignInAt }) =>
+      role === 'worker' && active && firstSignInAt !== null && firstSignInAt < period.end,
+  );
+  const names = workers.filter(({ id }) => !userIdsWithEntries.has(id)).map(({ name }) => name);
+  return sortByText(names, (name) => name);
+}
+
 /**
  * Returns the whole month or rejects. Run it after a sync cycle, which supplies the names of users, properties
  * and templates. Colleagues' entries are not stored on the device, because no cycle would keep them current.
  */
 export async function fetchTeamMonth(context: SyncContext, monthStart: string): Promise<TeamMonth> {
-  const entries = await fetchEntries(context, getPeriod(monthStart, 'month'));
+  const period = getPeriod(monthStart, 'month');
+  const entries = await fetchEntries(context, period);
   const processLabels = await fetchProcessLabels(context, entries);
   const finishedEntries = sortByStart(entries.filter(isFinished)).map((entry) => ({
     ...entry,
@@ -78,6 +98,7 @@ export async function fetchTeamMonth(context: SyncContext, monthStart: string): 
     userId,
     name: selectRow(context.getState(), 'users', userId)?.name,
     entries: personEntries,
+    overlappingIds: findOverlappingIds(personEntries),
     totalMinutes: sumDurationMinutes(personEntries),
   }));
   return {
@@ -85,5 +106,10 @@ export async function fetchTeamMonth(context: SyncContext, monthStart: string): 
     people: sortByText(people, ({ name = '' }) => name),
     totalMinutes: sumDurationMinutes(finishedEntries),
     runningTimerCount: entries.length - finishedEntries.length,
+    workerNamesWithoutEntries: listWorkerNamesWithoutEntries(
+      selectUsers(context.getState()),
+      entries,
+      period,
+    ),
   };
 }

@@ -26,7 +26,10 @@ function createRow(cells: Partial<Record<(typeof COLUMNS)[number], CsvCell>>): C
 }
 
 /** Returns a header, a row for each entry, and a total for each person. */
-export function createTimesheetRows(people: readonly PersonMonth[], t: TFunction): CsvCell[][] {
+export function createTimesheetRows(
+  people: readonly Pick<PersonMonth, 'name' | 'entries' | 'totalMinutes'>[],
+  t: TFunction,
+): CsvCell[][] {
   const entryRows = people.flatMap(({ name, entries }) =>
     entries.map((entry) =>
       createRow({
