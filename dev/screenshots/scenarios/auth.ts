@@ -6,33 +6,27 @@ import { seedOrganization } from '../../seed/seedOrganization';
 import { addTestIdentity, createTestIdentity, TEST_PASSWORD } from '../../testLogins';
 import type { ScenarioContext } from '../scenarioContext';
 
-async function capturePasswordSignIn(
-  { page, t, openApp, setOffline, press, capture }: ScenarioContext,
-  email: string,
-): Promise<void> {
+async function capturePasswordSignIn(context: ScenarioContext, email: string): Promise<void> {
+  const { t, openApp, setOffline, press, fillField, capture } = context;
   await openApp();
-  await page.getByRole('button', { name: t('auth.singleSignOn') }).waitFor();
-  await capture('sign-in');
+  await capture('sign-in', t('auth.singleSignOn'));
   await press(t('auth.signIn'));
   await capture('missing-input');
 
-  await page.getByLabel(t('auth.email'), { exact: true }).fill(email);
-  await page.getByLabel(t('auth.password'), { exact: true }).fill('wrong-password');
+  await fillField(t('auth.email'), email);
+  await fillField(t('auth.password'), 'wrong-password');
   await press(t('auth.signIn'));
-  await page.getByText(t('auth.errors.invalid_credentials')).waitFor();
-  await capture('wrong-password');
+  await capture('wrong-password', t('auth.errors.invalid_credentials'));
 
   await setOffline(true);
   await press(t('auth.signIn'));
-  await page.getByText(t('auth.unreachable.title')).waitFor();
-  await capture('offline');
+  await capture('offline', t('auth.unreachable.title'));
   await setOffline(false);
 
   await press(t('auth.forgotPassword'));
   await capture('forgot-password');
   await press(t('auth.reset.send'));
-  await page.getByText(t('auth.reset.sentTitle')).waitFor();
-  await capture('forgot-password-sent');
+  await capture('forgot-password-sent', t('auth.reset.sentTitle'));
   await press(t('auth.reset.backToSignIn'));
 }
 
@@ -42,8 +36,7 @@ async function captureSingleSignOn(
 ): Promise<void> {
   const [firstPopup] = await Promise.all([page.waitForEvent('popup'), press(t('auth.singleSignOn'))]);
   await firstPopup.getByRole('link', { name: 'Not invited' }).click();
-  await page.getByText(t('sync.errors.identity_uninvited')).waitFor();
-  await capture('single-sign-on-refused');
+  await capture('single-sign-on-refused', t('sync.errors.identity_uninvited'));
 
   const [secondPopup] = await Promise.all([page.waitForEvent('popup'), press(t('auth.singleSignOn'))]);
   await secondPopup.getByRole('heading').waitFor();
@@ -59,8 +52,7 @@ async function captureExpiredSession({ page, t, openApp, press, capture }: Scena
   });
   await openApp();
   await press(t('sync.sessionExpired.action'));
-  await page.getByText(t('auth.expired.body')).waitFor();
-  await capture('expired-session');
+  await capture('expired-session', t('auth.expired.body'));
 }
 
 async function capturePasswordPages({ page, capture }: ScenarioContext, token: string): Promise<void> {

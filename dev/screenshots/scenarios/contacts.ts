@@ -3,7 +3,7 @@ import { seedOrganization, seedRows } from '../../seed/seedOrganization';
 import type { ScenarioContext } from '../scenarioContext';
 
 export default async function captureContacts(context: ScenarioContext): Promise<void> {
-  const { admin, page, t, signIn, press, capture } = context;
+  const { admin, t, signIn, press, fillField, capture } = context;
   const seeded = await seedOrganization(admin);
   const portfolio = createPortfolio(seeded.organization.id);
   for (const table of ['properties', 'units', 'contacts'] as const)
@@ -13,12 +13,17 @@ export default async function captureContacts(context: ScenarioContext): Promise
   await press(t('common.tabs.properties'), 'tab');
   await press(t('contacts.title'));
   await capture('list');
+  await fillField(t('contacts.search'), 'nobody');
+  await capture('no-match');
+  await press(t('common.reset'));
   await press(/^Amara Albrecht.*Flat/);
   await capture('sheet');
   await press(t('contacts.editContact'));
   await capture('editor');
-  await page.getByLabel(t('contacts.fields.phone'), { exact: true }).fill('ask the caretaker');
-  await page.getByLabel(t('contacts.fields.email'), { exact: true }).fill('amara@');
+  await fillField(t('contacts.fields.phone'), 'ask the caretaker');
+  await fillField(t('contacts.fields.email'), 'amara@');
   await press(t('common.save'));
   await capture('editor-errors');
+  await press(t('common.back'));
+  await capture('discard');
 }

@@ -26,7 +26,7 @@ const STORE_NEWER_FORMAT_SCRIPT = `new Promise((resolve) => {
 const COMMIT_URL_PATTERN = /documents:commit/;
 
 export default async function captureFailures(context: ScenarioContext): Promise<void> {
-  const { admin, page, t, signIn, openApp, setOffline, press, capture } = context;
+  const { admin, page, t, signIn, openApp, setOffline, press, fillField, capture } = context;
   const seeded = await seedOrganization(admin);
   const { worker } = seeded.users;
   const template = await seedTemplate(seeded, STAIRWELL_INSPECTION);
@@ -34,10 +34,7 @@ export default async function captureFailures(context: ScenarioContext): Promise
   const editedProcess = await seedProcess(seeded, { ...site, status: 'in_progress' });
   const assignedProcess = await seedProcess(seeded, site);
 
-  async function captureText(name: string, text: string): Promise<void> {
-    await page.getByText(text, { exact: true }).filter({ visible: true }).last().waitFor();
-    await capture(name);
-  }
+  const savedLabel = page.getByText(t('forms.saveState.saved'), { exact: true });
 
   async function cancelProcess({ id }: Process): Promise<void> {
     await seedProcess(seeded, { ...site, id, status: 'cancelled' });
@@ -48,7 +45,7 @@ export default async function captureFailures(context: ScenarioContext): Promise
   await page.route(queryUrlPattern, (route) => route.abort('internetdisconnected'));
   await Promise.all([
     signIn(worker),
-    captureText('first-sync-offline', t('sync.firstSync.failedTitle')).then(async () => {
+    capture('first-sync-offline', t('sync.firstSync.failedTitle')).then(async () => {
       await page.unroute(queryUrlPattern);
       await press(t('common.retry'));
     }),
@@ -58,43 +55,43 @@ export default async function captureFailures(context: ScenarioContext): Promise
   await press(t('processes.actions.openForm'));
   await page.route(COMMIT_URL_PATTERN, (route) => route.fulfill({ status: 403, json: {} }));
   await page.evaluate(`sessionStorage.failingMethod = 'put'`);
-  await page.getByLabel('Notes').fill('The handrail on the second floor is loose.');
-  await captureText('storage-full', t('sync.storageFull.title'));
+  await fillField('Notes', 'The handrail on the second floor is loose.');
+  await capture('storage-full', t('sync.storageFull.title'));
   await page.evaluate(`sessionStorage.failingMethod = ''`);
   await press(t('common.retry'));
-  await page.getByText(t('forms.saveState.saved'), { exact: true }).waitFor();
+  await savedLabel.waitFor();
 
   await openApp(`/processes/${editedProcess.id}`);
-  await captureText('failed-change', t('sync.errors.forbidden'));
+  await capture('failed-change', t('sync.errors.forbidden'));
   await page.unroute(COMMIT_URL_PATTERN);
   await cancelProcess(editedProcess);
   await openApp(`/processes/${editedProcess.id}`);
-  await captureText('local-copy', t('processes.localCopy.body'));
+  await capture('local-copy', t('processes.localCopy.body'));
 
   await setOffline(true);
   await openApp(`/processes/${assignedProcess.id}`);
   await press(t('processes.actions.start'));
-  await page.getByText(t('forms.saveState.saved'), { exact: true }).waitFor();
+  await savedLabel.waitFor();
   await press(t('common.back'));
   await cancelProcess(assignedProcess);
   await setOffline(false);
-  await captureText('refusal', t('processes.refused'));
+  await capture('refusal', t('processes.refused'));
 
   await seedRows(seeded, 'users', [{ ...worker, active: false }]);
   await openApp();
-  await captureText('deactivated', t('sync.userInactive.title'));
+  await capture('deactivated', t('sync.userInactive.title'));
 
   // The preview keeps the sign-in session in localStorage.
   await page.evaluate('localStorage.clear()');
   await openApp();
-  await captureText('session-expired', t('sync.sessionExpired.title'));
+  await capture('session-expired', t('sync.sessionExpired.title'));
 
   await page.evaluate(`sessionStorage.failingMethod = 'get'`);
   await openApp();
-  await captureText('storage-unreadable', t('sync.storageUnreadable.title'));
+  await capture('storage-unreadable', t('sync.storageUnreadable.title'));
 
   await page.evaluate(`sessionStorage.failingMethod = ''`);
   await page.evaluate(STORE_NEWER_FORMAT_SCRIPT);
   await press(t('common.retry'));
-  await captureText('newer-format', t('sync.newerFormat.title'));
+  await capture('newer-format', t('sync.newerFormat.title'));
 }

@@ -12,7 +12,7 @@ const FILE_TEXT = [
 ].join('\r\n');
 
 export default async function captureImport(context: ScenarioContext): Promise<void> {
-  const { admin, page, t, signIn, openApp, setOffline, press, capture } = context;
+  const { admin, page, t, signIn, openApp, setOffline, press, waitForText, capture } = context;
   const seeded = await seedOrganization(admin);
   const property = await seedProperty(seeded, { street: 'Mühlenweg 1', postcode: '01067', city: 'Dresden' });
   await seedUnit(seeded, { propertyId: property.id, label: 'WE 2', areaM2: 62 });
@@ -22,13 +22,12 @@ export default async function captureImport(context: ScenarioContext): Promise<v
       press(t('importing.file.choose')),
     ]);
     await fileChooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
-    await page.getByText(name).waitFor();
+    await waitForText(name);
   }
 
   await signIn(seeded.users.admin);
   await openApp('/import');
-  await page.getByText(t('importing.file.title')).waitFor();
-  await capture('file');
+  await capture('file', t('importing.file.title'));
   await chooseFile('Bestand.xlsx', 'PK\x03\x04');
   await capture('workbook');
 
@@ -46,8 +45,7 @@ export default async function captureImport(context: ScenarioContext): Promise<v
   await capture('columns');
   await press(t('common.close'));
   await press(t('importing.mapping.confirm'));
-  await page.getByText(t('importing.steps.preview')).waitFor();
-  await capture('preview-rejected');
+  await capture('preview-rejected', t('importing.steps.preview'));
   for (const [group, rowCount] of [
     ['warning', 1],
     ['changed', 2],
@@ -71,8 +69,7 @@ export default async function captureImport(context: ScenarioContext): Promise<v
     }
   });
   await press(t('importing.preview.confirm', { count: UNIT_COUNT + 1 }));
-  await page.getByText(t('importing.run.failed.title')).waitFor();
-  await capture('interrupted');
+  await capture('interrupted', t('importing.run.failed.title'));
   await press(t('common.back'));
   await capture('stop-prompt');
   await press(t('importing.stopPrompt.cancel'));

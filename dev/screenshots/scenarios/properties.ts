@@ -9,7 +9,7 @@ import type { ScenarioContext } from '../scenarioContext';
 const DAY_MS = 86_400_000;
 
 export default async function captureProperties(context: ScenarioContext): Promise<void> {
-  const { admin, page, t, signIn, openApp, setOffline, press, capture } = context;
+  const { admin, t, signIn, openApp, setOffline, press, fillField, scrollToText, capture } = context;
   const seeded = await seedDemoCompany(admin);
   const template = await seedTemplate(seeded, STAIRWELL_INSPECTION);
   for (const daysAgo of [30, 60, 90]) {
@@ -17,21 +17,17 @@ export default async function captureProperties(context: ScenarioContext): Promi
     const dueDate = toCalendarDate(createdAt);
     await seedProcess(seeded, { template, propertyId: 'muehlen', status: 'approved', createdAt, dueDate });
   }
-  const scrollToCard = (name: string): Promise<void> =>
-    page
-      .getByRole('heading', { name, exact: true })
-      .filter({ visible: true })
-      .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  const historyTitle = new RegExp(`^${t('properties.history.title')}$`);
 
   await signIn(seeded.users.admin);
   await press(t('common.tabs.properties'), 'tab');
   await capture('list');
-  await page.getByLabel(t('properties.search')).fill('no such street');
+  await fillField(t('properties.search'), 'no such street');
   await capture('no-match');
-  await page.getByLabel(t('properties.search')).fill('muhlenstr 4');
+  await fillField(t('properties.search'), 'muhlenstr 4');
   await press(/Mühlenstraße 4/);
   await capture('detail');
-  await scrollToCard(t('properties.history.title'));
+  await scrollToText(historyTitle);
   await capture('detail-cards');
   await press(t('properties.history.showAll'));
   await capture('history');
@@ -41,15 +37,14 @@ export default async function captureProperties(context: ScenarioContext): Promi
   await capture('units');
   await press(/^Flat 3/);
   await capture('unit');
-  await scrollToCard(t('properties.history.title'));
-  await capture('unit-cards');
+  await scrollToText(new RegExp(`^${t('properties.meters.title')}$`));
+  await capture('unit-meters');
   await press(t('common.back'));
 
   await setOffline(true);
   await press(/^Flat 2/);
-  await scrollToCard(t('properties.history.title'));
+  await scrollToText(historyTitle);
   await capture('unit-offline');
   await openApp('/properties/unknown');
-  await page.getByText(t('properties.missingRecord.title')).waitFor();
-  await capture('missing');
+  await capture('missing', t('properties.missingRecord.title'));
 }

@@ -4,19 +4,18 @@ import { seedProcess } from '../../seed/seedProcess';
 import { seedProperty, seedTemplate } from '../../seed/seedRecords';
 import type { ScenarioContext } from '../scenarioContext';
 
-async function captureProfile({ page, t, press, capture }: ScenarioContext): Promise<void> {
-  const phoneInput = page.getByLabel(t('settings.profile.phone'), { exact: true });
+async function captureProfile({ t, press, fillField, capture }: ScenarioContext): Promise<void> {
   await press(t('settings.profile.edit'));
-  await phoneInput.fill('12');
+  await fillField(t('settings.profile.phone'), '12');
   await press(t('common.save'));
   await capture('profile');
-  await phoneInput.fill('+49 30 23125 140');
+  await fillField(t('settings.profile.phone'), '+49 30 23125 140');
   await press(t('common.save'));
 }
 
 /** Answers a form and creates a process offline. The server then closes the one and refuses the other. */
 async function createConflictingChanges(context: ScenarioContext, seeded: SeededOrganization): Promise<void> {
-  const { page, t, press, openApp, setOffline } = context;
+  const { t, press, fillField, selectOption, waitForText, openApp, setOffline } = context;
   const process = await seedProcess(seeded, {
     template: await seedTemplate(seeded, STAIRWELL_INSPECTION),
     propertyId: (await seedProperty(seeded)).id,
@@ -27,33 +26,28 @@ async function createConflictingChanges(context: ScenarioContext, seeded: Seeded
   await press(/Mühlenstraße 4/);
   await setOffline(true);
   await press(t('processes.actions.start'));
-  await page.getByLabel('Notes', { exact: true }).fill('Handrail is loose');
+  await fillField('Notes', 'Handrail is loose');
   await press(t('common.back'));
   await press(t('common.back'));
 
   await press(t('processes.newProcess'));
-  for (const [field, option] of [
-    ['template', 'Stairwell inspection'],
-    ['property', 'Kastanienallee 27'],
-    ['assignee', 'Jonas Weber'],
-  ] as const) {
-    await press(t(`processes.fields.${field}`));
-    await press(option, 'radio');
-  }
+  await selectOption(t('processes.fields.template'), 'Stairwell inspection');
+  await selectOption(t('processes.fields.property'), 'Kastanienallee 27');
+  await selectOption(t('processes.fields.assignee'), 'Jonas Weber');
   await press(t('processes.editor.create'));
-  await page.getByText(t('time.process.title')).waitFor();
+  await waitForText(t('time.process.title'));
   await press(t('common.back'));
   await seedRows(seeded, 'processes', [{ ...process, status: 'cancelled', closedAt: Date.now() }]);
   await seedRows(seeded, 'users', [{ ...seeded.users.worker, active: false }]);
 }
 
 export default async function captureSettings(context: ScenarioContext): Promise<void> {
-  const { admin, page, t, signIn, press, capture, setOffline } = context;
+  const { admin, page, t, signIn, press, scrollToText, capture, setOffline } = context;
   const seeded = await seedOrganization(admin);
   await signIn(seeded.users.admin);
   await press(t('common.tabs.settings'), 'tab');
   await capture('overview');
-  await page.getByRole('button', { name: t('settings.signOut.action') }).scrollIntoViewIfNeeded();
+  await scrollToText(t('settings.signOut.action'));
   await capture('preferences');
 
   await createConflictingChanges(context, seeded);

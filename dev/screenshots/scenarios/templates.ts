@@ -6,9 +6,8 @@ import { seedOrganization } from '../../seed/seedOrganization';
 import { seedTemplate } from '../../seed/seedRecords';
 import type { ScenarioContext } from '../scenarioContext';
 
-async function captureBlankTemplate({ page, t, press, capture }: ScenarioContext): Promise<void> {
-  await page.getByText(t('templates.empty.title')).waitFor();
-  await capture('empty');
+async function captureBlankTemplate({ t, press, fillField, capture }: ScenarioContext): Promise<void> {
+  await capture('empty', t('templates.empty.title'));
   await press(t('templates.newTemplate'));
   await capture('new');
   await press(new RegExp(t('templates.blank.title')));
@@ -20,14 +19,15 @@ async function captureBlankTemplate({ page, t, press, capture }: ScenarioContext
   await press(new RegExp(t('templates.field.add')));
   await capture('field-types');
   await press(t('templates.types.number'));
-  await page.getByLabel(t('templates.field.min'), { exact: true }).fill('10');
-  await page.getByLabel(t('templates.field.max'), { exact: true }).fill('5');
+  await fillField(t('templates.field.min'), '10');
+  await fillField(t('templates.field.max'), '5');
   await press(t('common.save'));
   await capture('field-errors');
 }
 
 export default async function captureTemplates(context: ScenarioContext): Promise<void> {
-  const { admin, page, t, signIn, openApp, setOffline, press, capture } = context;
+  const { admin, page, t, signIn, openApp, setOffline, press, pressByPrefix, scrollToText, capture } =
+    context;
   const seeded = await seedOrganization(admin);
   await signIn(seeded.users.admin);
   await openApp('/templates');
@@ -46,11 +46,11 @@ export default async function captureTemplates(context: ScenarioContext): Promis
   await press(t('common.back'));
 
   const occasionLabel = localize('Type of handover', 'Art der Übergabe');
-  await press(new RegExp(`^${occasionLabel}`));
+  await pressByPrefix(occasionLabel);
   await capture('field-options');
   await press(t('common.back'));
-  await press(new RegExp(`^${localize('Forwarding address', 'Neue Anschrift')}`));
-  await page.getByLabel(t('templates.condition.equals')).scrollIntoViewIfNeeded();
+  await pressByPrefix(localize('Forwarding address', 'Neue Anschrift'));
+  await scrollToText(t('templates.condition.equals'));
   await capture('field-condition');
   await press(t('common.back'));
   await press(t('templates.section.editNamed', { name: localize('Rooms', 'Räume') }));
@@ -78,7 +78,7 @@ export default async function captureTemplates(context: ScenarioContext): Promis
 
   await seedTemplate(seeded, { ...handover, isGpsRequired: true }, { templateId: 'handover', version: 2 });
   await openApp('/templates');
-  await page.getByText(t('templates.version', { version: 2 })).scrollIntoViewIfNeeded();
+  await scrollToText(t('templates.version', { version: 2 }));
   await capture('list');
   await press(new RegExp(handover.title));
   await setOffline(true);
@@ -87,7 +87,7 @@ export default async function captureTemplates(context: ScenarioContext): Promis
   await capture('menu');
   await press(t('templates.menu.versions'));
   await capture('versions');
-  await press(new RegExp(`^${t('templates.version', { version: 1 })}`));
+  await pressByPrefix(t('templates.version', { version: 1 }));
   await capture('restore-dialog');
   await press(t('common.cancel'));
   await press(t('templates.menu.title'));

@@ -48,10 +48,10 @@ async function seedWorkWeeks(admin: AdminServices): Promise<SeededOrganization &
   return { ...seeded, processId: inspection.id };
 }
 
-async function captureEntryForm({ page, t, press, capture }: ScenarioContext): Promise<void> {
+async function captureEntryForm({ t, press, fillField, capture }: ScenarioContext): Promise<void> {
   async function pickTime(label: string, timeOfDay: string): Promise<void> {
     await press(label);
-    await page.getByLabel('Picker value').fill(timeOfDay);
+    await fillField('Picker value', timeOfDay);
     await press(t('common.done'));
   }
   await press(t('time.entry.add'));
@@ -71,26 +71,25 @@ async function captureEntryForm({ page, t, press, capture }: ScenarioContext): P
   await press(t('common.delete'));
 }
 
-async function captureTeam({ page, t, press, capture, setOffline }: ScenarioContext): Promise<void> {
+async function captureTeam({ t, press, capture, setOffline }: ScenarioContext): Promise<void> {
   await press(t('common.tabs.time'), 'tab');
   await capture('empty');
   await press(new RegExp(t('time.team.title')));
-  await page.getByText('Aylin Demir').waitFor();
-  await capture('team');
-  await press(/^Jonas Weber/);
+  await capture('team', 'Jonas Weber');
+  await press(/Jonas Weber/);
   await capture('team-person');
   await press(t('common.close'));
   await press(t('time.export.action'));
-  await page.getByText(t('time.export.body')).waitFor();
-  await capture('team-export');
+  await capture('team-export', t('time.export.body'));
   await press(t('time.export.share'));
+  await press(t('time.month.next'));
+  await capture('team-empty', t('time.team.emptyTitle'));
   await setOffline(true);
-  await page.getByText(t('time.team.failedTitle')).waitFor();
-  await capture('team-offline');
+  await capture('team-offline', t('time.team.failedTitle'));
 }
 
 export default async function captureTime(context: ScenarioContext): Promise<void> {
-  const { admin, page, t, signIn, openApp, press, capture } = context;
+  const { admin, page, t, signIn, openApp, press, scrollToText, capture } = context;
   const seeded = await seedWorkWeeks(admin);
   await seedTimeEntries(seeded, [
     { start: Date.now() - 19.2 * HOUR_MS, end: null, processId: seeded.processId },
@@ -114,14 +113,15 @@ export default async function captureTime(context: ScenarioContext): Promise<voi
   await press(t('common.tabs.tasks'), 'tab');
   await capture('banner');
   await press(t('time.timer.runningFor', { title: 'Mühlenstraße 4' }));
-  await page
-    .getByText(t('time.process.title'))
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await scrollToText(t('time.process.title'));
   await capture('process');
   await press(t('time.timer.stop'));
   await capture('process-stopped');
 
-  await openApp('/settings');
+  await openApp('/team-time');
+  await capture('team-forbidden', t('common.forbidden.title'));
+  await press(t('common.back'));
+  await press(t('common.tabs.settings'), 'tab');
   await press(t('settings.signOut.action'));
   await page
     .getByRole('dialog')

@@ -1,5 +1,6 @@
 import { STAIRWELL_INSPECTION } from '../../seed/inspectionTemplate';
-import { seedOrganization, seedRows, type SeededOrganization } from '../../seed/seedOrganization';
+import { seedNewOrganization } from '../../seed/seedNewOrganization';
+import { seedRows, type SeededOrganization } from '../../seed/seedOrganization';
 import { seedProcess } from '../../seed/seedProcess';
 import { seedProperty, seedTemplate } from '../../seed/seedRecords';
 import type { ScenarioContext } from '../scenarioContext';
@@ -14,34 +15,21 @@ async function seedColleagues(seeded: SeededOrganization): Promise<void> {
   }
 }
 
-export default async function captureUsers({
-  admin,
-  page,
-  t,
-  openApp,
-  signIn,
-  setOffline,
-  press,
-  capture,
-}: ScenarioContext): Promise<void> {
-  const seeded = await seedOrganization(admin);
+export default async function captureUsers(context: ScenarioContext): Promise<void> {
+  const { admin, page, t, openApp, signIn, setOffline, press, fillField, capture } = context;
+  const seeded = await seedNewOrganization(admin);
   const { admin: adminUser, ...colleagues } = seeded.users;
-  for (const { id } of Object.values(colleagues))
-    await seeded.database.getCollection('users').doc(id).delete();
   await signIn(adminUser);
   await openApp('/users');
-  await page.getByText(t('users.empty.title')).waitFor();
-  await capture('first-admin');
+  await capture('first-admin', t('users.empty.title'));
 
   await seedColleagues(seeded);
   await press(t('users.invite'));
-  await page.getByLabel(t('users.form.name'), { exact: true }).fill('Katharina Brandt-Oppermann');
-  const emailInput = page.getByLabel(t('auth.email'), { exact: true });
-  await emailInput.fill(colleagues.worker.email);
+  await fillField(t('users.form.name'), 'Katharina Brandt-Oppermann');
+  await fillField(t('auth.email'), colleagues.worker.email);
   await press(t('users.invitation.send'));
-  await page.getByText(t('users.form.duplicateEmail')).waitFor();
-  await capture('invite-duplicate');
-  await emailInput.fill(adminUser.email.replace(/^[^@]+/, 'k.brandt-oppermann'));
+  await capture('invite-duplicate', t('users.form.duplicateEmail'));
+  await fillField(t('auth.email'), adminUser.email.replace(/^[^@]+/, 'k.brandt-oppermann'));
   await capture('invite');
   await press(t('users.invitation.send'));
   await page.getByRole('heading', { name: t('users.status.invited') }).waitFor();
@@ -51,7 +39,7 @@ export default async function captureUsers({
   await capture('invited');
   await press(t('common.back'));
 
-  await page.getByLabel(t('users.search')).fill('nobody');
+  await fillField(t('users.search'), 'nobody');
   await capture('no-match');
   await press(t('common.reset'));
 
@@ -60,8 +48,7 @@ export default async function captureUsers({
   await press(t('users.deactivate'));
   await capture('deactivate');
   await press(t('users.deactivate'));
-  await page.getByText(t('users.reassignment.offerTitle', { count: 2 })).waitFor();
-  await capture('reassign-offer');
+  await capture('reassign-offer', t('users.reassignment.offerTitle', { count: 2 }));
   await press(t('users.reassignment.choose'));
   await capture('reassign-sheet');
   await press(colleagues.secondWorker.name, 'radio');
