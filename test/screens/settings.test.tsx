@@ -1,10 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { STAIRWELL_INSPECTION } from '../../dev/seed/inspectionTemplate';
+import { seedNewOrganization } from '../../dev/seed/seedNewOrganization';
 import { seedOrganization } from '../../dev/seed/seedOrganization';
+import { seedProperty, seedTemplate } from '../../dev/seed/seedRecords';
 import type { LoginName } from '../../dev/testLogins';
 import { admin } from '../support/admin';
 import { enterText, launchAppAs, press, renderApp, setConnected } from '../support/renderApp';
-import { fetchServerRows } from '../support/seedInspection';
+import { fetchServerRows, seedInspection } from '../support/seedInspection';
 
 async function openSettings(loginName: LoginName = 'worker') {
   const seeded = await seedOrganization(admin);
@@ -25,7 +28,7 @@ test('Settings shows the profile, the organization, the app version and the last
   const { seeded } = await openSettings();
 
   expect(screen.getByRole('heading', { name: 'Jonas Weber' })).toBeOnTheScreen();
-  expect(screen.getByText(seeded.users.worker.email)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`E-mail: ${seeded.users.worker.email}`)).toBeOnTheScreen();
   expect(screen.getByLabelText('Organization: Lindenhof Housing')).toBeOnTheScreen();
   expect(screen.getByLabelText('App version: 1.2.3')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Last sync: \d+ \w+ \d{4}, \d\d:\d\d$/)).toBeOnTheScreen();
@@ -59,7 +62,7 @@ test('a blank name and an invalid phone each get a message', async () => {
   await press('Save');
 
   expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
-  expect(screen.getByText('Enter a phone number, such as +49 30 23125 101.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter one phone number, such as +49 30 123456.')).toBeOnTheScreen();
 });
 
 test('"Sync now" sends a change that waits for its retry', async () => {
@@ -129,4 +132,33 @@ test('sign-out warns of unsent changes, which are sent at the next sign-in', asy
   expect(await fetchServerRows(seeded, 'users')).toContainEqual(
     expect.objectContaining({ name: 'Jonas Kaya' }),
   );
+});
+
+describe('the setup checklist', () => {
+  test('offers no process before a form is published', async () => {
+    const seeded = await seedNewOrganization(admin);
+    await seedProperty(seeded);
+
+    await launchAppAs(seeded.users.admin);
+
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'New process' })).toBeNull();
+  });
+
+  test('leads to the first process without a colleague', async () => {
+    const seeded = await seedNewOrganization(admin);
+    await Promise.all([seedProperty(seeded), seedTemplate(seeded, STAIRWELL_INSPECTION)]);
+    await launchAppAs(seeded.users.admin);
+    await screen.findByText('2 of 3');
+
+    await press('New process');
+
+    expect(await screen.findByRole('heading', { name: 'New process' })).toBeOnTheScreen();
+  });
+
+  test('is gone once the organization has a process', async () => {
+    await launchAppAs((await seedInspection()).users.admin);
+
+    expect(screen.queryByRole('heading', { name: 'Get started' })).toBeNull();
+  });
 });

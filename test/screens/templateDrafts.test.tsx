@@ -223,7 +223,8 @@ describe('publishing', () => {
     const { device } = await openBuilder();
     await enterText('Template name', 'Stairs');
     let sendRequest;
-    device.network.injectFault('publishTemplate', () => new Promise((resolve) => (sendRequest = resolve)));
+    const requestGate = new Promise((resolve) => (sendRequest = resolve));
+    device.network.injectFault('publishTemplate', () => requestGate);
     await confirmPublication();
 
     await enterText('Template name', 'Stairs and lift');

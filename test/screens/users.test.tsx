@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { seedRows } from '../../dev/seed/seedOrganization';
 import { seedProcess } from '../../dev/seed/seedProcess';
-import { waitForMail } from '../support/mailbox';
+import { countQueuedMails, waitForMail } from '../support/mailbox';
 import { createUniqueEmail } from '../support/passwordLinks';
 import { enterText, launchAppAs, press, setConnected } from '../support/renderApp';
 import { fetchServerProcess, seedInspection } from '../support/seedInspection';
@@ -65,7 +65,7 @@ test('sending an invitation again after a lost response creates no second mail',
   await press('Send invitation');
 
   await screen.findByRole('heading', { name: 'Tasks' });
-  expect((await seeded.database.getPrivateCollection('mailOutbox').get()).size).toBe(1);
+  expect(await countQueuedMails(seeded)).toBe(1);
 });
 
 test('offline, the invitation form says that it needs a connection', async () => {

@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { ControlledTextField } from '@/components/ControlledTextField';
 import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
+import { EMAIL_INPUT_PROPS } from '@/components/inputProps';
 import { Column, Row } from '@/components/Layout';
 import { PillButton } from '@/components/PillButton';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -15,7 +16,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { goBack, StackScreen } from '@/components/StackScreen';
 import { useServices } from '@/services/ServicesContext';
 
-import { createEmailSchema, EMAIL_INPUT_PROPS } from './emailField';
+import { createEmailSchema } from './createEmailSchema';
 import { RequestFailure } from './RequestFailure';
 
 interface ResetRequestFormProps {

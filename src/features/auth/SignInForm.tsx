@@ -8,12 +8,13 @@ import { z } from 'zod';
 
 import { ControlledTextField } from '@/components/ControlledTextField';
 import { getNextKeyProps } from '@/components/getNextKeyProps';
+import { EMAIL_INPUT_PROPS } from '@/components/inputProps';
 import { Column } from '@/components/Layout';
 import { PillButton } from '@/components/PillButton';
 import { RoundIconButton } from '@/components/RoundIconButton';
 import { SPACING } from '@/theme/spacing';
 
-import { createEmailSchema, EMAIL_INPUT_PROPS } from './emailField';
+import { createEmailSchema } from './createEmailSchema';
 import { RequestFailure } from './RequestFailure';
 import { useHasIdentityProvider } from './useHasIdentityProvider';
 import { useSignIn } from './useSignIn';

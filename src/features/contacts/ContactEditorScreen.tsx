@@ -7,15 +7,11 @@ import { ControlledTextField } from '@/components/ControlledTextField';
 import { EditorScreen } from '@/components/EditorScreen';
 import { FieldFrame } from '@/components/FieldFrame';
 import { getNextKeyProps } from '@/components/getNextKeyProps';
+import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '@/components/inputProps';
 import { SectionCard } from '@/components/SectionCard';
 import { SelectField } from '@/components/SelectField';
 import { goBack } from '@/components/StackScreen';
-import {
-  CONTACT_KINDS,
-  contactDetailsSchema,
-  MAX_PHONE_LENGTH,
-  type Contact,
-} from '@/domain/entities/contact';
+import { CONTACT_KINDS, contactDetailsSchema, type Contact } from '@/domain/entities/contact';
 import type { Site } from '@/domain/entities/property';
 import { optionalTextInput } from '@/domain/inputSchemas';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -78,25 +74,21 @@ function ContactForm({ contact, site }: ContactFormProps): ReactElement {
           name="name"
           label={t('contacts.fields.name')}
           isRequired
-          autoCapitalize="words"
-          autoCorrect={false}
+          {...NAME_INPUT_PROPS}
           {...getNextKeyProps(form.setFocus, 'phone')}
         />
         <ControlledTextField
           control={form.control}
           name="phone"
           label={t('contacts.fields.phone')}
-          maxLength={MAX_PHONE_LENGTH}
-          keyboardType="phone-pad"
+          {...PHONE_INPUT_PROPS}
           {...getNextKeyProps(form.setFocus, 'email')}
         />
         <ControlledTextField
           control={form.control}
           name="email"
           label={t('contacts.fields.email')}
-          keyboardType="email-address"
-          autoCapitalize="none"
-          autoCorrect={false}
+          {...EMAIL_INPUT_PROPS}
           returnKeyType="done"
         />
         <FieldFrame label={t('contacts.fields.kind')}>

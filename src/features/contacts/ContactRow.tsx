@@ -7,6 +7,7 @@ import { InitialsTile } from '@/components/InitialsTile';
 import { ListRow } from '@/components/ListRow';
 import type { Contact } from '@/domain/entities/contact';
 import type { Site } from '@/domain/entities/property';
+import { joinLabels } from '@/domain/joinLabels';
 import { useAppSelector } from '@/hooks/useStore';
 import { getRowLocation } from '@/redux/database/aggregate';
 import { selectRow } from '@/redux/selectors/rows';
@@ -32,7 +33,7 @@ export function ContactRow({ contact, site, variant, onOpen }: ContactRowProps):
   const unit = useAppSelector((state) => selectRow(state, 'units', contact.unitId, contact.propertyId));
   const syncState = useAppSelector((state) => selectRowSyncState(state, getRowLocation('contacts', contact)));
   const kindLabel = t(`terms.contactKind.${contact.kind}`);
-  const kindAndUnit = unit && !site.unitId ? `${kindLabel} · ${unit.label}` : kindLabel;
+  const kindAndUnit = joinLabels(kindLabel, !site.unitId && unit?.label);
   return (
     <ListRow
       variant={variant}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { ContactButtons } from '@/components/ContactButtons';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { PillButton } from '@/components/PillButton';
@@ -12,6 +11,8 @@ import { Tag } from '@/components/Tag';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSiteLabel } from '@/redux/selectors/processes';
 import { selectRow } from '@/redux/selectors/rows';
+
+import { PhoneAndEmailRows } from './PhoneAndEmailRows';
 
 interface ContactSheetProps {
   contactId: string;
@@ -37,30 +38,15 @@ export function ContactSheet({ contactId, onClose }: ContactSheetProps): ReactEl
       <Row>
         <Tag hue="navy" label={t(`terms.contactKind.${kind}`)} />
       </Row>
-      {phone !== null && (
-        <ListRow
-          variant="plain"
-          title={phone}
-          subtitle={t('contacts.fields.phone')}
-          trailing={<ContactButtons name={name} phone={phone} email={null} />}
-        />
-      )}
-      {email !== null && (
-        <ListRow
-          variant="plain"
-          title={email}
-          subtitle={t('contacts.fields.email')}
-          trailing={<ContactButtons name={name} phone={null} email={email} />}
-        />
-      )}
+      <PhoneAndEmailRows name={name} phone={phone} email={email} />
       {phone === null && email === null && (
         <AppText color="secondaryText">{t('contacts.noPhoneOrEmail')}</AppText>
       )}
       {propertyId !== null && (
         <ListRow
           variant="plain"
-          title={siteLabel}
-          subtitle={t(unitId ? 'properties.unit' : 'properties.property')}
+          title={t(unitId ? 'properties.unit' : 'properties.property')}
+          subtitle={siteLabel}
           onPress={() =>
             openRoute(unitId ? `/properties/${propertyId}/units/${unitId}` : `/properties/${propertyId}`)
           }

@@ -10,6 +10,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectContacts } from '@/redux/selectors/rows';
 import { createStylesHook } from '@/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 /** Opens Contacts from the header of the Properties tab. */
 export function ContactsHeaderLink(): ReactElement {
@@ -25,12 +26,12 @@ export function ContactsHeaderLink(): ReactElement {
     >
       <Icon name="people-outline" color="onHeader" />
       <Column isFlexible>
-        <AppText variant="rowTitle" color="onHeader" maxFontSizeMultiplier={1.4}>
+        <AppText variant="rowTitle" color="onHeader" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {t('contacts.title')}
         </AppText>
       </Column>
       {contactCount > 0 && (
-        <AppText variant="label" color="onHeader" maxFontSizeMultiplier={1.4}>
+        <AppText variant="label" color="onHeader" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {formatCount(contactCount)}
         </AppText>
       )}

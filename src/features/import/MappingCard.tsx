@@ -2,6 +2,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { NAME_INPUT_PROPS } from '@/components/inputProps';
 import type { Option } from '@/components/OptionSheet';
 import { PillButton } from '@/components/PillButton';
 import { SectionCard } from '@/components/SectionCard';
@@ -76,7 +77,7 @@ export function MappingCard({
               <TextField
                 label={t('importing.mapping.defaultCity')}
                 hint={t('importing.mapping.defaultCityHint')}
-                autoCapitalize="words"
+                {...NAME_INPUT_PROPS}
                 returnKeyType="done"
                 value={settings.defaultCity}
                 onChangeText={(defaultCity) => onChange({ ...settings, defaultCity })}

@@ -9,6 +9,7 @@ import { RoundIconButton } from '@/components/RoundIconButton';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SectionCard } from '@/components/SectionCard';
 import { StackScreen } from '@/components/StackScreen';
+import { getExcerpt } from '@/domain/getExcerpt';
 import { listMissingAddressFields, splitAddress } from '@/domain/import/addressCells';
 import { RECORD_KINDS } from '@/domain/import/columnMapping';
 import type { ImportSettings } from '@/domain/import/parseRow';
@@ -20,7 +21,6 @@ import { useToast } from '@/hooks/useToast';
 import { OfflineNotice } from '../shell/OfflineNotice';
 import type { ImportFile } from './FileStep';
 import { MappingCard } from './MappingCard';
-import { truncateCell } from './truncateCell';
 
 const SAMPLE_ROW_COUNT = 200;
 const SAMPLE_VALUE_COUNT = 3;
@@ -34,9 +34,8 @@ function useColumnOptions({ headers, rows }: CsvTable): Option[] {
       const values = new Set(sampleRows.map(({ cells }) => cells[columnIndex] ?? '').filter(Boolean));
       return {
         id: String(columnIndex),
-        label:
-          truncateCell(header) || t('importing.mapping.unnamedColumn', { columnNumber: columnIndex + 1 }),
-        detail: joinLabels(...Array.from(values).slice(0, SAMPLE_VALUE_COUNT).map(truncateCell)),
+        label: getExcerpt(header) || t('importing.mapping.unnamedColumn', { columnNumber: columnIndex + 1 }),
+        detail: joinLabels(...Array.from(values).slice(0, SAMPLE_VALUE_COUNT).map(getExcerpt)),
       };
     });
   }, [headers, rows, t]);

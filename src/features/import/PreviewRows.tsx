@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
+import { getExcerpt } from '@/domain/getExcerpt';
 import type { RowDiagnostic } from '@/domain/import/diagnostics';
 import { MAX_TENANTS_PER_UNIT } from '@/domain/import/importedRecords';
 import type { FieldChange, PreviewRow } from '@/domain/import/importPreview';
@@ -12,7 +13,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { formatScalar } from '@/i18n/formatAnswer';
 
 import { useUnitFormatters } from '../properties/useUnitFormatters';
-import { truncateCell } from './truncateCell';
 
 /** Shows the values as they were read, or for a changed row what each one replaces. */
 export function AcceptedRow({ row }: { row: PreviewRow }): ReactElement {
@@ -67,7 +67,7 @@ export function DiagnosticRow({ diagnostic, isRejected }: DiagnosticRowProps): R
       title={t('importing.line', { lineNumber })}
       subtitle={t(`importing.diagnostics.${code}`, {
         field: field && t(`importing.fields.${field}`),
-        value: truncateCell(value),
+        value: getExcerpt(value),
         firstLineNumber,
         maxTenantCount: MAX_TENANTS_PER_UNIT,
       })}

@@ -111,22 +111,22 @@ export function ProgressStep({ fileName, preview: { batches, rows } }: ProgressS
               </AppText>
             </Column>
           )}
+          {state.phase === 'failed' && (
+            <Notice
+              icon="alert-circle-outline"
+              hue="warning"
+              body={t(`sync.errors.${getErrorCode(state.error)}`)}
+            />
+          )}
+          {phase === 'completed' && rows.rejected.length > 0 && (
+            <Notice
+              icon="alert-circle-outline"
+              hue="warning"
+              body={t('importing.run.rejectedRows', { count: rows.rejected.length })}
+            />
+          )}
           <CountList counts={sumCounts(batchResults)} statuses={['new', 'changed', 'ambiguous']} />
         </SectionCard>
-        {state.phase === 'failed' && (
-          <Notice
-            icon="alert-circle-outline"
-            hue="warning"
-            body={t(`sync.errors.${getErrorCode(state.error)}`)}
-          />
-        )}
-        {phase === 'completed' && rows.rejected.length > 0 && (
-          <Notice
-            icon="alert-circle-outline"
-            hue="warning"
-            body={t('importing.run.rejectedRows', { count: rows.rejected.length })}
-          />
-        )}
       </ScrollBody>
     </StackScreen>
   );

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
-import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
+import { Tag } from '@/components/Tag';
 import type { Site } from '@/domain/entities/property';
 import { sortByText } from '@/domain/searchText';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -29,19 +28,12 @@ export function MetersCard({ site }: { site: Site }): ReactElement | null {
           leading={<IconTile {...METER_APPEARANCES[meter.meterType]} />}
           title={t(`terms.meterType.${meter.meterType}`)}
           subtitle={meter.serialNumber}
-          trailing={
-            <Column style={styles.reading}>
-              <AppText variant="rowTitle">{formatDecimal(meter.reading)}</AppText>
-              <AppText variant="caption" color="secondaryText">
-                {formatDate(meter.readAt)}
-              </AppText>
-            </Column>
-          }
-        />
+          value={formatDecimal(meter.reading)}
+        >
+          <Tag icon="calendar-outline" label={formatDate(meter.readAt)} />
+        </ListRow>
       ))}
       {meters.length === 0 && <AppText color="secondaryText">{t('properties.meters.empty')}</AppText>}
     </SectionCard>
   );
 }
-
-const styles = StyleSheet.create({ reading: { alignItems: 'flex-end' } });

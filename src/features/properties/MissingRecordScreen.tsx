@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { ScrollBody } from '@/components/ScrollBody';
 import { goBack, StackScreen } from '@/components/StackScreen';
 
 import { FirstSyncGate } from '../shell/FirstSyncGate';
@@ -11,14 +12,16 @@ export function MissingRecordScreen({ title }: { title: string }): ReactElement 
   const { t } = useTranslation();
   return (
     <StackScreen title={title}>
-      <FirstSyncGate>
-        <EmptyState
-          icon="help-outline"
-          title={t('properties.missingRecord.title')}
-          body={t('properties.missingRecord.body')}
-          action={{ label: t('common.close'), onPress: goBack }}
-        />
-      </FirstSyncGate>
+      <ScrollBody>
+        <FirstSyncGate>
+          <EmptyState
+            icon="help-outline"
+            title={t('properties.missingRecord.title')}
+            body={t('properties.missingRecord.body')}
+            action={{ label: t('common.close'), onPress: goBack }}
+          />
+        </FirstSyncGate>
+      </ScrollBody>
     </StackScreen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ControlledTextField } from '@/components/ControlledTextField';
 import { EditorScreen } from '@/components/EditorScreen';
 import { getNextKeyProps } from '@/components/getNextKeyProps';
+import { NAME_INPUT_PROPS } from '@/components/inputProps';
 import { SectionCard } from '@/components/SectionCard';
 import { goBack } from '@/components/StackScreen';
 import {
@@ -90,8 +91,7 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
           name="street"
           label={t('properties.fields.street')}
           isRequired
-          autoCapitalize="words"
-          autoCorrect={false}
+          {...NAME_INPUT_PROPS}
           {...getNextKeyProps(form.setFocus, 'postcode')}
         />
         <ControlledTextField
@@ -110,7 +110,7 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
           name="city"
           label={t('properties.fields.city')}
           isRequired
-          autoCapitalize="words"
+          {...NAME_INPUT_PROPS}
           {...getNextKeyProps(form.setFocus, 'name')}
         />
       </SectionCard>
@@ -120,7 +120,7 @@ function PropertyForm({ property }: { property: Property | undefined }): ReactEl
           name="name"
           label={t('properties.fields.name')}
           hint={t('properties.hints.name')}
-          autoCapitalize="words"
+          {...NAME_INPUT_PROPS}
           {...getNextKeyProps(form.setFocus, 'externalId')}
         />
         <ControlledTextField

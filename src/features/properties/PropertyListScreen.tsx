@@ -7,6 +7,7 @@ import { EmptyState, NoMatchState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
+import { PillButton } from '@/components/PillButton';
 import { SearchField } from '@/components/SearchField';
 import { formatPropertySubtitle, type Property } from '@/domain/entities/property';
 import { useAppSelector } from '@/hooks/useStore';
@@ -32,20 +33,35 @@ function PropertyRow({ property }: { property: Property }): ReactElement {
   );
 }
 
+function openNewProperty(): void {
+  router.navigate('/properties/new');
+}
+
 function NoPropertiesState({ isAdmin }: { isAdmin: boolean }): ReactElement {
   const { t } = useTranslation();
-  const importAction = {
-    icon: 'document-attach-outline',
-    label: t('properties.empty.import'),
-    onPress: () => router.navigate('/import'),
-  } as const;
   return (
-    <EmptyState
-      icon="business-outline"
-      title={t('properties.empty.title')}
-      body={t(isAdmin ? 'properties.empty.adminBody' : 'properties.empty.body')}
-      action={isAdmin ? importAction : undefined}
-    />
+    <>
+      <EmptyState
+        icon="business-outline"
+        title={t('properties.empty.title')}
+        body={t(isAdmin ? 'properties.empty.adminBody' : 'properties.empty.body')}
+      />
+      {isAdmin && (
+        <Column gap="md">
+          <PillButton
+            icon="document-attach-outline"
+            label={t('properties.empty.import')}
+            onPress={() => router.navigate('/import')}
+          />
+          <PillButton
+            variant="outlined"
+            icon="add"
+            label={t('properties.addProperty')}
+            onPress={openNewProperty}
+          />
+        </Column>
+      )}
+    </>
   );
 }
 
@@ -55,6 +71,7 @@ export function PropertyListScreen(): ReactElement {
   const searchProperties = useAppSelector(selectPropertySearch);
   const [query, setQuery] = useState('');
   const properties = searchProperties(query);
+  const hasProperties = properties.length > 0 || query !== '';
   return (
     <TabScreen title={t('common.tabs.properties')} headerContent={<ContactsHeaderLink />}>
       <CardList
@@ -63,7 +80,7 @@ export function PropertyListScreen(): ReactElement {
         renderItem={({ item }) => <PropertyRow property={item} />}
         ListHeaderComponent={
           <Column gap="md">
-            {(properties.length > 0 || query !== '') && (
+            {hasProperties && (
               <SearchField placeholder={t('properties.search')} query={query} onChange={setQuery} />
             )}
             {properties.length > 0 && (
@@ -81,10 +98,11 @@ export function PropertyListScreen(): ReactElement {
           </FirstSyncGate>
         }
         createAction={
-          isAdmin && {
+          isAdmin &&
+          hasProperties && {
             isAboveTabBar: true,
             label: t('properties.addProperty'),
-            onPress: () => router.navigate('/properties/new'),
+            onPress: openNewProperty,
           }
         }
       />

@@ -28,7 +28,7 @@ export function SiteHistoryScreen(site: Site): ReactElement {
         data={history.processes}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TaskRow isPropertyImplied process={item} today={today} />}
-        ListHeaderComponent={<HistoryPullStatus {...history} />}
+        ListHeaderComponent={history.pullState === 'pulled' ? null : <HistoryPullStatus {...history} />}
         ListEmptyComponent={
           history.pullState === 'pulled' ? (
             <EmptyState

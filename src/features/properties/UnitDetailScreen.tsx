@@ -37,7 +37,7 @@ function UnitSummaryCard({ property, unit }: { property: Property; unit: Unit })
       </ListRow>
       {(floor ?? areaM2 ?? externalId) !== null && <Divider />}
       {floor !== null && (
-        <DetailLine icon="layers-outline" label={t('properties.fields.floor')} value={formatFloor(floor)} />
+        <DetailLine icon="layers-outline" label={t('properties.location')} value={formatFloor(floor)} />
       )}
       {areaM2 !== null && (
         <DetailLine icon="resize-outline" label={t('properties.area')} value={formatArea(areaM2)} />

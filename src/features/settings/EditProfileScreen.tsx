@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { ControlledTextField } from '@/components/ControlledTextField';
 import { EditorScreen } from '@/components/EditorScreen';
 import { getNextKeyProps } from '@/components/getNextKeyProps';
+import { NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '@/components/inputProps';
 import { SectionCard } from '@/components/SectionCard';
 import { goBack } from '@/components/StackScreen';
 import { profileFieldsSchema } from '@/domain/commands/sessionCommands';
@@ -24,7 +25,7 @@ export function EditProfileScreen(): ReactElement {
   const { name, phone } = useAppSelector(selectProfileFields);
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(profileFormSchema, {
-      error: ({ path }) => t(path?.[0] === 'phone' ? 'settings.profile.invalidPhone' : 'common.required'),
+      error: ({ path }) => t(path?.[0] === 'phone' ? 'contacts.errors.phone' : 'common.required'),
     }),
     defaultValues: { name, phone: phone ?? '' },
   });
@@ -50,7 +51,7 @@ export function EditProfileScreen(): ReactElement {
           label={t('settings.profile.name')}
           hint={t('settings.profile.nameHint')}
           isRequired
-          autoCapitalize="words"
+          {...NAME_INPUT_PROPS}
           autoComplete="name"
           {...getNextKeyProps(setFocus, 'phone')}
         />
@@ -58,7 +59,7 @@ export function EditProfileScreen(): ReactElement {
           control={control}
           name="phone"
           label={t('settings.profile.phone')}
-          keyboardType="phone-pad"
+          {...PHONE_INPUT_PROPS}
           autoComplete="tel"
           returnKeyType="done"
         />

@@ -12,6 +12,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectCurrentUser } from '@/redux/selectors/session';
 import type { IconName } from '@/theme/appearances';
 
+import { allowEmailWrap } from '../contacts/allowEmailWrap';
 import { selectProfileFields } from './profile';
 
 /** Only a screen reader gets `label`, because an e-mail address needs the whole width. */
@@ -20,7 +21,7 @@ function ContactLine({ icon, label, value }: { icon: IconName; label: string; va
     <Row accessible aria-label={`${label}: ${value}`}>
       <Icon name={icon} size={18} />
       <Column isFlexible>
-        <AppText>{value}</AppText>
+        <AppText>{allowEmailWrap(value)}</AppText>
       </Column>
     </Row>
   );

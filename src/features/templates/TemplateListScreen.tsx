@@ -8,6 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SearchField } from '@/components/SearchField';
 import { StackScreen } from '@/components/StackScreen';
+import { joinLabels } from '@/domain/joinLabels';
 import { createSearch } from '@/domain/searchText';
 import { KIND_APPEARANCES } from '@/theme/appearances';
 
@@ -23,7 +24,7 @@ function TemplateRow({ templateId, content, latest, draft }: TemplateEntry): Rea
     <ListRow
       leading={<IconTile {...KIND_APPEARANCES[content.kind]} />}
       title={formatTemplateTitle(t, content)}
-      subtitle={`${t(`terms.kind.${content.kind}`)} · ${formatFieldCount(t, content.schema)}`}
+      subtitle={joinLabels(t(`terms.kind.${content.kind}`), formatFieldCount(t, content.schema))}
       onPress={() => router.navigate(`/templates/${templateId}`)}
     >
       <TemplateTags latest={latest} draft={draft} />

@@ -85,7 +85,8 @@ export function TimeScreen(): ReactElement {
               leading={<IconTile icon="time-outline" hue="navy" />}
               title={t('time.week.emptyTitle')}
               subtitle={t('time.week.emptyBody')}
-            /><RowSeparator />
+            />
+            <RowSeparator />
           </FirstSyncGate>
         }
         createAction={{

@@ -14,7 +14,7 @@ import { useUserCommands } from './useUserCommands';
 
 /** Deactivates or reactivates `user`, and resends an open invitation. */
 export function AccessButtons({ user, onReassign }: { user: User; onReassign: () => void }): ReactElement {
-  const { id: userId, name, email } = user;
+  const { id: userId, name } = user;
   const { t } = useTranslation();
   const store = useAppStore();
   const confirm = useConfirm();
@@ -56,7 +56,7 @@ export function AccessButtons({ user, onReassign }: { user: User; onReassign: ()
 
   async function resendInvitation(): Promise<void> {
     await executeCommand('resendInvitation', { userId });
-    showSuccess(t('users.invitation.sent', { email }));
+    showSuccess(t('users.invitation.sent', { name }));
   }
 
   if (!user.active)

@@ -15,7 +15,7 @@ export function InviteUserScreen(): ReactElement {
 
   async function sendInvitation(invitation: Invitation): Promise<boolean> {
     await executeCommand('inviteUser', invitation);
-    showSuccess(t('users.invitation.sent', { email: invitation.email }));
+    showSuccess(t('users.invitation.sent', { name: invitation.name }));
     return true;
   }
 

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
-import { ContactButtons } from '@/components/ContactButtons';
 import { IconTile } from '@/components/IconTile';
 import { InitialsTile } from '@/components/InitialsTile';
-import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { PillButton } from '@/components/PillButton';
@@ -22,6 +21,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { selectCurrentUser } from '@/redux/selectors/session';
 
+import { PhoneAndEmailRows } from '../contacts/PhoneAndEmailRows';
 import { TaskRow } from '../tasks/TaskRow';
 import { AccessButtons } from './AccessButtons';
 import { selectOpenWork } from './openWork';
@@ -39,14 +39,8 @@ function UserSummaryCard({ user }: { user: User }): ReactElement {
         <UserStatusTag user={user} />
         <OpenWorkTag user={user} />
       </ListRow>
-      <Row>
-        <Column isFlexible>
-          <AppText selectable color="secondaryText">
-            {[user.email, user.phone].filter(Boolean).join('\n')}
-          </AppText>
-        </Column>
-        <ContactButtons name={user.name} phone={user.phone} email={user.email} />
-      </Row>
+      <Divider />
+      <PhoneAndEmailRows name={user.name} phone={user.phone} email={user.email} />
     </SectionCard>
   );
 }
@@ -91,12 +85,7 @@ function UserDetail({ user }: { user: User }): ReactElement {
       title={t('users.detailTitle')}
       hasOverlap
       headerActions={
-        <RoundIconButton
-          icon="create-outline"
-          variant="header"
-          label={t('users.edit')}
-          onPress={openEditor}
-        />
+        <RoundIconButton icon="pencil" variant="header" label={t('users.edit')} onPress={openEditor} />
       }
       footer={!isCurrentUser && <AccessButtons user={user} onReassign={openReassignment} />}
     >

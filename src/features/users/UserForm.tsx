@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { ControlledTextField } from '@/components/ControlledTextField';
 import { EditorScreen } from '@/components/EditorScreen';
 import { getNextKeyProps } from '@/components/getNextKeyProps';
+import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '@/components/inputProps';
 import { Notice } from '@/components/Notice';
 import { SectionCard } from '@/components/SectionCard';
 import { goBack } from '@/components/StackScreen';
@@ -20,7 +21,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectUsers } from '@/redux/selectors/rows';
 import { selectIsOffline } from '@/redux/selectors/syncStatus';
 
-import { createEmailSchema, EMAIL_INPUT_PROPS } from '../auth/emailField';
+import { createEmailSchema } from '../auth/createEmailSchema';
 import { RolePicker } from './RolePicker';
 import { UsersOfflineNotice } from './UsersOfflineNotice';
 
@@ -53,10 +54,10 @@ export function UserForm({
       .string()
       .trim()
       .refine((name) => nameSchema.safeParse(name).success, t('common.required')),
-    email: createEmailSchema(t('users.form.invalidEmail')),
+    email: createEmailSchema(t('contacts.errors.email')),
     phone: optionalTextInput.refine(
       (phone) => phoneSchema.safeParse(phone).success,
-      t('users.form.invalidPhone'),
+      t('contacts.errors.phone'),
     ),
     role: roleSchema,
   });
@@ -103,8 +104,7 @@ export function UserForm({
           name="name"
           label={t('users.form.name')}
           isRequired
-          autoCapitalize="words"
-          autoCorrect={false}
+          {...NAME_INPUT_PROPS}
           {...getNextKeyProps(setFocus, user ? 'phone' : 'email')}
         />
         {!user && (
@@ -122,7 +122,7 @@ export function UserForm({
           control={control}
           name="phone"
           label={t('users.form.phone')}
-          inputMode="tel"
+          {...PHONE_INPUT_PROPS}
           returnKeyType="done"
         />
       </SectionCard>

@@ -17,6 +17,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectUsers } from '@/redux/selectors/rows';
 import { selectCurrentUser, selectOrganization } from '@/redux/selectors/session';
 
+import { allowEmailWrap } from '../contacts/allowEmailWrap';
 import { RoleGate } from '../shell/RoleGate';
 import { UsersOfflineNotice } from './UsersOfflineNotice';
 import { OpenWorkTag, RoleTag } from './UserTags';
@@ -48,7 +49,7 @@ function UserRow({ user }: { user: User }): ReactElement {
     <ListRow
       leading={<InitialsTile name={user.name} />}
       title={isCurrentUser ? t('users.ownName', { name: user.name }) : user.name}
-      subtitle={user.email}
+      subtitle={allowEmailWrap(user.email)}
       onPress={() => router.navigate(`/users/${user.id}`)}
     >
       <RoleTag user={user} />
@@ -63,6 +64,11 @@ function UserList(): ReactElement {
   const searchUsers = useAppSelector(selectUserSearch);
   const hasColleagues = useAppSelector(selectUsers).length > 1;
   const organization = useAppSelector(selectOrganization);
+  const inviteAction = {
+    icon: 'person-add-outline',
+    label: t('users.invite'),
+    onPress: () => router.navigate('/users/invite'),
+  } as const;
   return (
     <StackScreen title={t('users.title')} subtitle={organization.name}>
       <CardList
@@ -79,20 +85,23 @@ function UserList(): ReactElement {
         ListHeaderComponent={
           <Column gap="md">
             <UsersOfflineNotice />
-            <SearchField placeholder={t('users.search')} query={query} onChange={setQuery} />
+            {hasColleagues && (
+              <SearchField placeholder={t('users.search')} query={query} onChange={setQuery} />
+            )}
           </Column>
         }
         ListEmptyComponent={query === '' ? null : <NoMatchState onReset={() => setQuery('')} />}
         ListFooterComponent={
-          hasColleagues || query !== '' ? null : (
-            <EmptyState icon="people-outline" title={t('users.empty.title')} body={t('users.empty.body')} />
+          hasColleagues ? null : (
+            <EmptyState
+              icon="people-outline"
+              title={t('users.empty.title')}
+              body={t('users.empty.body')}
+              action={inviteAction}
+            />
           )
         }
-        createAction={{
-          icon: 'person-add-outline',
-          label: t('users.invite'),
-          onPress: () => router.navigate('/users/invite'),
-        }}
+        createAction={hasColleagues && inviteAction}
       />
     </StackScreen>
   );

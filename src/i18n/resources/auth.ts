@@ -17,7 +17,7 @@ const en = {
   unreachable: { title: 'No connection to the server', body: 'Check your signal and try again.' },
   reset: {
     title: 'Reset password',
-    instructions: 'We will e-mail you a link with which you choose a new password.',
+    instructions: 'We will e-mail you a link to choose a new password.',
     send: 'Send link',
     sending: 'Sending…',
     sentTitle: 'Check your inbox',
@@ -47,7 +47,7 @@ const de: typeof en = {
   noAccount: 'Noch kein Konto? Ihr Admin lädt Sie ein.',
   expired: {
     greeting: 'Erneut anmelden',
-    body: 'Ihre Sitzung ist abgelaufen. Ihre Arbeit bleibt auf diesem Telefon und wird nach der Anmeldung gesendet.',
+    body: 'Ihre Sitzung ist abgelaufen. Ihre Arbeit bleibt auf diesem Gerät und wird nach der Anmeldung gesendet.',
   },
   unreachable: {
     title: 'Keine Verbindung zum Server',

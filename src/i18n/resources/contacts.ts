@@ -11,11 +11,11 @@ const en = {
   noPhoneOrEmail: 'This contact has no phone number or e-mail address yet.',
   empty: {
     title: 'No contacts yet',
-    body: 'Add tenants, contractors and owners to call or e-mail them with one tap.',
+    body: 'Add tenants, contractors and owners to reach them with one tap.',
   },
   fields: { name: 'Name', kind: 'Type of contact', phone: 'Phone', email: 'E-mail' },
   errors: {
-    phone: 'Enter one phone number, such as +49 30 123456.',
+    phone: 'Enter one phone number, such as +49\u00a030\u00a0123456.',
     email: 'Enter an e-mail address, such as name@example.com.',
   },
 };
@@ -37,7 +37,7 @@ const de: typeof en = {
   },
   fields: { name: 'Name', kind: 'Art des Kontakts', phone: 'Telefon', email: 'E-Mail' },
   errors: {
-    phone: 'Geben Sie eine Telefonnummer ein, etwa +49 30 123456.',
+    phone: 'Geben Sie eine Telefonnummer ein, etwa +49\u00a030\u00a0123456.',
     email: 'Geben Sie eine E-Mail-Adresse ein, etwa name@example.com.',
   },
 };

@@ -29,7 +29,7 @@ const en = {
   file: {
     choose: 'Choose a CSV file',
     title: 'One row per unit or property',
-    body: 'Save the list from your spreadsheet or property management software as CSV, with up to {{maxRowCount, number}} rows and {{maxMegabytes}} MB.',
+    body: 'Save the list from your spreadsheet or property management software as CSV, with up to {{maxRowCount, number}} rows and {{maxMegabytes}}\u00a0MB.',
     columns: {
       property: 'Street, postcode and city. Name, number and coordinates are optional.',
       unit: 'Optional: name or number, floor, area and occupancy.',
@@ -42,7 +42,7 @@ const en = {
   },
   fileErrors: {
     too_large:
-      'The file is larger than {{maxMegabytes}} MB. Split it and import the parts one after another.',
+      'The file is larger than {{maxMegabytes}}\u00a0MB. Split it and import the parts one after another.',
     too_many_rows:
       'The file has more than {{maxRowCount, number}} rows. Split it and import the parts one after another.',
     too_many_columns:
@@ -172,7 +172,7 @@ const de: typeof en = {
   file: {
     choose: 'CSV-Datei wählen',
     title: 'Eine Zeile je Einheit oder Objekt',
-    body: 'Speichern Sie die Liste aus Ihrer Tabelle oder Verwaltungssoftware als CSV, mit bis zu {{maxRowCount, number}} Zeilen und {{maxMegabytes}} MB.',
+    body: 'Speichern Sie die Liste aus Ihrer Tabelle oder Verwaltungssoftware als CSV, mit bis zu {{maxRowCount, number}} Zeilen und {{maxMegabytes}}\u00a0MB.',
     columns: {
       property: 'Straße, Postleitzahl und Ort. Name, Nummer und Koordinaten sind optional.',
       unit: 'Optional: Name oder Nummer, Etage, Fläche und Belegung.',
@@ -185,7 +185,7 @@ const de: typeof en = {
   },
   fileErrors: {
     too_large:
-      'Die Datei ist größer als {{maxMegabytes}} MB. Teilen Sie sie auf und importieren Sie die Teile nacheinander.',
+      'Die Datei ist größer als {{maxMegabytes}}\u00a0MB. Teilen Sie sie auf und importieren Sie die Teile nacheinander.',
     too_many_rows:
       'Die Datei hat mehr als {{maxRowCount, number}} Zeilen. Teilen Sie sie auf und importieren Sie die Teile nacheinander.',
     too_many_columns:
@@ -266,7 +266,7 @@ const de: typeof en = {
   },
   run: {
     sending: { title: 'Import läuft', body: 'Lassen Sie Keyround geöffnet, bis der Import fertig ist.' },
-    syncing: { title: 'Fast fertig', body: 'Die Einträge werden auf diesem Telefon gespeichert.' },
+    syncing: { title: 'Fast fertig', body: 'Die Einträge werden auf diesem Gerät gespeichert.' },
     paused: { title: 'Import pausiert', body: 'Was bereits importiert ist, bleibt erhalten.' },
     failed: {
       title: 'Import unterbrochen',
@@ -274,7 +274,7 @@ const de: typeof en = {
     },
     completed: {
       title: 'Import fertig',
-      body: 'Ihr Team erhält die Einträge mit der nächsten Synchronisierung.',
+      body: 'Ihr Team erhält die Einträge beim nächsten Abgleich.',
     },
     noChanges: 'Es war nichts zu ändern.',
     percentSent: '{{percent}} % gesendet',

@@ -6,6 +6,7 @@ const en = {
   vacant: 'Vacant',
   address: 'Address',
   details: 'Details',
+  location: 'Location',
   area: 'Area',
   search: 'Search properties',
   searchUnits: 'Search by unit or tenant',
@@ -95,6 +96,7 @@ const de: typeof en = {
   vacant: 'Leerstand',
   address: 'Anschrift',
   details: 'Details',
+  location: 'Lage',
   area: 'Fläche',
   search: 'Objekte suchen',
   searchUnits: 'Einheit oder Mietpartei',
@@ -125,8 +127,8 @@ const de: typeof en = {
     body: 'Hier sind noch keine Wohnungen, Läden oder Stellplätze angelegt.',
   },
   missingRecord: {
-    title: 'Dieser Eintrag ist nicht auf dem Telefon',
-    body: 'Vielleicht ist er noch nicht synchronisiert oder der Link ist veraltet.',
+    title: 'Dieser Eintrag ist nicht auf diesem Gerät',
+    body: 'Vielleicht ist er noch nicht abgeglichen oder der Link ist veraltet.',
   },
   floors: {
     ground: 'Erdgeschoss',

@@ -5,7 +5,6 @@ const en = {
     nameHint: 'Colleagues see this name, and it is printed in reports.',
     email: 'E-mail',
     phone: 'Phone',
-    invalidPhone: 'Enter a phone number, such as +49 30 23125 101.',
   },
   sync: {
     title: 'Sync',
@@ -70,7 +69,7 @@ const en = {
     title: 'Get started',
     progress: '{{completeCount}} of {{stepCount}}',
     body: 'Three steps, and your team can get its first task.',
-    readyBody: 'You can now create the first process and assign it.',
+    readyBody: 'Now create and assign the first process.',
     properties: {
       title: 'Add your properties',
       body: 'From a spreadsheet or by hand',
@@ -126,7 +125,6 @@ const de: typeof en = {
     nameHint: 'Ihr Team sieht diesen Namen, und er steht in Protokollen.',
     email: 'E-Mail',
     phone: 'Telefon',
-    invalidPhone: 'Geben Sie eine Telefonnummer ein, etwa +49 30 23125 101.',
   },
   sync: {
     title: 'Abgleich',
@@ -192,7 +190,7 @@ const de: typeof en = {
     title: 'Erste Schritte',
     progress: '{{completeCount}} von {{stepCount}}',
     body: 'Drei Schritte bis zur ersten Aufgabe für Ihr Team.',
-    readyBody: 'Sie können jetzt den ersten Vorgang anlegen und zuweisen.',
+    readyBody: 'Legen Sie jetzt den ersten Vorgang an.',
     properties: {
       title: 'Objekte anlegen',
       body: 'Aus einer Tabelle oder von Hand',

@@ -99,8 +99,8 @@ const de: typeof en = {
     descriptionHint: 'Hinweise oder eine Erklärung über den Feldern.',
     repeatable: 'Wiederholbar',
     repeatableHint: 'Wird je Raum, Zähler oder Schlüssel ausgefüllt.',
-    shared: 'Einmal je Runde',
-    sharedHint: 'Gleiche Antworten für alle Objekte einer Runde, etwa das Wetter.',
+    shared: 'Einmal je Rundgang',
+    sharedHint: 'Gleiche Antworten für alle Objekte eines Rundgangs, etwa das Wetter.',
     namesHint: 'Vor Ort legt ein Tippen einen Eintrag mit einem dieser Namen an.',
   },
   field: {

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { getExcerpt } from '@/domain/getExcerpt';
 import { joinLabels } from '@/domain/joinLabels';
 import type { Tables } from '@/domain/tables';
 import type { Formatters } from '@/i18n/formatters';
@@ -14,21 +15,12 @@ import { selectLatestTemplates } from '../../processes/processOptions';
 import { selectProcessLabel } from '../../time/processLabels';
 import type { PendingChange } from './pendingChanges';
 
-const MAX_EXCERPT_LENGTH = 60;
-
 type SubjectParts = (string | undefined)[];
 
 export function getChangeTitle({ kind, firstOp, ops }: PendingChange, t: TFunction): string {
   if (firstOp.command?.name === 'setDefectStatus') return t(`defects.change.${firstOp.command.input.status}`);
   const title = t(`settings.changes.kinds.${kind}`, { count: ops.length });
   return firstOp.op === 'delete' ? t('settings.changes.deletion', { title }) : title;
-}
-
-function getExcerpt(text: string): string {
-  const characters = Array.from(text.replace(/\s+/g, ' '));
-  return (
-    characters.slice(0, MAX_EXCERPT_LENGTH).join('') + (characters.length > MAX_EXCERPT_LENGTH ? '…' : '')
-  );
 }
 
 function selectProcessParts(state: RootState, processId: string | null | undefined): SubjectParts {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
@@ -11,6 +11,9 @@ import { SIZES, SPACING } from '@/theme/spacing';
 
 import { FIELD_TYPE_APPEARANCES } from '../fieldTypeOptions';
 
+/** Below this window width per font scale, the longest type name does not fit in a third of the sheet. */
+const MIN_THREE_COLUMN_WIDTH = 300;
+
 interface FieldTypeSheetProps {
   onSelect: (type: FieldType) => void;
   onClose: () => void;
@@ -18,6 +21,8 @@ interface FieldTypeSheetProps {
 
 export function FieldTypeSheet({ onSelect, onClose }: FieldTypeSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? '33.3%' : '50%';
   function selectType(type: FieldType): void {
     onClose();
     onSelect(type);
@@ -31,7 +36,7 @@ export function FieldTypeSheet({ onSelect, onClose }: FieldTypeSheetProps): Reac
             aria-label={t(`templates.types.${type}`)}
             accessibilityHint={t(`templates.typeHints.${type}`)}
             onPress={() => selectType(type)}
-            style={styles.cell}
+            style={[styles.cell, { width: cellWidth }]}
           >
             <IconTile {...FIELD_TYPE_APPEARANCES[type]} size={SIZES.input} />
             <AppText variant="caption" isCentered>
@@ -46,5 +51,5 @@ export function FieldTypeSheet({ onSelect, onClose }: FieldTypeSheetProps): Reac
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '33.3%', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
+  cell: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
 });

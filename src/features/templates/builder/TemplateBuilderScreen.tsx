@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CardList, ListHeading } from '@/components/CardList';
 import { Column, Row } from '@/components/Layout';
@@ -23,6 +24,7 @@ import { TemplateMenu } from './TemplateMenu';
 function TemplateBuilder({ editor }: { editor: TemplateEditor }): ReactElement {
   const { t } = useTranslation();
   const { content, openScreen } = editor;
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<OutlineRow>>(null);
   const [isReordering, setIsReordering] = useState(false);
   const [isTitleValidated, setIsTitleValidated] = useState(false);
@@ -36,7 +38,7 @@ function TemplateBuilder({ editor }: { editor: TemplateEditor }): ReactElement {
 
   function showDetails(): void {
     setIsTitleValidated(true);
-    listRef.current?.scrollToTop({ animated: true });
+    listRef.current?.scrollToTop({ animated: !isMotionReduced });
   }
 
   const header = (
