@@ -21,6 +21,7 @@ export async function callFunction<Result>(
   const callable = httpsCallableFromURL<unknown, Result>(
     getFunctions(auth.app),
     `${functionsOrigin}/${functionName}`,
+    { timeout: requestTimeoutMs },
   );
   // The SDK encodes an undefined property as null, which an optional field of a schema rejects.
   const data: unknown = JSON.parse(JSON.stringify(request));

@@ -22,8 +22,10 @@ import { FakeNetwork } from './fakes/FakeNetwork';
 import { FakePrinter } from './fakes/FakePrinter';
 import { FakeSignal } from './fakes/FakeSignal';
 import { FakeStorage } from './fakes/FakeStorage';
+import { retryLockTimeouts } from './retryLockTimeouts';
 
 disableKeepAlive();
+retryLockTimeouts();
 
 const connections: FirebaseConnection[] = [];
 
@@ -50,12 +52,9 @@ function createFakes() {
 /** The real backend adapters on the emulators, with fake device services that a test can control. */
 export type TestDevice = Services & ReturnType<typeof createFakes> & { connection: FirebaseConnection };
 
-export function createTestDevice(connectionOverrides: Partial<FirebaseConnection> = {}): TestDevice {
+export function createTestDevice(): TestDevice {
   const fakes = createFakes();
-  const connection = {
-    ...connectEmulators(LOOPBACK_HOST, inMemoryPersistence, randomUUID()),
-    ...connectionOverrides,
-  };
+  const connection = connectEmulators(LOOPBACK_HOST, inMemoryPersistence, randomUUID());
   connections.push(connection);
   const deviceServices = {
     ...fakes,
