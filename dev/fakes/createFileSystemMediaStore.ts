@@ -19,7 +19,7 @@ export function createFileSystemMediaStore(rootDirectory: string): MediaStore {
       const bytes = await readFile(fileURLToPath(localUri));
       if (bytes.length === 0) throw new RefusalError('invalid_input', `localUri (${localUri}) is empty`);
       if (existsSync(filePath) && !bytes.equals(await readFile(filePath))) {
-        throw new RefusalError('already_exists', `key (${key}) holds other bytes`);
+        throw new RefusalError('already_exists', `key (${key}) is stored with other content`);
       }
       await mkdir(path.dirname(filePath), { recursive: true });
       await writeFile(filePath, bytes);

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
 import { createMediaKey, type Attachment } from '@/domain/entities/attachment';
@@ -8,6 +8,7 @@ import type { ProcessChange } from '@/domain/processes/events';
 import { createProcess, type Process, type ProcessStatus } from '@/domain/processes/process';
 import { applyChange, isAssigneeChange } from '@/domain/processes/transitions';
 
+import { computeSha256 } from '../../functions/src/computeSha256';
 import { storeMedia } from '../../functions/src/media/mediaStorage';
 import { seedRows, type SeededOrganization } from './seedOrganization';
 
@@ -118,7 +119,7 @@ export async function seedAttachment(
     caption: null,
     signerName: null,
     bytes: bytes.length,
-    sha256: createHash('sha256').update(bytes).digest('hex'),
+    sha256: computeSha256(bytes),
     isDetached: false,
     createdAt,
     createdBy: process.assigneeId ?? process.createdBy,

@@ -4,12 +4,12 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import type { Organization } from '@/domain/entities/organization';
+import { getDeployedOrigin } from '@/domain/functionsOrigin';
 import { languageSchema, nameSchema } from '@/domain/primitives';
 import { accountEmailSchema } from '@/domain/signIn';
 
 import { openOrganizationDatabase } from '../src/database/organizationDatabase';
 import { initializeAdmin } from '../src/initializeAdmin';
-import { getDeployedOrigin } from '../src/productionConfig';
 import { prepareInvitation } from '../src/users/prepareInvitation';
 
 const USAGE = `Usage: npm run create-organization -- --project <id> --region <region> --name <name>

@@ -1,5 +1,6 @@
 import { defineSecret, defineString, projectID } from 'firebase-functions/params';
 
+import { getDeployedOrigin } from '@/domain/functionsOrigin';
 import { SINGLE_SIGN_ON_CALLBACK_PATH } from '@/domain/signIn';
 
 import type { IdentityProviderConfig, ServerConfig } from './dependencies';
@@ -14,10 +15,6 @@ const smtpUrl = defineSecret('SMTP_URL');
 // A declared secret must exist at deployment. Without OIDC_ISSUER_URL its value is never read.
 const clientSecret = defineSecret('OIDC_CLIENT_SECRET');
 export const secrets = [mediaSigningKey, smtpUrl, clientSecret];
-
-export function getDeployedOrigin(projectId: string, regionName: string): string {
-  return `https://${regionName}-${projectId}.cloudfunctions.net`;
-}
 
 function getIdentityProviderConfig(): IdentityProviderConfig | null {
   if (issuerUrl.value() === '') return null;

@@ -1,5 +1,7 @@
 import type { FirebaseOptions } from 'firebase/app';
 
+import { getDeployedOrigin } from '@/domain/functionsOrigin';
+
 export interface BackendConfig {
   firebaseOptions: FirebaseOptions;
   /** URL under which each Cloud Function is reachable by its name. */
@@ -22,6 +24,6 @@ export function parseBackendConfig(environment: Record<VariableName, string | un
   }
   return {
     firebaseOptions: { apiKey, projectId, appId },
-    functionsOrigin: `https://${region}-${projectId}.cloudfunctions.net`,
+    functionsOrigin: getDeployedOrigin(projectId, region),
   };
 }

@@ -42,7 +42,7 @@ async function createJpeg(sourceUri: string, maxEdgePx: number, edit?: PhotoEdit
     if (reducedSize) context.resize(reducedSize);
     return await saveJpeg(context);
   } finally {
-    // A decoded photo takes about 50 MB of native memory, too much to wait for garbage collection.
+    // A decoded photo occupies about 50 MB of native memory, so it is released before garbage collection.
     context.release();
   }
 }

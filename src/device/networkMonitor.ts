@@ -2,7 +2,7 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
 import type { NetworkMonitor } from '@/services/system';
 
-// isInternetReachable is not used: on iOS it equals isConnected, and a sync cycle finds out for itself.
+// isInternetReachable is not used: on iOS it equals isConnected, and a sync cycle detects an unreachable server.
 export const networkMonitor: NetworkMonitor = {
   subscribe(listener) {
     let isInitialStateNeeded = true;

@@ -1,4 +1,4 @@
-/** Returns the fields of `next` whose primitive values differ from `previous`: all of them without one. */
+/** Returns the fields of `next` whose primitive values differ from `previous`, or all if it is undefined. */
 export function getChangedFields<Fields extends object>(
   previous: Partial<NoInfer<Fields>> | undefined,
   next: Fields,

@@ -30,7 +30,7 @@ export const REFUSAL_CODES = [
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
-/** A business rule refused a request. Unlike a network failure, repeating the request does not help. */
+/** A business rule refused a request. Unlike a network failure, it is not transient. */
 export class RefusalError extends Error {
   override readonly name = 'RefusalError';
   readonly code: RefusalCode;

@@ -5,7 +5,7 @@ import { captureGps } from './captureGps';
 beforeEach(() => jest.useFakeTimers({ now: 1_000_000 }));
 afterEach(() => jest.useRealTimers());
 
-async function captureWith(locationFields) {
+async function captureGpsWithProvider(locationFields) {
   const result = captureGps({
     clock: systemClock,
     location: Object.assign(new FakeLocationProvider(), locationFields),
@@ -15,7 +15,7 @@ async function captureWith(locationFields) {
 }
 
 test('returns the current fix with its accuracy and time', async () => {
-  expect(await captureWith({})).toEqual({
+  expect(await captureGpsWithProvider({})).toEqual({
     status: 'available',
     lat: 52.52,
     lng: 13.405,
@@ -26,13 +26,16 @@ test('returns the current fix with its accuracy and time', async () => {
 });
 
 test('a request that never returns ends as not available after 10 s', async () => {
-  expect(await captureWith({ position: null })).toEqual({ status: 'unavailable', reason: 'no_fix' });
+  expect(await captureGpsWithProvider({ position: null })).toEqual({
+    status: 'unavailable',
+    reason: 'no_fix',
+  });
 });
 
 test('without a current fix, an old last known position is flagged as approximate', async () => {
   const lastKnownFix = { lat: 48.1, lng: 11.5, accuracyM: 5, fixTime: 1000 };
 
-  expect(await captureWith({ position: null, lastKnownFix })).toMatchObject({
+  expect(await captureGpsWithProvider({ position: null, lastKnownFix })).toMatchObject({
     lat: 48.1,
     isApproximate: true,
   });
@@ -41,6 +44,6 @@ test('without a current fix, an old last known position is flagged as approximat
 test.each(['permission_denied', 'services_disabled'])(
   'access %s is returned as the reason',
   async (access) => {
-    expect(await captureWith({ access })).toEqual({ status: 'unavailable', reason: access });
+    expect(await captureGpsWithProvider({ access })).toEqual({ status: 'unavailable', reason: access });
   },
 );

@@ -13,12 +13,12 @@ import {
   ASSIGNEE,
   MANAGERS,
   MEMBERS,
-  NOBODY,
+  NO_ACTORS,
   PROCESS_READERS,
   type ActorName,
 } from '../support/accessContext';
 import { NO_GPS_FIX } from '../support/clientActions';
-import { OPTIONAL_FORM, type SeededInspection } from '../support/seedInspection';
+import { createNewProcess, OPTIONAL_FORM, type SeededInspection } from '../support/seedInspection';
 
 /** Each call gets a new `process`, which has the contact `contactId`. `userId` is the caller. */
 export interface InputContext {
@@ -96,27 +96,14 @@ const PROCESS_CHANGES: Record<
 export const ACCESS_RULES: AccessRule[] = [
   ...Object.entries(PROCESS_CHANGES).flatMap(([type, [status, allowedActors, createChange]]) => [
     allowChange(status, allowedActors, createChange, type),
-    allowChange('approved', type === 'delete' ? MANAGERS : NOBODY, createChange, type),
+    allowChange('approved', type === 'delete' ? MANAGERS : NO_ACTORS, createChange, type),
   ]),
-  allowCommand(
-    'createProcess',
-    MANAGERS,
-    ({ process: { templateId, templateVersion, propertyId, dueDate } }) => ({
-      newProcess: {
-        id: randomUUID(),
-        templateId,
-        templateVersion,
-        propertyId,
-        dueDate,
-        unitId: null,
-        assigneeId: null,
-        contactIds: [],
-      },
-      batch: { id: randomUUID(), processCount: 1 },
-      followUpDefectIds: [],
-      deviceTime: 0,
-    }),
-  ),
+  allowCommand('createProcess', MANAGERS, ({ seeded }) => ({
+    newProcess: createNewProcess(seeded, { assigneeId: null }),
+    batch: { id: randomUUID(), processCount: 1 },
+    followUpDefectIds: [],
+    deviceTime: 0,
+  })),
   allowCommand('markProcessChanged', PROCESS_READERS, ({ process }) => ({ processId: process.id })),
 
   allowCommand('saveSchedule', MANAGERS, ({ process: { templateId, propertyId, dueDate }, userId }) => ({
@@ -174,7 +161,7 @@ export const ACCESS_RULES: AccessRule[] = [
     deviceTime: 0,
   })),
 
-  // It tells a demoted user to refresh their ID token.
+  // Its result makes a demoted user refresh their ID token.
   allowCommand('getSession', includeForeignAdmin([...MEMBERS, 'demotedAdmin']), () => ({})),
   allowCommand('updateProfile', includeForeignAdmin(MEMBERS), () => ({ name: 'Kim Lorenz', phone: null })),
   allowCommand('inviteUser', includeForeignAdmin(ADMINS), () => ({

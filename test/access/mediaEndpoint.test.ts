@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import type { ProcessContext } from '@/domain/entities/processContext';
 import { MAX_UPLOAD_BYTES } from '@/domain/limits';
@@ -7,6 +7,7 @@ import { getFunctionsOrigin, LOOPBACK_HOST } from '../../dev/backend/addresses';
 import { DEV_SERVER_CONFIG } from '../../dev/functions/serverConfig';
 import { seedRows } from '../../dev/seed/seedOrganization';
 import { seedAttachment } from '../../dev/seed/seedProcess';
+import { computeSha256 } from '../../functions/src/computeSha256';
 import { createSignedPath, type MediaGrant } from '../../functions/src/media/mediaGrant';
 import { readMedia } from '../../functions/src/media/mediaStorage';
 import { createAccessContext, PROCESS_READERS, type AccessContext } from '../support/accessContext';
@@ -27,7 +28,7 @@ async function requestUploadPath(bytes = IMAGE_BYTES) {
   const { path } = await context.actors.assignee.device.commands.execute('createUploadUrl', {
     key: `${context.seeded.process.id}/${randomUUID()}.jpg`,
     byteCount: bytes.length,
-    sha256: createHash('sha256').update(bytes).digest('hex'),
+    sha256: computeSha256(bytes),
   });
   return path;
 }

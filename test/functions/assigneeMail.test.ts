@@ -1,27 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
-import type { NewProcess } from '@/domain/processes/process';
 import { changeProcess, createProcesses } from '@/redux/processThunks';
 import { selectPendingCount } from '@/redux/selectors/syncStatus';
 import type { AppThunk } from '@/redux/store';
 
-import { MAIL_OUTBOX } from '../../functions/src/mail/mailOutbox';
-import { waitForMail } from '../support/mailbox';
-import { seedInspection, type SeededInspection } from '../support/seedInspection';
+import { seedUnit } from '../../dev/seed/seedRecords';
+import { countQueuedMails, waitForMail } from '../support/mailbox';
+import { createNewProcess, seedInspection, type SeededInspection } from '../support/seedInspection';
 import { createTestClient } from '../support/testClient';
-
-function createNewProcess({ template, property }: SeededInspection, assigneeId: string | null): NewProcess {
-  return {
-    id: randomUUID(),
-    templateId: template.templateId,
-    templateVersion: template.version,
-    propertyId: property.id,
-    unitId: null,
-    assigneeId,
-    dueDate: '2027-02-01',
-    contactIds: [],
-  };
-}
 
 async function pushAsManager({ users }: SeededInspection, thunk: AppThunk) {
   const manager = await createTestClient(users.manager);
@@ -30,18 +14,25 @@ async function pushAsManager({ users }: SeededInspection, thunk: AppThunk) {
   expect(selectPendingCount(manager.state)).toBe(0);
 }
 
-async function countQueuedMails({ database }: SeededInspection) {
-  return (await database.getPrivateCollection(MAIL_OUTBOX).get()).size;
-}
-
 test('the assignee of a new process gets an e-mail with the form, address and due date', async () => {
   const seeded = await seedInspection();
 
-  await pushAsManager(seeded, createProcesses([createNewProcess(seeded, seeded.users.worker.id)]));
+  await pushAsManager(seeded, createProcesses([createNewProcess(seeded)]));
 
   const mail = await waitForMail(seeded.users.worker.email);
   expect(mail.subject).toBe('New task: Stairwell inspection, Mühlenstraße 4, 13187 Berlin');
   expect(mail.text).toContain('It is due on Monday, February 1, 2027.');
+});
+
+test('the e-mail for a process at a unit names the unit', async () => {
+  const seeded = await seedInspection();
+  const unit = await seedUnit(seeded, { propertyId: seeded.property.id });
+
+  await pushAsManager(seeded, createProcesses([createNewProcess(seeded, { unitId: unit.id })]));
+
+  expect((await waitForMail(seeded.users.worker.email)).subject).toBe(
+    'New task: Stairwell inspection, Mühlenstraße 4, 13187 Berlin, Flat 3',
+  );
 });
 
 test('reassignment notifies only the new assignee, whose replies go to the manager', async () => {
@@ -72,7 +63,7 @@ test('a return sends the comment to the assignee', async () => {
 
 test('processes created together cause one e-mail', async () => {
   const seeded = await seedInspection();
-  const newProcesses = Array.from({ length: 3 }, () => createNewProcess(seeded, seeded.users.worker.id));
+  const newProcesses = Array.from({ length: 3 }, () => createNewProcess(seeded));
 
   await pushAsManager(seeded, createProcesses(newProcesses));
 
@@ -84,7 +75,9 @@ test('processes created together cause one e-mail', async () => {
 
 test('a draft and a process that the manager assigns to themselves cause no e-mail', async () => {
   const seeded = await seedInspection();
-  const newProcesses = [createNewProcess(seeded, null), createNewProcess(seeded, seeded.users.manager.id)];
+  const newProcesses = [null, seeded.users.manager.id].map((assigneeId) =>
+    createNewProcess(seeded, { assigneeId }),
+  );
 
   await pushAsManager(seeded, createProcesses(newProcesses));
 
@@ -95,7 +88,7 @@ test('the e-mail is in the language of the organization', async () => {
   const seeded = await seedInspection();
   await seeded.database.organizationRef.set({ ...seeded.organization, language: 'de' });
 
-  await pushAsManager(seeded, createProcesses([createNewProcess(seeded, seeded.users.worker.id)]));
+  await pushAsManager(seeded, createProcesses([createNewProcess(seeded)]));
 
   expect((await waitForMail(seeded.users.worker.email)).text).toContain('Fällig am Montag, 1. Februar 2027.');
 });

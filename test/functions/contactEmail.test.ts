@@ -5,8 +5,7 @@ import { selectOps, selectPendingCount } from '@/redux/selectors/syncStatus';
 
 import { seedRows } from '../../dev/seed/seedOrganization';
 import { seedContact } from '../../dev/seed/seedRecords';
-import { MAIL_OUTBOX } from '../../functions/src/mail/mailOutbox';
-import { waitForMail } from '../support/mailbox';
+import { countQueuedMails, waitForMail } from '../support/mailbox';
 import { consumeMailQuota } from '../support/mailQuota';
 import { fetchServerProcess, seedInspection } from '../support/seedInspection';
 import { createTestClient } from '../support/testClient';
@@ -80,7 +79,7 @@ test('an e-mail is sent once although the response was lost', async () => {
   await manager.session.sync.syncNow();
 
   expect(selectPendingCount(manager.state)).toBe(0);
-  expect((await seeded.database.getPrivateCollection(MAIL_OUTBOX).get()).size).toBe(1);
+  expect(await countQueuedMails(seeded)).toBe(1);
 });
 
 test('an e-mail waits until its recipient has been added to the process', async () => {
@@ -96,16 +95,30 @@ test('an e-mail waits until its recipient has been added to the process', async 
   expect((await fetchServerProcess(seeded))?.history.at(-1)?.type).toBe('send_email');
 });
 
-test('an e-mail above the hourly limit waits for Retry and blocks no status change', async () => {
-  const { seeded, manager, processId, email } = await seedProcessWithContact();
-  await consumeMailQuota(seeded.users.manager, MAX_EMAILS_PER_HOUR);
+describe('an e-mail above the hourly limit', () => {
+  async function queueLimitedEmail() {
+    const { seeded, manager, processId, email } = await seedProcessWithContact();
+    await consumeMailQuota(seeded.users.manager, MAX_EMAILS_PER_HOUR);
+    manager.dispatch(sendContactEmail(processId, email));
+    return { seeded, manager, processId };
+  }
 
-  manager.dispatch(sendContactEmail(processId, email));
-  manager.dispatch(changeProcess(processId, { type: 'cancel', comment: '' }));
-  await manager.runCycle();
+  test('waits for Retry', async () => {
+    const { manager } = await queueLimitedEmail();
 
-  expect(selectOps(manager.state)).toMatchObject([{ state: 'failed', lastError: 'rate_limited' }]);
-  expect(await fetchServerProcess(seeded)).toMatchObject({ status: 'cancelled' });
+    await manager.runCycle();
+
+    expect(selectOps(manager.state)).toMatchObject([{ state: 'failed', lastError: 'rate_limited' }]);
+  });
+
+  test('blocks no status change', async () => {
+    const { seeded, manager, processId } = await queueLimitedEmail();
+    manager.dispatch(changeProcess(processId, { type: 'cancel', comment: '' }));
+
+    await manager.runCycle();
+
+    expect(await fetchServerProcess(seeded)).toMatchObject({ status: 'cancelled' });
+  });
 });
 
 test('a worker cannot send an e-mail', async () => {

@@ -47,11 +47,16 @@ describe.each<[string, (seeded: SeededInspection) => Promise<MediaStore>]>([
     expect((await downloadBytes()).equals(largeBytes)).toBe(true);
   });
 
-  test('identical uploads succeed, concurrently and repeated', async () => {
+  test('concurrent identical uploads succeed', async () => {
     await Promise.all([uploadBytes(bytes), uploadBytes(bytes)]);
-    await uploadBytes(bytes);
 
     expect(await downloadBytes()).toEqual(bytes);
+  });
+
+  test('a repeated identical upload succeeds', async () => {
+    await uploadBytes(bytes);
+
+    await expect(uploadBytes(bytes)).resolves.toBeUndefined();
   });
 
   test('a stored key refuses other bytes', async () => {

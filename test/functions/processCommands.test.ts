@@ -3,10 +3,12 @@ import { computeContentHash } from '@/domain/forms/contentHash';
 import { seedRows } from '../../dev/seed/seedOrganization';
 import { seedAnswers, seedAttachment, seedProcess } from '../../dev/seed/seedProcess';
 import { seedProperty, seedUnit } from '../../dev/seed/seedRecords';
+import { NO_GPS_FIX } from '../support/clientActions';
 import { createCommandClient, sendChange } from '../support/commandClient';
-import { createField } from '../support/domainFactories';
+import { createField, createTestMeter } from '../support/domainFactories';
 import { createImageBytes } from '../support/sampleFiles';
 import {
+  createNewProcess,
   createTemplateContent,
   fetchServerProcess,
   fetchServerRows,
@@ -14,30 +16,25 @@ import {
   seedInspection,
 } from '../support/seedInspection';
 
-const SUBMIT = { type: 'submit', gps: { status: 'unavailable', reason: 'no_fix' } };
+const SUBMIT = { type: 'submit', gps: NO_GPS_FIX };
 const APPROVE = { type: 'approve', expectedSubmissionCount: 1 };
+const METER_FORM = createTemplateContent([createField('meter', 'meter_reading')]);
+
+function seedReading(seeded, process, reading) {
+  return seedAnswers(seeded, process, {
+    meter: { meterType: 'gas', serialNumber: 'G-1', reading, previousReading: null, comment: '' },
+  });
+}
 
 function submitAsWorker({ users, process }, change = SUBMIT) {
   return sendChange(users.worker, process.id, change);
 }
 
 describe('createProcess', () => {
-  async function createProcess({ users, template, property }, fields) {
-    const newProcess = {
-      id: 'created',
-      templateId: template.templateId,
-      templateVersion: 1,
-      propertyId: property.id,
-      unitId: null,
-      assigneeId: users.worker.id,
-      dueDate: '2027-02-01',
-      contactIds: [],
-      ...fields,
-    };
-    await (
-      await createCommandClient(users.manager)
-    ).execute('createProcess', {
-      newProcess,
+  async function createProcess(seeded, fields) {
+    const commands = await createCommandClient(seeded.users.manager);
+    await commands.execute('createProcess', {
+      newProcess: createNewProcess(seeded, { id: 'created', ...fields }),
       batch: { id: 'batch', processCount: 1 },
       followUpDefectIds: [],
       deviceTime: 1,
@@ -199,13 +196,35 @@ describe('a submit sent straight to the server', () => {
   });
 });
 
-describe('approval', () => {
-  const METER_FORM = createTemplateContent([createField('meter', 'meter_reading')]);
+describe('a submit with a reading below the approved one, and without a comment', () => {
+  const SUBMIT_TIME = Date.parse('2026-03-02T12:00Z');
 
-  async function approveReading(seeded, process, reading) {
-    await seedAnswers(seeded, process, {
-      meter: { meterType: 'gas', serialNumber: 'G-1', reading, previousReading: null, comment: '' },
+  async function submitLowerReading(approvedReadAt) {
+    const seeded = await seedInspection({ status: 'in_progress' }, METER_FORM);
+    await seedReading(seeded, seeded.process, 800);
+    await seedRows(seeded, 'meters', [
+      createTestMeter({ propertyId: seeded.property.id, reading: 900, readAt: approvedReadAt }),
+    ]);
+    const commands = await createCommandClient(seeded.users.worker);
+    return commands.execute('changeProcess', {
+      processId: seeded.process.id,
+      change: SUBMIT,
+      deviceTime: SUBMIT_TIME,
     });
+  }
+
+  test('is refused if that reading is earlier', async () => {
+    await expect(submitLowerReading(SUBMIT_TIME - 1)).rejects.toMatchObject({ code: 'invalid_form' });
+  });
+
+  test('is accepted if that reading was taken while the submit was queued', async () => {
+    await expect(submitLowerReading(SUBMIT_TIME + 1)).resolves.toBeNull();
+  });
+});
+
+describe('approval', () => {
+  async function approveReading(seeded, process, reading) {
+    await seedReading(seeded, process, reading);
     await sendChange(seeded.users.manager, process.id, APPROVE);
   }
 

@@ -5,9 +5,9 @@ import { selectOps } from '@/redux/selectors/syncStatus';
 
 import { seedAttachment } from '../../dev/seed/seedProcess';
 import { seedContact } from '../../dev/seed/seedRecords';
-import { MAIL_OUTBOX } from '../../functions/src/mail/mailOutbox';
+import { NO_GPS_FIX } from '../support/clientActions';
 import { createCommandClient, sendChange } from '../support/commandClient';
-import { waitForMail } from '../support/mailbox';
+import { countQueuedMails, waitForMail } from '../support/mailbox';
 import { consumeMailQuota } from '../support/mailQuota';
 import { writeTemporaryFile } from '../support/sampleFiles';
 import { fetchServerProcess, OPTIONAL_FORM, seedInspection } from '../support/seedInspection';
@@ -29,10 +29,6 @@ beforeEach(async () => {
     title: 'Inspection · Mühlenstraße 4',
   };
 });
-
-async function countServerMails() {
-  return (await seeded.database.getPrivateCollection(MAIL_OUTBOX).get()).size;
-}
 
 function listSendEvents({ history }) {
   return history.filter(({ type }) => type === 'send_report');
@@ -83,7 +79,7 @@ describe('from the app', () => {
     await worker.session.sync.syncNow();
 
     expect(worker.device.network.requestNames.filter((name) => name === 'sendReport')).toHaveLength(2);
-    expect(await countServerMails()).toBe(1);
+    expect(await countQueuedMails(seeded)).toBe(1);
     expect(listSendEvents(await fetchServerProcess(seeded))).toHaveLength(1);
     expect(selectOps(worker.state)).toEqual([]);
   });
@@ -97,7 +93,7 @@ describe('from the app', () => {
 
     await worker.session.sync.syncNow();
 
-    expect(await countServerMails()).toBe(1);
+    expect(await countQueuedMails(seeded)).toBe(1);
   });
 
   test('the mail waits for the change that adds its recipient to the process', async () => {
@@ -111,14 +107,14 @@ describe('from the app', () => {
 
     await manager.session.sync.syncNow();
 
-    expect(await countServerMails()).toBe(1);
+    expect(await countQueuedMails(seeded)).toBe(1);
   });
 
   test('a refused mail does not block a later Submit', async () => {
     const worker = await createTestClient(seeded.users.worker);
     await sendChange(seeded.users.manager, report.processId, { type: 'set_contacts', contactIds: [] });
     await worker.dispatch(sendReport(report, [contacts.tenant]));
-    worker.dispatch(submitProcess(report.processId, { status: 'unavailable', reason: 'no_fix' }));
+    worker.dispatch(submitProcess(report.processId, NO_GPS_FIX));
 
     await worker.runCycle();
 
@@ -128,7 +124,7 @@ describe('from the app', () => {
 });
 
 describe('the command', () => {
-  async function executeAs(user, inputFields = {}, attachmentFields = {}) {
+  async function executeSendReport(user, inputFields = {}, attachmentFields = {}) {
     const attachment = await seedAttachment(seeded, seeded.process, Buffer.from(PDF_CONTENT), {
       kind: 'pdf',
       createdBy: user.id,
@@ -146,13 +142,13 @@ describe('the command', () => {
 
   async function expectRefusal(request, code) {
     await expect(request).rejects.toMatchObject({ code });
-    expect(await countServerMails()).toBe(0);
+    expect(await countQueuedMails(seeded)).toBe(0);
   }
 
   test('writes in the language of the organization', async () => {
     await seeded.database.organizationRef.set({ ...seeded.organization, language: 'de' });
 
-    await executeAs(seeded.users.manager);
+    await executeSendReport(seeded.users.manager);
 
     expect((await waitForMail(contacts.tenant.email)).text).toContain(
       'Mit freundlichen Grüßen\nMiriam Schuster',
@@ -160,54 +156,54 @@ describe('the command', () => {
   });
 
   test('sends one mail to a contact that is named twice', async () => {
-    await executeAs(seeded.users.worker, { contactIds: [contacts.tenant.id, contacts.tenant.id] });
+    await executeSendReport(seeded.users.worker, { contactIds: [contacts.tenant.id, contacts.tenant.id] });
 
-    expect(await countServerMails()).toBe(1);
+    expect(await countQueuedMails(seeded)).toBe(1);
   });
 
   test('refuses a worker who is not the assignee', async () => {
-    await expectRefusal(executeAs(seeded.users.secondWorker), 'reassigned');
+    await expectRefusal(executeSendReport(seeded.users.secondWorker), 'reassigned');
   });
 
   test('refuses all recipients if one is not a contact of the process', async () => {
     const contactIds = [contacts.tenant.id, (await seedContact(seeded)).id];
 
-    await expectRefusal(executeAs(seeded.users.worker, { contactIds }), 'recipient_unavailable');
+    await expectRefusal(executeSendReport(seeded.users.worker, { contactIds }), 'recipient_unavailable');
   });
 
   test('refuses a contact without an address', async () => {
     await expectRefusal(
-      executeAs(seeded.users.worker, { contactIds: [contacts.contractor.id] }),
+      executeSendReport(seeded.users.worker, { contactIds: [contacts.contractor.id] }),
       'recipient_unavailable',
     );
   });
 
   test('refuses an attachment that is not a PDF', async () => {
-    await expectRefusal(executeAs(seeded.users.worker, {}, { kind: 'photo' }), 'forbidden');
+    await expectRefusal(executeSendReport(seeded.users.worker, {}, { kind: 'photo' }), 'forbidden');
   });
 
   test('refuses the PDF of another user', async () => {
     await expectRefusal(
-      executeAs(seeded.users.worker, {}, { createdBy: seeded.users.manager.id }),
+      executeSendReport(seeded.users.worker, {}, { createdBy: seeded.users.manager.id }),
       'forbidden',
     );
   });
 
   test('refuses a file name with another extension', async () => {
-    await expectRefusal(executeAs(seeded.users.worker, { fileName: 'report.html' }), 'invalid_input');
+    await expectRefusal(executeSendReport(seeded.users.worker, { fileName: 'report.html' }), 'invalid_input');
   });
 
   test('refuses a deleted process', async () => {
     await sendChange(seeded.users.manager, seeded.process.id, { type: 'delete' });
 
-    await expectRefusal(executeAs(seeded.users.manager), 'closed');
+    await expectRefusal(executeSendReport(seeded.users.manager), 'closed');
   });
 
   test('counts each recipient toward the hourly limit', async () => {
     await consumeMailQuota(seeded.users.worker, 99);
 
     await expectRefusal(
-      executeAs(seeded.users.worker, { contactIds: [contacts.tenant.id, contacts.owner.id] }),
+      executeSendReport(seeded.users.worker, { contactIds: [contacts.tenant.id, contacts.owner.id] }),
       'rate_limited',
     );
   });

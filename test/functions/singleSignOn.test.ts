@@ -34,7 +34,7 @@ function completeAttempt({ device, callbackUrl, checks }) {
   );
 }
 
-async function signInAs(identity) {
+async function signInWithIdentity(identity) {
   return completeAttempt(await authorizeIdentity(identity));
 }
 
@@ -48,39 +48,39 @@ test('an invited user signs in without ever setting a password', async () => {
     role: 'worker',
   });
 
-  expect(await signInAs(createTestIdentity(email))).toBe(userId);
+  expect(await signInWithIdentity(createTestIdentity(email))).toBe(userId);
 });
 
 test('the address is matched regardless of case', async () => {
-  expect(await signInAs(createTestIdentity(worker.email.toUpperCase()))).toBe(worker.id);
+  expect(await signInWithIdentity(createTestIdentity(worker.email.toUpperCase()))).toBe(worker.id);
 });
 
 test('the address may come from the UserInfo endpoint', async () => {
   const userInfoClaims = { email: worker.email, email_verified: true };
 
-  expect(await signInAs({ idTokenClaims: { sub: worker.id }, userInfoClaims })).toBe(worker.id);
+  expect(await signInWithIdentity({ idTokenClaims: { sub: worker.id }, userInfoClaims })).toBe(worker.id);
 });
 
 test('xms_edov verifies an address in place of email_verified', async () => {
   expect(
-    await signInAs(createTestIdentity(worker.email, { email_verified: undefined, xms_edov: true })),
+    await signInWithIdentity(createTestIdentity(worker.email, { email_verified: undefined, xms_edov: true })),
   ).toBe(worker.id);
 });
 
 describe('no token is issued for', () => {
   test('an uninvited identity', async () => {
-    expect(await signInAs(createTestIdentity(createUniqueEmail()))).toBe('identity_uninvited');
+    expect(await signInWithIdentity(createTestIdentity(createUniqueEmail()))).toBe('identity_uninvited');
   });
 
   test('an address that is on an Auth account but was not invited', async () => {
     const email = createUniqueEmail();
     await admin.auth.updateUser(worker.id, { email });
 
-    expect(await signInAs(createTestIdentity(email))).toBe('identity_uninvited');
+    expect(await signInWithIdentity(createTestIdentity(email))).toBe('identity_uninvited');
   });
 
   test.each([false, 'false', undefined])('an identity whose email_verified is %p', async (claim) => {
-    expect(await signInAs(createTestIdentity(worker.email, { email_verified: claim }))).toBe(
+    expect(await signInWithIdentity(createTestIdentity(worker.email, { email_verified: claim }))).toBe(
       'identity_unverified',
     );
   });
@@ -88,13 +88,15 @@ describe('no token is issued for', () => {
   test('a deactivated user', async () => {
     await seedRows(seeded, 'users', [{ ...worker, active: false }]);
 
-    expect(await signInAs(createTestIdentity(worker.email))).toBe('user_inactive');
+    expect(await signInWithIdentity(createTestIdentity(worker.email))).toBe('user_inactive');
   });
 
   test.each([{ aud: 'another-client' }, { iss: 'https://issuer.example' }, { exp: 1 }])(
     'an ID token with %j',
     async (claims) => {
-      expect(await signInAs(createTestIdentity(worker.email, claims))).toBe('single_sign_on_failed');
+      expect(await signInWithIdentity(createTestIdentity(worker.email, claims))).toBe(
+        'single_sign_on_failed',
+      );
     },
   );
 
@@ -108,18 +110,18 @@ describe('no token is issued for', () => {
 });
 
 describe('the identity that is bound at first use', () => {
-  beforeEach(() => signInAs(createTestIdentity(worker.email, { sub: worker.id })));
+  beforeEach(() => signInWithIdentity(createTestIdentity(worker.email, { sub: worker.id })));
 
   test('signs in again', async () => {
-    expect(await signInAs(createTestIdentity(worker.email, { sub: worker.id }))).toBe(worker.id);
+    expect(await signInWithIdentity(createTestIdentity(worker.email, { sub: worker.id }))).toBe(worker.id);
   });
 
   test('excludes another subject with the same address', async () => {
-    expect(await signInAs(createTestIdentity(worker.email))).toBe('identity_mismatch');
+    expect(await signInWithIdentity(createTestIdentity(worker.email))).toBe('identity_mismatch');
   });
 
   test("cannot sign in with a colleague's address", async () => {
-    expect(await signInAs(createTestIdentity(seeded.users.admin.email, { sub: worker.id }))).toBe(
+    expect(await signInWithIdentity(createTestIdentity(seeded.users.admin.email, { sub: worker.id }))).toBe(
       'identity_mismatch',
     );
   });
@@ -129,7 +131,7 @@ describe('the identity that is bound at first use', () => {
     await commands.execute('changeUser', { userId: worker.id, changes: { active: false } });
     await commands.execute('changeUser', { userId: worker.id, changes: { active: true } });
 
-    expect(await signInAs(createTestIdentity(worker.email))).toBe(worker.id);
+    expect(await signInWithIdentity(createTestIdentity(worker.email))).toBe(worker.id);
   });
 
   test('is unreadable for an admin', async () => {

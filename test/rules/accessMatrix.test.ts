@@ -15,13 +15,13 @@ import { getCollectionPath, getOrganizationPath, type TableName } from '@/domain
 import {
   ASSIGNEE,
   createAccessContext,
-  MANAGERS,
   MEMBERS,
-  NOBODY,
+  NO_ACTORS,
   PROCESS_READERS,
   type AccessContext,
   type ActorName,
 } from '../support/accessContext';
+import { PRIVATE_COLLECTIONS, READERS } from './collectionAccess';
 import {
   canWrite,
   DOCUMENT_KINDS,
@@ -31,39 +31,6 @@ import {
   seedDocument,
   type DocumentKind,
 } from './ownedDocuments';
-
-/** Who may get a document of the assignee, and who may list the collection without a filter. */
-const READERS: Record<TableName, [get: ActorName[], list: ActorName[]]> = {
-  users: [MEMBERS, MEMBERS],
-  templates: [MEMBERS, MEMBERS],
-  properties: [MEMBERS, MEMBERS],
-  units: [MEMBERS, MEMBERS],
-  meters: [MEMBERS, MEMBERS],
-  contacts: [MEMBERS, MEMBERS],
-  schedules: [MEMBERS, MEMBERS],
-  defects: [MANAGERS, MANAGERS],
-  processes: [PROCESS_READERS, MANAGERS],
-  timeEntries: [PROCESS_READERS, MANAGERS],
-  context: [PROCESS_READERS, PROCESS_READERS],
-  fieldValues: [PROCESS_READERS, PROCESS_READERS],
-  attachments: [PROCESS_READERS, PROCESS_READERS],
-  messages: [PROCESS_READERS, PROCESS_READERS],
-  readReceipts: [PROCESS_READERS, PROCESS_READERS],
-  processTombstones: [ASSIGNEE, ASSIGNEE],
-};
-
-const PRIVATE_COLLECTIONS = [
-  '{organization}/media',
-  '{organization}/media/key/mediaChunks',
-  '{organization}/idempotencyRecords',
-  '{organization}/mailOutbox',
-  '{organization}/scheduleRevisions',
-  '{organization}/approvedConditions',
-  '{organization}/dangerNotifications',
-  'rateLimits',
-  'passwordLinks',
-  'identityBindings',
-];
 
 let context: AccessContext;
 
@@ -92,7 +59,7 @@ async function listActorsByOperation(path: string) {
 }
 
 describe('collections', () => {
-  const NO_WRITERS = { create: NOBODY, update: NOBODY, delete: NOBODY };
+  const NO_WRITERS = { create: NO_ACTORS, update: NO_ACTORS, delete: NO_ACTORS };
 
   test.each(Object.keys(READERS) as TableName[])(
     '%s has its readers, and accepts no arbitrary write or deletion',
@@ -111,7 +78,7 @@ describe('collections', () => {
   test('members read only their own organization document', async () => {
     expect(await listActorsByOperation(getOrganizationPath(context.seeded.organization.id))).toEqual({
       get: MEMBERS,
-      list: NOBODY,
+      list: NO_ACTORS,
       ...NO_WRITERS,
     });
   });
@@ -120,8 +87,8 @@ describe('collections', () => {
     const path = pathPattern.replace('{organization}', getOrganizationPath(context.seeded.organization.id));
 
     expect(await listActorsByOperation(`${path}/document`)).toEqual({
-      get: NOBODY,
-      list: NOBODY,
+      get: NO_ACTORS,
+      list: NO_ACTORS,
       ...NO_WRITERS,
     });
   });
@@ -173,7 +140,7 @@ describe('owned documents', () => {
   test.each<[DocumentKind, ActorName[], object]>([
     ['answer', ASSIGNEE, { value: 'Wet' }],
     ['formPhoto', ASSIGNEE, { caption: 'Hall', isDetached: true }],
-    ['threadPhoto', NOBODY, { caption: 'Hall' }],
+    ['threadPhoto', NO_ACTORS, { caption: 'Hall' }],
     ['message', ASSIGNEE, MESSAGE_DELETION],
     ['readReceipt', ASSIGNEE, { readThrough: 2000 }],
     ['timeEntry', ASSIGNEE, { deleted: true }],

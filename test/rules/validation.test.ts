@@ -4,7 +4,7 @@ import { MAX_MESSAGE_PHOTO_COUNT } from '@/domain/entities/message';
 import { MAX_NAME_LENGTH, MAX_OPTION_COUNT, MAX_TEXT_LENGTH, MAX_UPLOAD_BYTES } from '@/domain/limits';
 import { getOrganizationPath } from '@/domain/tables';
 
-import { createAccessContext, NOBODY, type AccessContext } from '../support/accessContext';
+import { createAccessContext, NO_ACTORS, type AccessContext } from '../support/accessContext';
 import {
   canWrite,
   DOCUMENT_KINDS,
@@ -40,13 +40,13 @@ describe('forged fields', () => {
       await context.listAllowedActors((actor) =>
         canWrite(actor, { path: path.replace('{userId}', actor.userId), fields }),
       ),
-    ).toEqual(NOBODY);
+    ).toEqual(NO_ACTORS);
   });
 
   test.each(DOCUMENT_KINDS)('nobody can create the %s of another user', async (kind) => {
     const document = OWNED_DOCUMENTS[kind](await context.createProcess(), 'another-user');
 
-    expect(await context.listAllowedActors((actor) => canWrite(actor, document))).toEqual(NOBODY);
+    expect(await context.listAllowedActors((actor) => canWrite(actor, document))).toEqual(NO_ACTORS);
   });
 
   test.each(['formPhoto', 'threadPhoto', 'message', 'timeEntry'] as const)(
@@ -59,7 +59,7 @@ describe('forged fields', () => {
         await context.listAllowedActors((actor) =>
           canWrite(actor, OWNED_DOCUMENTS[kind](process, actor.userId)),
         ),
-      ).toEqual(NOBODY);
+      ).toEqual(NO_ACTORS);
     },
   );
 });

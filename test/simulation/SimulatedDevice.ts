@@ -53,7 +53,7 @@ export class SimulatedDevice {
     return this.openClient();
   }
 
-  /** Does nothing in the middle of a cycle, which would wait for itself. */
+  /** Does nothing during a cycle, because an interleaved step would deadlock with it. */
   async runCycle(): Promise<void> {
     const client = await this.openClient();
     if (!client.state.connection.isSyncing) await client.runCycle();

@@ -74,7 +74,7 @@ export class Simulation {
   }
 
   async deliverStalledRequests(): Promise<void> {
-    // Nobody waits for the response any more.
+    // The sender has timed out, so the response is ignored.
     for (const sendRequest of this.stalledRequests.splice(0)) await sendRequest().catch(() => undefined);
   }
 

@@ -45,9 +45,9 @@ function listPhotos({ client, processId }: CommandContext): Attachment[] {
 
 async function editAnswer(context: CommandContext, key: 'notes' | 'count'): Promise<void> {
   const { simulation, client, processId, recordChange } = context;
-  const uniqueNumber = simulation.changes.length;
+  const changeIndex = simulation.changes.length;
   const overwrittenValue = selectFormValues(client.state, processId)[key];
-  client.dispatch(saveAnswers(processId, { [key]: key === 'count' ? uniqueNumber : `Note ${uniqueNumber}` }));
+  client.dispatch(saveAnswers(processId, { [key]: key === 'count' ? changeIndex : `Note ${changeIndex}` }));
   const answer = selectRow(client.state, 'fieldValues', key, processId);
   if (!answer) throw new Error(`key (${key}) has no answer after its edit`);
   await recordChange({ type: 'answer', answer, overwrittenValue });
@@ -163,17 +163,17 @@ const COMMANDS: Record<string, Command> = {
   },
 };
 
-const SYNC_TIMINGS = ['without sync', 'then sync', 'between two syncs'] as const;
+const SYNC_MODES = ['without sync', 'then sync', 'between two syncs'] as const;
 
 function createStep(
   name: string,
   command: Command,
   deviceName: DeviceName,
-  syncTiming: (typeof SYNC_TIMINGS)[number],
+  syncMode: (typeof SYNC_MODES)[number],
 ): Step {
   async function run(simulation: Simulation): Promise<void> {
     const device = simulation.devices[deviceName];
-    if (syncTiming === 'between two syncs') await device.runCycle();
+    if (syncMode === 'between two syncs') await device.runCycle();
     const client = await device.openClient();
     await command.run({
       simulation,
@@ -182,16 +182,16 @@ function createStep(
       processId: simulation.seeded.process.id,
       recordChange: (change) => simulation.recordChange(deviceName, client, change),
     });
-    if (syncTiming !== 'without sync') await device.runCycle();
+    if (syncMode !== 'without sync') await device.runCycle();
   }
-  return { run, toString: () => `${deviceName}: ${name}, ${syncTiming}` };
+  return { run, toString: () => `${deviceName}: ${name}, ${syncMode}` };
 }
 
 export const commandArbitrary = fc.oneof(
   ...Object.entries(COMMANDS).map(([name, command]) => ({
     weight: command.weight,
     arbitrary: fc
-      .tuple(fc.constantFrom(...command.deviceNames), fc.constantFrom(...SYNC_TIMINGS))
-      .map(([deviceName, syncTiming]) => createStep(name, command, deviceName, syncTiming)),
+      .tuple(fc.constantFrom(...command.deviceNames), fc.constantFrom(...SYNC_MODES))
+      .map(([deviceName, syncMode]) => createStep(name, command, deviceName, syncMode)),
   })),
 );

@@ -39,13 +39,13 @@ function indexRows(rows: readonly SyncedRow[]): Record<string, object> {
   return Object.fromEntries(rows.map(({ syncedAt, ...fields }) => [fields.id, fields]));
 }
 
-/** Returns the rows that the server refused. `assertNoQueueIsStuck` checks that each has its explanation. */
-function listKeptRows<Table extends OwnedTable>(client: TestClient, table: Table): Tables[Table][] {
+/** Returns the rows that the server refused. `assertNoQueueIsBlocked` checks that each has its explanation. */
+function listQueuedRows<Table extends OwnedTable>(client: TestClient, table: Table): Tables[Table][] {
   return selectOps(client.state).flatMap((syncOp) => (isWriteTo(syncOp, table) ? [syncOp.payload] : []));
 }
 
 /** A saved change is on the server, superseded by a later one, or kept on its device with an explanation. */
-async function assertChangeIsKept(
+async function assertChangeIsDurable(
   simulation: Simulation,
   server: ServerState,
   change: RecordedChange,
@@ -53,12 +53,12 @@ async function assertChangeIsKept(
   const device = simulation.devices[change.deviceName];
   const client = await device.openClient();
   const findAttachment = (attachmentId: string): Attachment | undefined =>
-    [...listKeptRows(client, 'attachments'), ...server.attachments].find(({ id }) => id === attachmentId);
+    [...listQueuedRows(client, 'attachments'), ...server.attachments].find(({ id }) => id === attachmentId);
 
   switch (change.type) {
     case 'answer': {
       const { key, updatedAt } = change.answer;
-      const sameOrLaterAnswers = [...server.fieldValues, ...listKeptRows(client, 'fieldValues')].filter(
+      const sameOrLaterAnswers = [...server.fieldValues, ...listQueuedRows(client, 'fieldValues')].filter(
         (answer) =>
           answer.key === key && answer.updatedAt >= updatedAt && answer.value !== change.overwrittenValue,
       );
@@ -81,7 +81,7 @@ async function assertChangeIsKept(
       expect(findAttachment(change.attachmentId)?.isDetached).not.toBe(false);
       return;
     case 'row':
-      expect(listIds([...server[change.table], ...listKeptRows(client, change.table)])).toContain(
+      expect(listIds([...server[change.table], ...listQueuedRows(client, change.table)])).toContain(
         change.rowId,
       );
       return;
@@ -100,8 +100,8 @@ async function assertChangeIsKept(
   }
 }
 
-/** Only a local copy, and messages to a reassigned process, remain. Each states the true reason. */
-async function assertNoQueueIsStuck({ process }: ServerState, device: SimulatedDevice): Promise<void> {
+/** Only a local copy, and messages to a reassigned process, remain. `lastError` of each is the current refusal. */
+async function assertNoQueueIsBlocked({ process }: ServerState, device: SimulatedDevice): Promise<void> {
   const refusal = getEditRefusal(process, device.user.id);
   for (const syncOp of selectOps((await device.openClient()).state)) {
     expect(syncOp.lastError).toBe(refusal);
@@ -113,7 +113,7 @@ async function assertNoQueueIsStuck({ process }: ServerState, device: SimulatedD
   }
 }
 
-async function assertDeviceAgrees(server: ServerState, device: SimulatedDevice): Promise<void> {
+async function assertDeviceMatchesServer(server: ServerState, device: SimulatedDevice): Promise<void> {
   const client = await device.openClient();
   const { id: processId, status, assigneeId, history } = server.process;
   const ownTimeEntries = server.timeEntries.filter(({ userId }) => userId === device.user.id);
@@ -131,11 +131,11 @@ async function assertDeviceAgrees(server: ServerState, device: SimulatedDevice):
   expect(indexRows(Object.values(fieldValues))).toEqual(indexRows(server.fieldValues));
   expect(indexRows(Object.values(attachments))).toEqual(indexRows(server.attachments));
   expect(indexRows(selectChildRows(client.state, 'messages', processId))).toEqual(
-    indexRows([...server.messages, ...listKeptRows(client, 'messages')]),
+    indexRows([...server.messages, ...listQueuedRows(client, 'messages')]),
   );
 }
 
-function assertNothingIsAppliedTwice({ process: { history, submissionCount } }: ServerState): void {
+function assertNoDuplicateEvents({ process: { history, submissionCount } }: ServerState): void {
   expect(listIds(history)).toEqual([...new Set(listIds(history))]);
   expect(history.filter(({ type }) => type === 'submit')).toHaveLength(submissionCount);
 }
@@ -162,17 +162,17 @@ async function assertFilesAreIntact({ seeded, changes }: Simulation, server: Ser
   }
 }
 
-/** Call it after the faults have stopped and sync has settled. */
+/** Requires that `stopFaults` and `settleSync` have run. */
 export async function assertInvariants(simulation: Simulation): Promise<void> {
   const server = await fetchServerState(simulation);
-  assertNothingIsAppliedTwice(server);
+  assertNoDuplicateEvents(server);
   assertApprovalIsFinal(server);
   await assertFilesAreIntact(simulation, server);
   for (const change of simulation.changes) {
-    if (change.isSaved) await assertChangeIsKept(simulation, server, change);
+    if (change.isSaved) await assertChangeIsDurable(simulation, server, change);
   }
   for (const device of Object.values(simulation.devices)) {
-    await assertNoQueueIsStuck(server, device);
-    await assertDeviceAgrees(server, device);
+    await assertNoQueueIsBlocked(server, device);
+    await assertDeviceMatchesServer(server, device);
   }
 }

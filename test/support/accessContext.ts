@@ -26,7 +26,7 @@ export const ACTOR_NAMES = [
 ] as const;
 export type ActorName = (typeof ACTOR_NAMES)[number];
 
-export const NOBODY: ActorName[] = [];
+export const NO_ACTORS: ActorName[] = [];
 export const ASSIGNEE: ActorName[] = ['assignee'];
 export const ADMINS: ActorName[] = ['admin'];
 export const MANAGERS: ActorName[] = ['manager', 'admin'];

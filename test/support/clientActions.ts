@@ -68,12 +68,11 @@ export function addPhoto(
   );
 }
 
-/** Returns null if the file is not in the directory of `userId`. */
+/** Returns null if the file is not in the directory of its owner. */
 export async function readLocalFile(
   { device: { files } }: TestClient,
   attachment: Attachment,
-  userId = attachment.createdBy,
 ): Promise<Buffer | null> {
-  const uri = await files.findUri(getMediaPath(userId, attachment));
+  const uri = await files.findUri(getMediaPath(attachment.createdBy, attachment));
   return uri === null ? null : Buffer.from(await files.readBytes(uri));
 }

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import type { QueryDocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
+
+import type { CommandOutput } from '@/domain/commands';
+
 import { TEST_PASSWORD } from '../../dev/testLogins';
+import { admin } from './admin';
 import { waitForMail } from './mailbox';
+import { createTestDevice } from './testDevice';
 
 export function createUniqueEmail(): string {
   return `lena@${randomUUID()}.example`;
@@ -25,4 +31,22 @@ export function submitPasswordForm(
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
     body: new URLSearchParams({ password, confirmation }).toString(),
   });
+}
+
+/** Signs in on a new device. */
+export async function fetchSession(email: string, password: string): Promise<CommandOutput<'getSession'>> {
+  const device = createTestDevice();
+  await device.authenticator.signInWithPassword(email, password);
+  return device.commands.execute('getSession', {});
+}
+
+export async function fetchLinkDocument(userId: string): Promise<QueryDocumentSnapshot> {
+  const { docs } = await admin.firestore.collection('passwordLinks').where('userId', '==', userId).get();
+  if (!docs[0]) throw new Error(`userId (${userId}) has no password link`);
+  return docs[0];
+}
+
+export async function fetchLinkLifetimeHours(userId: string): Promise<number> {
+  const expiresAt = (await fetchLinkDocument(userId)).get('expiresAt') as Timestamp;
+  return Math.round((expiresAt.toMillis() - Date.now()) / 3_600_000);
 }

@@ -6,7 +6,12 @@ import type { NewProcess, Process } from '@/domain/processes/process';
 
 import { seedAnswers, seedProcess } from '../../dev/seed/seedProcess';
 import { createCommandClient, sendChange } from './commandClient';
-import { createTemplateContent, fetchServerRows, type SeededInspection } from './seedInspection';
+import {
+  createNewProcess,
+  createTemplateContent,
+  fetchServerRows,
+  type SeededInspection,
+} from './seedInspection';
 
 export const STAIRS_FORM = createTemplateContent([
   { key: 'stairs', label: 'Stairs', type: 'checklist', required: false, options: ['Handrail', 'Lighting'] },
@@ -41,24 +46,15 @@ export async function approveAnswers(
 
 /** Creates a process for the second worker on the server, and returns its ID. */
 export async function createNextProcess(
-  { users, template, property }: SeededInspection,
+  seeded: SeededInspection,
   fields: Partial<NewProcess> = {},
   followUpDefectIds: string[] = [],
 ): Promise<string> {
-  const newProcess = {
-    id: randomUUID(),
-    templateId: template.templateId,
-    templateVersion: template.version,
-    propertyId: property.id,
-    unitId: null,
-    assigneeId: users.secondWorker.id,
-    dueDate: '2027-02-01',
-    contactIds: [],
-    ...fields,
-  };
+  const { manager, secondWorker } = seeded.users;
+  const newProcess = createNewProcess(seeded, { assigneeId: secondWorker.id, ...fields });
   const batch = { id: randomUUID(), processCount: 1 };
-  const manager = await createCommandClient(users.manager);
-  await manager.execute('createProcess', { newProcess, batch, followUpDefectIds, deviceTime: Date.now() });
+  const commands = await createCommandClient(manager);
+  await commands.execute('createProcess', { newProcess, batch, followUpDefectIds, deviceTime: Date.now() });
   return newProcess.id;
 }
 

@@ -4,7 +4,7 @@ import type { Process } from '@/domain/processes/process';
 
 import type { TimeEntrySeed } from '../seedTimeEntries';
 
-/** Indexed by `dayjs().day()`. Nobody works a regular shift on Sunday or Saturday. */
+/** Indexed by `dayjs().day()`. Sunday and Saturday have no shift. */
 const SHIFT_NOTES = [
   null,
   'Bins and courtyards',

@@ -4,6 +4,7 @@ import { RefusalError } from '@/domain/refusal';
 
 import { openOrganizationDatabase } from '../database/organizationDatabase';
 import type { Dependencies } from '../dependencies';
+import { fetchProfile } from '../users/profiles';
 import type { CommandContext } from './commandContext';
 
 /** Checks the claims and the user document, because a token stays valid for an hour after a demotion. */
@@ -15,24 +16,17 @@ export async function authorizeCommand(
   const claims = claimsSchema.safeParse(token).data;
   if (!claims) throw new RefusalError('user_inactive', `uid (${uid}) has no organization claims`);
 
-  const database = openOrganizationDatabase(dependencies.firestore, claims.orgId);
-  const [callerSnapshot, organizationSnapshot] = await Promise.all([
-    database.getCollection('users').doc(uid).get(),
-    database.organizationRef.get(),
-  ]);
-  const caller = callerSnapshot.data();
-  const organization = organizationSnapshot.data();
-  if (!organization || !caller?.active) throw new RefusalError('user_inactive', `uid (${uid}) is not active`);
-  // getSession is how the app learns that it must refresh its token.
+  const profile = await fetchProfile(dependencies.firestore, claims.orgId, uid);
+  if (!profile?.user.active) throw new RefusalError('user_inactive', `uid (${uid}) is not active`);
+  const { user: caller, organization } = profile;
+  // getSession is exempt, because its result makes the app refresh the token.
   if (claims.role !== caller.role && name !== 'getSession') {
-    throw new RefusalError(
-      'stale_claims',
-      `Claimed role (${claims.role}) differs from role (${caller.role})`,
-    );
+    throw new RefusalError('stale_claims', `claimedRole (${claims.role}) differs from role (${caller.role})`);
   }
   const { minimumRole } = COMMANDS[name];
   if (!hasRole(caller, minimumRole)) {
     throw new RefusalError('forbidden', `Command (${name}) requires minimumRole (${minimumRole})`);
   }
+  const database = openOrganizationDatabase(dependencies.firestore, claims.orgId);
   return { ...dependencies, caller, claimedRole: claims.role, organization, database, opId };
 }

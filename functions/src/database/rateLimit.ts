@@ -1,13 +1,13 @@
-import { createHash } from 'node:crypto';
-
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
 import { RefusalError } from '@/domain/refusal';
 
+import { computeSha256 } from '../computeSha256';
+
 const WINDOW_MS = 3_600_000;
 
 export interface RateLimit {
-  /** What is counted, such as `mail:<userId>`. Only its hash is stored. */
+  /** The key of the counter, such as `mail:<userId>`. Only its hash is stored. */
   subject: string;
   maxCountPerHour: number;
   requestedCount?: number;
@@ -20,7 +20,7 @@ export async function consumeRateLimit(
   { subject, maxCountPerHour, requestedCount = 1 }: RateLimit,
 ): Promise<void> {
   const windowIndex = Math.floor(Date.now() / WINDOW_MS);
-  const subjectHash = createHash('sha256').update(subject).digest('hex');
+  const subjectHash = computeSha256(subject);
   const reference = firestore.collection('rateLimits').doc(`${subjectHash}_${windowIndex}`);
   const count = Number((await transaction.get(reference)).get('count') ?? 0) + requestedCount;
   if (count > maxCountPerHour) {

@@ -5,13 +5,13 @@ import {
   isSameChecklistItem,
 } from '@/domain/defects/defectRecords';
 import type { Defect } from '@/domain/entities/defect';
-import { formatAddress } from '@/domain/entities/property';
 import type { Language } from '@/domain/primitives';
 
-import { readRequiredRow, readRows } from '../database/readRows';
-import { enqueueMail } from '../mail/mailOutbox';
+import { readRows } from '../database/readRows';
+import { enqueueMail, toMailAddress, type MailContent } from '../mail/mailOutbox';
 import { NO_WRITES, type PreparedWrites, type ProcessTransaction } from '../processes/processTransaction';
 import type { FormContent } from '../processes/readFormContent';
+import { readSiteAddress } from '../processes/readSiteAddress';
 import { readOpenDefects } from './siteHistory';
 
 /** Keeps the queued mail within the 1 MiB of a document. */
@@ -24,7 +24,7 @@ interface MailFields {
   defectList: string;
 }
 
-const COMPOSERS: Record<Language, (fields: MailFields) => { subject: string; text: string }> = {
+const COMPOSERS: Record<Language, (fields: MailFields) => MailContent> = {
   en: ({ actorName, title, address, defectList }) => ({
     subject: `Danger reported: ${address}`,
     text: `${actorName} reported a danger in "${title}" at ${address}:\n\n${defectList}\n\nOpen Keyround to see the details and review the report.`,
@@ -39,15 +39,7 @@ function formatDefect({ location, description }: Defect): string {
   return `- ${[location, description].filter(Boolean).join(': ')}`;
 }
 
-async function readAddress({ context, transaction, process }: ProcessTransaction): Promise<string> {
-  const { getCollection } = context.database;
-  const property = await readRequiredRow(transaction, getCollection('properties').doc(process.propertyId));
-  if (!process.unitId) return formatAddress(property);
-  const unit = await readRequiredRow(transaction, getCollection('units').doc(process.unitId));
-  return `${formatAddress(property)}, ${unit.label}`;
-}
-
-/** Tells each active manager and admin of the dangers that are neither on record nor in an earlier submission. */
+/** Notifies each active manager and admin of the dangers that no defect record or earlier submission has. */
 export async function prepareDangerMail(
   processTransaction: ProcessTransaction,
   content: FormContent,
@@ -62,17 +54,17 @@ export async function prepareDangerMail(
     transaction.get(notificationRef),
     readOpenDefects(processTransaction, process),
     readRows(transaction, database.getCollection('users').where('role', 'in', ['manager', 'admin'])),
-    readAddress(processTransaction),
+    readSiteAddress(processTransaction),
   ]);
   const notifiedIds = (notification.get('defectIds') ?? []) as string[];
   const recordedDangers = openDefects.filter(
     ({ id, severity }) => severity === 'danger' && !isReportedFixed(content.values, id),
   );
-  const isOnRecord = (danger: Defect): boolean =>
+  const isRecorded = (danger: Defect): boolean =>
     recordedDangers.some(
       (recorded) => isSameChecklistItem(recorded, danger) && includesDescription(recorded, danger),
     );
-  const newDangers = dangers.filter((danger) => !notifiedIds.includes(danger.id) && !isOnRecord(danger));
+  const newDangers = dangers.filter((danger) => !notifiedIds.includes(danger.id) && !isRecorded(danger));
   if (newDangers.length === 0) return NO_WRITES;
 
   const mailContent = COMPOSERS[organization.language]({
@@ -85,8 +77,8 @@ export async function prepareDangerMail(
     transaction.set(notificationRef, { defectIds: [...notifiedIds, ...newDangers.map(({ id }) => id)] });
     for (const manager of managers.filter(({ active }) => active)) {
       enqueueMail(context, transaction, `${opId}_${manager.id}`, {
-        to: { name: manager.name, address: manager.email },
-        replyTo: { name: caller.name, address: caller.email },
+        to: toMailAddress(manager),
+        replyTo: toMailAddress(caller),
         ...mailContent,
       });
     }

@@ -17,7 +17,7 @@ import { takeWithinBytes } from './takeWithinBytes';
 const MAX_LIST_BYTES = 150_000;
 /** A transaction holds 10 MiB. */
 const MAX_REFRESH_BYTES = 5_000_000;
-/** Missed dates of a schedule stay unstarted for good, so only the latest due dates are refreshed. */
+/** The missed processes of a schedule are never started, so only those due last are refreshed. */
 const MAX_REFRESHED_PROCESS_COUNT = 100;
 
 export function extractBoundedCondition(form: SubmittedForm, submittedAt: number): PreviousCondition | null {

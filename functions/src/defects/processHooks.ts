@@ -10,9 +10,7 @@ import {
   type HistoryTransaction,
 } from './siteHistory';
 
-export { prepareDangerMail } from './prepareDangerMail';
-
-/** Gives a new process the open defects and the previous condition of its site, if there are any. */
+/** Prepares the context of a new process, unless its site has no open defect and no previous condition. */
 export async function prepareProcessContext(processTransaction: ProcessTransaction): Promise<PreparedWrites> {
   const { context, transaction, process } = processTransaction;
   const { defects, condition } = await readSiteHistory(processTransaction);
@@ -21,7 +19,7 @@ export async function prepareProcessContext(processTransaction: ProcessTransacti
   return () => transaction.set(context.database.getCollection('context', process.id).doc(row.id), row);
 }
 
-/** Records the defects, fixes and condition of an approved process, and passes them to the unstarted ones. */
+/** Stores the defects, fixes and condition of an approved process, and refreshes the contexts at its site. */
 export async function prepareApprovalRecords(
   processTransaction: HistoryTransaction,
   content: SubmittedForm,
@@ -48,8 +46,8 @@ export async function prepareApprovalRecords(
   };
 }
 
-/** Withdraws the condition of a deleted process from the unstarted ones. Its defects stay on record. */
-export async function prepareConditionWithdrawal(
+/** Removes the condition of a deleted process from the contexts at its site. Its defect records remain. */
+export async function prepareConditionRemoval(
   processTransaction: ProcessTransaction,
 ): Promise<PreparedWrites> {
   const { process } = processTransaction;

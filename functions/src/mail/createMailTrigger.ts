@@ -44,7 +44,7 @@ async function sendMail(
   });
 }
 
-/** A 5xx reply to the recipient or the message is final. One to the login is a configuration error. */
+/** An SMTP 5xx reply is permanent, except `EAUTH`, which a corrected configuration resolves. */
 function isPermanentRejection(error: unknown): boolean {
   const { code, responseCode = 0 } = error as { code?: string; responseCode?: number };
   return responseCode >= 500 && code !== 'EAUTH';

@@ -18,6 +18,8 @@ export interface Mail {
   attachments?: { fileName: string; mediaKey: string }[];
 }
 
+export type MailContent = Pick<Mail, 'subject' | 'text'>;
+
 export interface QueuedMail {
   state: 'queued' | 'sent' | 'failed';
   senderName: string;
@@ -29,6 +31,10 @@ export interface QueuedMail {
 }
 
 type MailContext = Pick<CommandContext, 'database' | 'organization' | 'caller'>;
+
+export function toMailAddress({ name, email }: { name: string; email: string }): MailAddress {
+  return { name, address: email };
+}
 
 export function getMailRef({ database, caller }: MailContext, mailId: string): DocumentReference {
   return database.getPrivateCollection(MAIL_OUTBOX).doc(`${caller.id}_${mailId}`);

@@ -1,10 +1,9 @@
-import { createHash } from 'node:crypto';
-
 import type { Response } from 'express';
 import { onRequest, type HttpsFunction } from 'firebase-functions/https';
 
 import { parseMediaKey } from '@/domain/entities/attachment';
 
+import { computeSha256 } from '../computeSha256';
 import { openOrganizationDatabase, type OrganizationDatabase } from '../database/organizationDatabase';
 import type { Dependencies } from '../dependencies';
 import { verifyGrant, type MediaGrant } from './mediaGrant';
@@ -28,7 +27,7 @@ async function handleUpload(
   response: Response,
 ): Promise<void> {
   const { contentType } = parseMediaKey(key);
-  if (body?.length !== byteCount || createHash('sha256').update(body).digest('hex') !== sha256) {
+  if (body?.length !== byteCount || computeSha256(body) !== sha256) {
     response
       .status(400)
       .json({ error: `The body does not match byteCount (${byteCount}) and sha256 (${sha256})` });
@@ -37,7 +36,7 @@ async function handleUpload(
   } else if (await storeMedia(database, key, body, { byteCount, sha256, uploaderId })) {
     response.status(204).end();
   } else {
-    response.status(409).json({ error: `key (${key}) holds other bytes` });
+    response.status(409).json({ error: `key (${key}) is stored with another sha256` });
   }
 }
 

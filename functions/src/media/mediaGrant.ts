@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 
 export const GRANT_LIFETIME_MS = 15 * 60_000;
 
-/** What the holder of a media URL may do. */
+/** The request that a signed media URL authorizes. */
 export type MediaGrant = { orgId: string; key: string; expiresAt: number } & (
   { method: 'GET' } | { method: 'PUT'; byteCount: number; sha256: string; uploaderId: string }
 );

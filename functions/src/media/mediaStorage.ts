@@ -51,12 +51,12 @@ async function commitChunks(
   }
 }
 
-/** Call it only when `manifest` is not stored. */
+/** `manifest` must not be stored at `manifestRef`, or its file would become unreadable. */
 export function deleteChunks(manifestRef: DocumentReference, manifest: MediaManifest): Promise<void> {
   return commitChunks(manifestRef, manifest, (batch, chunkRef) => batch.delete(chunkRef));
 }
 
-/** Returns false if `key` holds other bytes already. */
+/** Returns false if `key` is already stored with another `sha256`. */
 export async function storeMedia(
   database: OrganizationDatabase,
   key: string,

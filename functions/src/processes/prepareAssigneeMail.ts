@@ -1,10 +1,10 @@
-import { formatAddress } from '@/domain/entities/property';
 import type { Language } from '@/domain/primitives';
 
 import { readRequiredRow } from '../database/readRows';
-import { enqueueMail, getMailRef } from '../mail/mailOutbox';
+import { enqueueMail, getMailRef, toMailAddress, type MailContent } from '../mail/mailOutbox';
 import { NO_WRITES, type PreparedWrites, type ProcessTransaction } from './processTransaction';
 import { readTemplate } from './readFormContent';
+import { readSiteAddress } from './readSiteAddress';
 
 export type AssigneeNotification =
   { type: 'assigned'; processCount: number } | { type: 'returned'; comment: string };
@@ -16,10 +16,7 @@ interface MailFields {
   dueDate: string;
 }
 
-type MailComposer = (
-  notification: AssigneeNotification,
-  fields: MailFields,
-) => { subject: string; text: string };
+type MailComposer = (notification: AssigneeNotification, fields: MailFields) => MailContent;
 
 const COMPOSERS: Record<Language, MailComposer> = {
   en(notification, { actorName, title, address, dueDate }) {
@@ -59,9 +56,9 @@ export async function prepareAssigneeMail(
   const { context, transaction, process } = processTransaction;
   const { caller, database, organization } = context;
   if (!process.assigneeId || process.assigneeId === caller.id) return NO_WRITES;
-  const [assignee, property, template, queuedMail] = await Promise.all([
+  const [assignee, address, template, queuedMail] = await Promise.all([
     readRequiredRow(transaction, database.getCollection('users').doc(process.assigneeId)),
-    readRequiredRow(transaction, database.getCollection('properties').doc(process.propertyId)),
+    readSiteAddress(processTransaction),
     readTemplate(processTransaction),
     transaction.get(getMailRef(context, mailId)),
   ]);
@@ -71,13 +68,13 @@ export async function prepareAssigneeMail(
   const content = COMPOSERS[organization.language](notification, {
     actorName: caller.name,
     title: template.title,
-    address: formatAddress(property),
+    address,
     dueDate: dateFormat.format(new Date(process.dueDate)),
   });
   return () =>
     enqueueMail(context, transaction, mailId, {
-      to: { name: assignee.name, address: assignee.email },
-      replyTo: { name: caller.name, address: caller.email },
+      to: toMailAddress(assignee),
+      replyTo: toMailAddress(caller),
       ...content,
     });
 }

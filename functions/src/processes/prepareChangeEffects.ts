@@ -2,40 +2,21 @@ import { toCalendarDateIn } from '@/domain/calendarDate';
 import type { ProcessChange } from '@/domain/processes/events';
 import type { Process } from '@/domain/processes/process';
 
-import {
-  prepareApprovalRecords,
-  prepareConditionWithdrawal,
-  prepareDangerMail,
-} from '../defects/processHooks';
+import { prepareDangerMail } from '../defects/prepareDangerMail';
+import { prepareApprovalRecords, prepareConditionRemoval } from '../defects/processHooks';
 import { prepareAssigneeMail } from './prepareAssigneeMail';
 import { prepareMeterReadings } from './prepareMeterReadings';
-import { validateAssignee, validateContacts } from './prepareProcessCreation';
+import { prepareTombstones } from './prepareTombstones';
 import type { PreparedWrites, ProcessTransaction } from './processTransaction';
 import { readFormContent } from './readFormContent';
+import { validateAssignee, validateContacts } from './validateReferences';
 import { validateSubmission } from './validateSubmission';
-
-/** The previous assignee's query would otherwise never report that the process has left it. */
-export function prepareTombstones(
-  { context, transaction, process }: ProcessTransaction,
-  previous: Process,
-): PreparedWrites {
-  const { getCollection } = context.database;
-  return () => {
-    if (previous.assigneeId) {
-      const tombstoneRef = getCollection('processTombstones', previous.assigneeId).doc(process.id);
-      transaction.set(tombstoneRef, { id: process.id, deleted: false });
-    }
-    if (process.assigneeId)
-      transaction.delete(getCollection('processTombstones', process.assigneeId).doc(process.id));
-  };
-}
 
 /** Reassigning the processes of a schedule causes one e-mail per day, not one per process. */
 function getAssignmentMailId({ context, process: { round, assigneeId } }: ProcessTransaction): string {
   if (!round) return context.opId;
-  return [round.scheduleId, assigneeId, toCalendarDateIn(context.organization.timeZone, Date.now())].join(
-    '_',
-  );
+  const today = toCalendarDateIn(context.organization.timeZone, Date.now());
+  return [round.scheduleId, assigneeId, today].join('_');
 }
 
 /** Validates `change` against other documents, and prepares what it writes besides the process. */
@@ -77,7 +58,7 @@ export async function prepareChangeEffects(
         await prepareAssigneeMail(processTransaction, { type: 'returned', comment: change.comment }, opId),
       ];
     case 'delete':
-      return [await prepareConditionWithdrawal(processTransaction)];
+      return [await prepareConditionRemoval(processTransaction)];
     default:
       return [];
   }

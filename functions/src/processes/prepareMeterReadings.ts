@@ -1,10 +1,9 @@
-import { createHash } from 'node:crypto';
-
 import { normalizeSerialNumber, type Meter, type MeterIdentity } from '@/domain/entities/meter';
 import { listVisibleFields } from '@/domain/forms/resolveForm';
 import { meterReadingSchema, parseValue } from '@/domain/forms/values';
 import type { Process } from '@/domain/processes/process';
 
+import { computeSha256 } from '../computeSha256';
 import type { PreparedWrites, ProcessTransaction } from './processTransaction';
 import type { FormContent } from './readFormContent';
 
@@ -15,7 +14,7 @@ export function getMeterId(site: Pick<Process, 'propertyId' | 'unitId'>, identit
     identity.meterType,
     normalizeSerialNumber(identity.serialNumber),
   ];
-  return createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 32);
+  return computeSha256(JSON.stringify(parts)).slice(0, 32);
 }
 
 /** Records the readings of an approved process, unless a later submission has already been approved. */

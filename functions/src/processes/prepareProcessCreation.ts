@@ -1,27 +1,10 @@
 import { RefusalError } from '@/domain/refusal';
 
-import { readRequiredRow } from '../database/readRows';
 import { prepareProcessContext } from '../defects/processHooks';
 import { validateSite } from '../properties/validateSite';
 import type { PreparedWrites, ProcessTransaction } from './processTransaction';
 import { readTemplate } from './readFormContent';
-
-export async function validateAssignee({ context, transaction, process }: ProcessTransaction): Promise<void> {
-  if (!process.assigneeId) return;
-  const assignee = await readRequiredRow(
-    transaction,
-    context.database.getCollection('users').doc(process.assigneeId),
-  );
-  if (!assignee.active)
-    throw new RefusalError('assignee_inactive', `assigneeId (${assignee.id}) is not active`);
-}
-
-export async function validateContacts({ context, transaction, process }: ProcessTransaction): Promise<void> {
-  const contacts = context.database.getCollection('contacts');
-  await Promise.all(
-    process.contactIds.map((contactId) => readRequiredRow(transaction, contacts.doc(contactId))),
-  );
-}
+import { validateAssignee, validateContacts } from './validateReferences';
 
 /** Validates the references of a new process, and prepares its document and its context. */
 export async function prepareProcessCreation(

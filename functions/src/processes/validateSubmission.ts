@@ -1,7 +1,9 @@
 import type { Attachment } from '@/domain/entities/attachment';
+import type { Meter } from '@/domain/entities/meter';
 import { listFormPhotos, listSignedFields } from '@/domain/forms/formAttachments';
 import { isGpsDisabled, type GpsResult } from '@/domain/forms/gps';
 import { validateForm } from '@/domain/forms/validateForm';
+import type { Process } from '@/domain/processes/process';
 import { RefusalError } from '@/domain/refusal';
 
 import { getManifestRef } from '../media/mediaStorage';
@@ -19,6 +21,15 @@ function listSignatureAttachments({ template, values, attachments }: FormContent
     }
     return attachment;
   });
+}
+
+/**
+ * A Submit can stay queued on a device while a later reading is approved. That reading must not refuse the form,
+ * because adding the comment for a lower reading would remove the signatures.
+ */
+function listPreviousMeters({ history }: Process, { meters }: FormContent): Meter[] {
+  const submitTime = history.findLast(({ type }) => type === 'submit')?.deviceTime ?? Infinity;
+  return meters.filter(({ readAt }) => readAt <= submitTime);
 }
 
 async function assertFileStored(
@@ -40,11 +51,15 @@ export async function validateSubmission(
   content: FormContent,
   gps: GpsResult,
 ): Promise<void> {
-  const { template, values, attachments, meters } = content;
+  const { template, values, attachments } = content;
   const { schema, isGpsRequired } = template;
   if (isGpsRequired && isGpsDisabled(gps)) {
-    throw new RefusalError('gps_required', `Template (${template.id}) requires location access`);
+    throw new RefusalError(
+      'gps_required',
+      `templateId (${template.id}) has isGpsRequired, but location access is disabled`,
+    );
   }
+  const meters = listPreviousMeters(processTransaction.process, content);
   const [firstError] = validateForm(schema, values, { attachments, meters, isGpsRequired });
   if (firstError) {
     const code = firstError.code === 'signature_outdated' ? 'signature_outdated' : 'invalid_form';

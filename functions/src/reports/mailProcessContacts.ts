@@ -1,11 +1,11 @@
 import type { ProcessEvent } from '@/domain/processes/events';
-import { canReadProcess } from '@/domain/processes/process';
 import { RefusalError } from '@/domain/refusal';
 
 import { runOnce, type CommandContext } from '../commands/commandContext';
 import { readRequiredRow } from '../database/readRows';
 import { consumeMailLimit } from '../mail/consumeMailLimit';
-import { enqueueMail, type Mail, type MailAddress } from '../mail/mailOutbox';
+import { enqueueMail, toMailAddress, type Mail, type MailAddress } from '../mail/mailOutbox';
+import { assertProcessReadable } from '../processes/processAccess';
 import { createEventMetadata, type ProcessTransaction } from '../processes/processTransaction';
 
 export interface ContactMail {
@@ -13,7 +13,7 @@ export interface ContactMail {
   logEntry: { type: 'send_report' } | { type: 'send_email'; subject: string };
 }
 
-/** The address comes from the stored contact, so a client cannot name one of its own. */
+/** The address comes from the stored contact, so a client cannot choose an arbitrary recipient. */
 async function readRecipient(
   { context, transaction, process }: ProcessTransaction,
   contactId: string,
@@ -38,9 +38,7 @@ export function mailProcessContacts(
   return runOnce(context, async (transaction) => {
     const processRef = database.getCollection('processes').doc(processId);
     const process = await readRequiredRow(transaction, processRef);
-    if (!canReadProcess(process, caller)) {
-      throw new RefusalError('reassigned', `userId (${caller.id}) cannot read processId (${processId})`);
-    }
+    assertProcessReadable(process, caller);
     if (process.deleted) throw new RefusalError('closed', `processId (${processId}) is deleted`);
 
     const processTransaction = { context, transaction, process };
@@ -50,7 +48,7 @@ export function mailProcessContacts(
     const { mail, logEntry } = await composeMail(processTransaction);
     await consumeMailLimit(context, transaction, recipients.length);
 
-    const replyTo = { name: caller.name, address: caller.email };
+    const replyTo = toMailAddress(caller);
     for (const [recipientIndex, to] of recipients.entries()) {
       enqueueMail(context, transaction, `${opId}_${recipientIndex}`, { ...mail, to, replyTo });
     }

@@ -12,8 +12,8 @@ import { describeSiteProcess } from '@/domain/schedules/rounds';
 
 import type { CommandContext } from '../commands/commandContext';
 import { readRequiredRow, readRows } from '../database/readRows';
-import { prepareTombstones } from '../processes/prepareChangeEffects';
 import { prepareProcessCreation } from '../processes/prepareProcessCreation';
+import { prepareTombstones } from '../processes/prepareTombstones';
 import { NO_WRITES, type PreparedWrites } from '../processes/processTransaction';
 
 /** Distinguishes the history events of a schedule from those of a manager, which the schedule never undoes. */
@@ -88,7 +88,7 @@ async function listExpectedProcesses(
   });
 }
 
-/** Prepares the writes that bring the processes of one date in line with the schedule. */
+/** Prepares the writes that reconcile the processes of `dueDate` with the schedule. */
 export async function prepareDate(
   scheduleTransaction: ScheduleTransaction,
   dueDate: string,

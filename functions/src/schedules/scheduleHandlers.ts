@@ -28,7 +28,7 @@ export const scheduleHandlers: CommandHandlers<typeof scheduleCommands> = {
   async deleteSchedule(context, { scheduleId }) {
     const schedule = await fetchSchedule(context, scheduleId);
     if (schedule.deleted) return null;
-    // Pausing removes the future processes. The flag comes last, so an interrupted deletion stays visible.
+    // Pausing removes the future processes. `deleted` is set last, so an interrupted deletion can be repeated.
     await storeSchedule(context, scheduleId, { ...scheduleSettingsSchema.parse(schedule), isPaused: true });
     await context.database.getCollection('schedules').doc(scheduleId).set({ deleted: true }, { merge: true });
     return null;

@@ -31,7 +31,7 @@ async function handleRequest(
     const browserLanguage = languageSchema.catch('en').parse(request.acceptsLanguages(...LANGUAGES));
     return { status: 410, html: renderResultPage(browserLanguage, 'expired') };
   }
-  // Mail scanners open links, so only a POST uses up the token.
+  // Mail scanners open links, so only a POST consumes the token.
   if (request.method !== 'POST') return { status: 200, html: renderPasswordForm(profile) };
 
   const { password, confirmation } = formSchema.parse(request.body);

@@ -5,9 +5,9 @@ import { signInRequestSchema, type SignInRequest, type SignInResponses } from '@
 
 import { parseInput, reportRefusals } from '../commands/callableErrors';
 import type { Dependencies } from '../dependencies';
-import { findProfileByEmail } from './accounts';
 import { bindIdentity } from './identityBindings';
 import { createAuthorizationRequest, fetchIdentity, type Identity } from './identityProvider';
+import { findProfileByEmail } from './profiles';
 import { requestPasswordReset } from './requestPasswordReset';
 
 async function issueCustomToken(dependencies: Dependencies, identity: Identity): Promise<string> {

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import {
   Timestamp,
@@ -11,7 +11,8 @@ import {
 import type { Profile } from '@/domain/commands/sessionCommands';
 import type { User } from '@/domain/entities/user';
 
-import { fetchProfile } from './accounts';
+import { computeSha256 } from '../computeSha256';
+import { fetchProfile } from './profiles';
 
 // Firebase's own reset links expire after an hour, which is too short for an invitation.
 
@@ -25,7 +26,7 @@ interface PasswordLink {
 
 /** Only the hash of `token` is stored. */
 function getLinkRef(firestore: Firestore, token: string): DocumentReference {
-  return firestore.collection(PASSWORD_LINKS).doc(createHash('sha256').update(token).digest('hex'));
+  return firestore.collection(PASSWORD_LINKS).doc(computeSha256(token));
 }
 
 function queryLinks(firestore: Firestore, userId: string): Query {

@@ -9,7 +9,7 @@ import { INVITATION_LIFETIME_DAYS } from '@/domain/signIn';
 import { openOrganizationDatabase } from '../database/organizationDatabase';
 import type { ServerConfig } from '../dependencies';
 import type { AdminServices } from '../initializeAdmin';
-import { enqueueMail } from '../mail/mailOutbox';
+import { enqueueMail, toMailAddress } from '../mail/mailOutbox';
 import { createPasswordToken } from './passwordLinks';
 
 /** The part of `Dependencies` that is available to a script, which has no secrets. */
@@ -84,7 +84,7 @@ export function enqueuePasswordMail(
   const { subject, paragraphs } = COMPOSERS[organization.language][type](profile, url);
   const database = openOrganizationDatabase(firestore, organization.id);
   enqueueMail({ database, organization, caller: user }, transaction, randomUUID(), {
-    to: { name: user.name, address: user.email },
+    to: toMailAddress(user),
     subject,
     text: paragraphs.join('\n\n'),
   });

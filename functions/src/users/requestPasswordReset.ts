@@ -2,8 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { consumeRateLimit } from '../database/rateLimit';
 import type { Dependencies } from '../dependencies';
-import { findProfileByEmail } from './accounts';
 import { enqueuePasswordMail } from './passwordMail';
+import { findProfileByEmail } from './profiles';
 
 const MAX_RESETS_PER_HOUR = 3;
 /** Conceals the additional reads and writes that an existing address causes. */

@@ -8,6 +8,7 @@ import { runOnce, type CommandContext, type CommandHandlers } from '../commands/
 import { readRequiredRow, readRows } from '../database/readRows';
 import { consumeMailLimit } from '../mail/consumeMailLimit';
 import { setClaims } from '../session/setClaims';
+import { assertUserActive } from './assertUserActive';
 import { getBindingRef } from './identityBindings';
 import { revokePasswordTokens } from './passwordLinks';
 import { enqueuePasswordMail } from './passwordMail';
@@ -26,7 +27,7 @@ async function applyUserChanges(
     throw new RefusalError('last_admin', `userId (${userId}) is the last active admin`);
   }
   if (!user.active) {
-    // A reactivation must not restore an old link. It also lets the user bind another identity.
+    // After a reactivation, earlier links must stay invalid, and the user may bind another identity.
     await revokePasswordTokens(firestore, transaction, userId);
     transaction.delete(getBindingRef(firestore, userId));
   }
@@ -45,7 +46,7 @@ export const userHandlers: CommandHandlers<typeof userCommands> = {
   resendInvitation: (context, { userId }) =>
     runOnce(context, async (transaction) => {
       const user = await readRequiredRow(transaction, context.database.getCollection('users').doc(userId));
-      if (!user.active) throw new RefusalError('assignee_inactive', `userId (${userId}) is not active`);
+      assertUserActive(user);
       await consumeMailLimit(context, transaction);
       enqueuePasswordMail(context, transaction, { user, organization: context.organization }, 'invitation');
       return null;

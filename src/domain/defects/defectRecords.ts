@@ -18,7 +18,7 @@ export interface SubmittedForm {
   attachments: readonly Attachment[];
 }
 
-/** A submitted process can be reassigned, so the assignee need not be who did the work. */
+/** A submitted process can be reassigned, so `assigneeId` can differ from the submitting user. */
 function getSubmission(process: Process): { userId: string; time: number } {
   return {
     userId: process.history.findLast(({ type }) => type === 'submit')?.actorId ?? process.createdBy,
@@ -82,10 +82,10 @@ export function includesDescription(recorded: Defect, repeated: Defect): boolean
 
 /** The second note may describe further damage, so the record keeps both notes and the higher severity. */
 function mergeDefects(recorded: Defect, repeated: Defect): Defect {
-  const isWorse = SEVERITIES.indexOf(repeated.severity) < SEVERITIES.indexOf(recorded.severity);
+  const isMoreSevere = SEVERITIES.indexOf(repeated.severity) < SEVERITIES.indexOf(recorded.severity);
   return {
     ...recorded,
-    severity: isWorse ? repeated.severity : recorded.severity,
+    severity: isMoreSevere ? repeated.severity : recorded.severity,
     description: includesDescription(recorded, repeated)
       ? recorded.description
       : `${recorded.description}\n${repeated.description}`.slice(-MAX_TEXT_LENGTH),

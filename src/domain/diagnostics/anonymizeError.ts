@@ -19,7 +19,7 @@ function parseStackFrame(text: string): StackFrame | undefined {
     .data;
 }
 
-/** Returns what may be reported of a thrown value. Its message can hold any user content, and is left out. */
+/** Returns the reportable fields of `error`. Its message is omitted, because it can contain user content. */
 export function anonymizeError(error: unknown): { errorClass: string; stackFrames: StackFrame[] } {
   if (!(error instanceof Error)) return { errorClass: 'NonError', stackFrames: [] };
   // `stack` begins with the message, of which a later line can have the form of a frame.

@@ -13,7 +13,7 @@ export interface Message extends SyncedRow {
   updatedAt: number;
 }
 
-/** How far one user has read a thread. `id` is that user's ID. */
+/** One user's read position in a thread. `id` is that user's ID. */
 export interface ReadReceipt extends SyncedRow {
   processId: string;
   /**

@@ -14,7 +14,7 @@ export interface OpenDefect extends Pick<
   isFollowUp: boolean;
 }
 
-/** What the server tells a process about earlier work at the same property or unit. */
+/** The results of earlier processes at the same property or unit, which the server copies to a process. */
 export interface ProcessContext extends SyncedRow {
   processId: string;
   /** Media of other processes that the assignee of this process may download. */

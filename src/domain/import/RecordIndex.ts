@@ -23,7 +23,7 @@ export class RecordIndex<Key extends object, Item extends Key & Identified> {
     for (const item of items) this.add(item);
   }
 
-  /** Call it again after an item has got an external ID. */
+  /** Must be called again after `item.externalId` is set. */
   add(item: Item): void {
     const key = this.getKey(item);
     appendToGroup(this.byKey, key, item);
@@ -35,7 +35,7 @@ export class RecordIndex<Key extends object, Item extends Key & Identified> {
     }
   }
 
-  /** Afterwards only its external ID finds `item`. */
+  /** Removes `item` from the index by key. It stays in the index by external ID. */
   removeKey(item: Item): void {
     const key = this.getKey(item);
     this.byKey.get(key)?.delete(item);

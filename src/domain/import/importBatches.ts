@@ -61,7 +61,7 @@ export function createImportBatches(plan: readonly PropertyPlan[]): ImportBatch[
     return entry;
   }
 
-  // Stored properties go first, because a new one may take the address that one of them gives up.
+  // Stored properties come first, because a new one may have the previous address of a changed one.
   for (const property of [...plan.filter(({ stored }) => stored), ...plan.filter(({ stored }) => !stored)]) {
     const tenants = listTenantsToWrite(property.tenants);
     const units = property.units

@@ -54,7 +54,7 @@ function restoreCodes(rows: readonly CsvRow[], { columnIndexes }: ImportSettings
   return rows.map((row) => ({ ...row, cells: row.cells.map(restoreCode) }));
 }
 
-/** Four digits throughout are complete in Austria, and lack their zero in Saxony, so the admin must check. */
+/** A column of four-digit postcodes is ambiguous: complete in Austria, but without the leading zero in Saxony. */
 function listShortPostcodeWarnings(rows: readonly CsvRow[], format: TableFormat): RowDiagnostic[] {
   const getPostcode = (row: CsvRow): string => getCell(row, format.columnIndexes, 'postcode');
   const row =

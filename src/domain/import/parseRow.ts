@@ -29,7 +29,7 @@ export interface ImportSettings {
   defaultCity: string;
 }
 
-/** The settings, and what the columns as a whole reveal about their format. */
+/** The settings, and the formats that are inferred from whole columns. */
 export interface TableFormat extends ImportSettings, AddressFormat {
   columnCount: number;
   areaDecimalSeparator: DecimalSeparator | null;

@@ -14,9 +14,9 @@ export interface WeeklyCompletion {
 /** Returns the instant after which the device holds every closed process. */
 function getCoverageStart(processes: readonly Process[], retainedCount: number): number {
   const closingTimes = processes.flatMap(({ closedAt }) => closedAt ?? []);
-  // Deletions can leave a truncated history with fewer than `retainedCount` processes, hence the margin.
+  // The threshold is halved, because deletions can leave a truncated history with fewer than `retainedCount` rows.
   if (closingTimes.length < retainedCount / 2) return -Infinity;
-  // Older processes were pulled on request, and say nothing about the rest of their week.
+  // Older processes were pulled on request, so their weeks may be incomplete.
   return Math.min(...closingTimes.sort((first, second) => second - first).slice(0, retainedCount));
 }
 

@@ -52,7 +52,7 @@ function getConditionValue(fieldType: FieldType, value: FormValue | undefined): 
   }
 }
 
-/** Returns null if the form says nothing about the condition of its site. */
+/** Returns null if the form has no section instance and no answer that describes its site. */
 export function extractCondition(
   { template: { schema }, values, attachments }: SubmittedForm,
   submittedAt: number,

@@ -17,7 +17,7 @@ export interface PreviousAnswer {
   mediaKeys: string[];
 }
 
-/** What an approved process found at its site, without personal data. */
+/** The answers of an approved process that describe its site, without personal data. */
 export interface PreviousCondition {
   submittedAt: number;
   instances: NamedInstance[];

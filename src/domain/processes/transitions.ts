@@ -66,7 +66,7 @@ export function getChangeRefusal(process: Process, change: ProcessChange, actor:
   return getActorRefusal(process, change.type, actor) ?? getStateRefusal(process, change);
 }
 
-function getChangedFields(process: Process, change: ProcessChange, time: number): Partial<Process> {
+function getFieldsSetByChange(process: Process, change: ProcessChange, time: number): Partial<Process> {
   switch (change.type) {
     case 'assign':
       return {
@@ -103,7 +103,7 @@ export function applyChange(process: Process, change: ProcessChange, metadata: E
   const time = metadata.serverTime ?? metadata.deviceTime;
   return {
     ...process,
-    ...getChangedFields(process, change, time),
+    ...getFieldsSetByChange(process, change, time),
     history: [...process.history, { ...metadata, ...change }],
     updatedAt: time,
   };

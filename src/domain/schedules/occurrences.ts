@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { addDays, toCalendarDateIn } from '../calendarDate';
+import { addDays, toCalendarDate, toCalendarDateIn } from '../calendarDate';
 import type { ScheduleSettings } from '../entities/schedule';
 
 export const GENERATION_DAY_COUNT = 14;
@@ -17,7 +17,7 @@ export function findNextDate(
   if (isPaused || frequency === 'on_demand') return null;
   const unit = PERIOD_UNITS[frequency];
   for (let periodIndex = Math.max(0, dayjs(earliestDate).diff(startDate, unit)); ; periodIndex += 1) {
-    const date = dayjs(startDate).add(periodIndex, unit).format('YYYY-MM-DD');
+    const date = toCalendarDate(dayjs(startDate).add(periodIndex, unit).toDate());
     if (date >= earliestDate) return date;
   }
 }

@@ -17,7 +17,7 @@ export function pickSharedValues(schema: FormSchema, values: FormValues): Record
   return Object.fromEntries(answeredKeys.map((key) => [key, values[key] ?? null]));
 }
 
-/** A field, and those of its answers that leave nothing else to fill in at a site. */
+/** A field, and those of its answers that make a site's form valid without further input. */
 export interface CompletingChoice {
   field: FieldDef;
   answers: (string | boolean)[];

@@ -70,7 +70,7 @@ function toEntryFields(input: EntryInput, original: EntryFields | undefined): En
     end,
     breakMin: Number(input.breakText),
     note: input.note || null,
-    // `timer` tells a manager that the times were measured.
+    // `source` stays `timer` only while both instants are the measured ones.
     source: start === original?.start && end === original.end ? original.source : 'manual',
   };
 }

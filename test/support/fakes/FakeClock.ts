@@ -34,7 +34,7 @@ export class FakeClock implements Clock {
     this.offsetMs = time - Date.now();
   }
 
-  /** Lets `durationMs` pass at once, and fires the timers that become due. */
+  /** Advances the time by `durationMs`, and fires the timers that become due. */
   advanceTime(durationMs: number): void {
     this.offsetMs += durationMs;
     for (const timer of [...this.timers]) {

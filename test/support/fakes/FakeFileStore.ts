@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -6,6 +5,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import type { FileDigest, FileStore } from '@/services/storage';
 
+import { computeSha256 } from '../../../functions/src/computeSha256';
 import { createTemporaryDirectory } from '../sampleFiles';
 
 /** The document directory as a temporary directory of this machine. */
@@ -30,7 +30,7 @@ export class FakeFileStore implements FileStore {
 
   computeDigest = async (uri: string): Promise<FileDigest> => {
     const bytes = await this.readBytes(uri);
-    return { byteCount: bytes.length, sha256: createHash('sha256').update(bytes).digest('hex') };
+    return { byteCount: bytes.length, sha256: computeSha256(bytes) };
   };
 
   uploadFile = async (uri: string, url: string, contentType: string): Promise<number> => {

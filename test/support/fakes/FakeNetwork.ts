@@ -7,7 +7,7 @@ import { FakeSignal } from './FakeSignal';
 /** A function runs before the request is sent, and may delay it. If it throws, only it can send the request. */
 export type Fault = 'lost_request' | 'lost_response' | ((sendRequest: () => Promise<unknown>) => unknown);
 
-/** Lies between the real backend adapters and their callers. */
+/** Intercepts the calls of the real backend adapters. */
 export class FakeNetwork implements NetworkMonitor {
   /** Names of the requests that were sent. */
   readonly requestNames: string[] = [];

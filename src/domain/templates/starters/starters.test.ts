@@ -12,13 +12,16 @@ describe.each(STARTER_IDS)('the starter %s', (starterId) => {
     expect(validateTemplate(content)).toEqual([]);
   });
 
-  test('has the same keys and a different title in German', () => {
-    const english = getStarterTemplate(starterId, 'en');
-    const german = getStarterTemplate(starterId, 'de');
+  const english = getStarterTemplate(starterId, 'en');
+  const german = getStarterTemplate(starterId, 'de');
 
+  test('has the same keys in German', () => {
     expect(listFields(german.schema).map(({ key }) => key)).toEqual(
       listFields(english.schema).map(({ key }) => key),
     );
+  });
+
+  test('has another title in German', () => {
     expect(german.title).not.toBe(english.title);
   });
 });
