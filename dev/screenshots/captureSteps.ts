@@ -33,20 +33,11 @@ export async function drawStroke({ page, t }: ScenarioContext): Promise<void> {
   await page.mouse.up();
 }
 
-/** From the form, signs the field with `label` and returns to the form. `signer` overrides what is prefilled. */
-export async function signField(
-  context: ScenarioContext,
-  label: string,
-  signer: { name?: string; role?: string } = {},
-): Promise<void> {
+/** From the form, signs the field with `label` as the prefilled signer and returns to the form. */
+export async function signField(context: ScenarioContext, label: string): Promise<void> {
   const { page, t, press } = context;
   await press(t('capture.signature.sign', { label }));
   await press(t('capture.signature.continue'));
-  for (const inputName of ['name', 'role'] as const) {
-    const text = signer[inputName];
-    if (text)
-      await page.getByRole('textbox', { name: t(`capture.signature.${inputName}`), exact: true }).fill(text);
-  }
   await drawStroke(context);
   await press(t('capture.signature.save'));
   await page

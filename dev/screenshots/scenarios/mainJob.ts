@@ -24,7 +24,7 @@ async function submitAndLeave({ t, press }: ScenarioContext): Promise<void> {
 
 /** An inspection from assignment to the exported report, filled in offline and with a restart before the sync. */
 export default async function captureMainJob(context: ScenarioContext): Promise<void> {
-  const { admin, page, t, signIn, openApp, setOffline, press, capture } = context;
+  const { admin, page, t, signIn, openApp, setOffline, press, selectOption, fillField, capture } = context;
   const seeded = await seedOrganization(admin);
   const { manager, worker } = seeded.users;
   const template = await seedTemplate(seeded, STAIRWELL_INSPECTION);
@@ -32,15 +32,9 @@ export default async function captureMainJob(context: ScenarioContext): Promise<
 
   await signIn(manager);
   await press(t('processes.newProcess'));
-  const choices = [
-    ['template', template.title],
-    ['property', property.street],
-    ['assignee', worker.name],
-  ] as const;
-  for (const [fieldName, optionLabel] of choices) {
-    await press(t(`processes.fields.${fieldName}`));
-    await press(optionLabel, 'radio');
-  }
+  await selectOption(t('processes.fields.template'), template.title);
+  await selectOption(t('processes.fields.property'), property.street);
+  await selectOption(t('processes.fields.assignee'), worker.name);
   await press(t('processes.editor.create'));
   await capture('1-assigned');
   await press(t('common.back'));
@@ -49,24 +43,21 @@ export default async function captureMainJob(context: ScenarioContext): Promise<
   await setOffline(true);
   await press(t('processes.actions.start'));
   await press(`Any damage?: ${t('common.yes')}`, 'radio');
-  await page.getByLabel('Describe the damage').fill('The handrail on the second floor is loose.');
-  await page.getByLabel('Broken lamps').fill('0');
+  await fillField('Describe the damage', 'The handrail on the second floor is loose.');
+  await fillField('Broken lamps', '0');
   await takePhoto(context, 'Photo of the stairwell');
   await signField(context, 'Inspector');
   await capture('2-filled-offline');
   await submitAndLeave(context);
   await openApp();
-  await page.getByText(t('sync.rowState.pending')).waitFor();
-  await capture('3-after-restart');
+  await capture('3-after-restart', t('sync.rowState.pending'));
   await setOffline(false);
 
   await switchUser(context, manager);
   await press(t('processes.actions.review'));
   await capture('4-review');
   await press(t('processes.actions.return'));
-  await page
-    .getByLabel(t('processes.returnDialog.comment'))
-    .fill('Please confirm that the cellar lamp works.');
+  await fillField(t('processes.returnDialog.comment'), 'Please confirm that the cellar lamp works.');
   await press(t('processes.actions.return'));
   await page.getByText(t('processes.history.return')).waitFor();
   await press(t('common.back'));

@@ -1,10 +1,12 @@
+import type { TemplateContent } from '@/domain/entities/template';
+import type { Process } from '@/domain/processes/process';
+
 import { STAIRWELL_INSPECTION } from '../../seed/inspectionTemplate';
 import { readSampleImage } from '../../seed/sampleImages';
 import { seedMessages, seedReadReceipt } from '../../seed/seedMessages';
 import { seedOrganization, type SeededOrganization } from '../../seed/seedOrganization';
-import { seedProcess } from '../../seed/seedProcess';
-import { seedProperty, seedTemplate } from '../../seed/seedRecords';
 import type { ScenarioContext } from '../scenarioContext';
+import { LONG_STREET, seedSiteProcess } from '../seedSiteProcess';
 
 const DAY_MINUTES = 24 * 60;
 
@@ -14,24 +16,25 @@ function getPastTime(ageMinutes: number): number {
 
 async function seedThreads(seeded: SeededOrganization): Promise<void> {
   const { worker, manager, admin } = seeded.users;
-  const seedSite = async (street: string, content: Partial<typeof STAIRWELL_INSPECTION>) =>
-    seedProcess(seeded, {
-      template: await seedTemplate(seeded, { ...STAIRWELL_INSPECTION, ...content }),
-      propertyId: (await seedProperty(seeded, { street })).id,
-      status: content.kind ? 'assigned' : 'returned',
-      returnComment: 'Please add a close-up of the damage.',
-      createdAt: getPastTime(content.kind ? 4 * DAY_MINUTES : 170),
-    });
-  const inspection = await seedSite('Mühlenstraße 4', {});
-  const handover = await seedSite('Friedrich-Engels-Straße 112a', {
-    kind: 'tenant_change',
-    title: 'Move-out',
+  const seedAssignedProcess = (
+    street: string,
+    kind: TemplateContent['kind'],
+    title: string,
+  ): Promise<Process> =>
+    seedSiteProcess(
+      seeded,
+      { ...STAIRWELL_INSPECTION, kind, title },
+      { createdAt: getPastTime(4 * DAY_MINUTES) },
+      { street },
+    );
+  const inspection = await seedSiteProcess(seeded, STAIRWELL_INSPECTION, {
+    status: 'returned',
+    returnComment: 'Please add a close-up of the damage.',
+    createdAt: getPastTime(170),
   });
-  const winterService = await seedSite('Parkstraße 27', {
-    kind: 'winter_service',
-    title: 'Winter service log',
-  });
-  await seedSite('Lindenallee 12', { kind: 'safety', title: 'Playground check' });
+  const handover = await seedAssignedProcess(LONG_STREET, 'tenant_change', 'Move-out');
+  const winterService = await seedAssignedProcess('Parkstraße 27', 'winter_service', 'Winter service log');
+  await seedAssignedProcess('Lindenallee 12', 'safety', 'Playground check');
 
   await seedMessages(seeded, inspection, [
     { authorId: manager.id, body: 'The cellar key is at the bakery.', createdAt: getPastTime(160) },

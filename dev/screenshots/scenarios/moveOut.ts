@@ -2,15 +2,8 @@ import { getUnitId } from '../../seed/demo/portfolio';
 import { seedDemoCompany } from '../../seed/seedDemoCompany';
 import type { ScenarioContext } from '../scenarioContext';
 
-export default async function captureMoveOut({
-  admin,
-  page,
-  t,
-  signIn,
-  openApp,
-  press,
-  capture,
-}: ScenarioContext): Promise<void> {
+export default async function captureMoveOut(context: ScenarioContext): Promise<void> {
+  const { admin, page, t, signIn, openApp, press, fillField, scrollToText, capture } = context;
   const seeded = await seedDemoCompany(admin);
   const processes = seeded.database.getCollection('processes').where('unitId', '==', getUnitId('muehlen', 3));
   const [moveOut] = (await processes.where('status', '==', 'assigned').get()).docs;
@@ -27,11 +20,11 @@ export default async function captureMoveOut({
   await press(/^Kitchen \d/);
   await capture('previous-condition');
   await press(`Kitchen, Walls: ${t('terms.rating.defect')}`, 'checkbox');
-  await page.getByLabel(`Kitchen, Walls: ${t('forms.checklist.note')}`).fill('Grease stains above the hob');
+  await fillField(`Kitchen, Walls: ${t('forms.checklist.note')}`, 'Grease stains above the hob');
   await capture('changed');
 
   await openApp(`/processes/${moveOut.id}/signature?valueKey=tenantSignature`);
-  await page.getByText(t('defects.check.outcome.still_there')).scrollIntoViewIfNeeded();
+  await scrollToText(t('defects.check.outcome.still_there'));
   await capture('summary');
   await openApp(`/processes/${moveOut.id}/report`);
   await page.getByLabel('PDF page 1', { exact: true }).waitFor();

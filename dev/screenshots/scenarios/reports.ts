@@ -13,16 +13,8 @@ const PRINT_TIMEOUT_MS = 120_000;
 const SUSPEND_PRINTER_SCRIPT = `void (OffscreenCanvas.prototype.convertToBlob = () =>
   new Promise((_, reject) => { window.rejectPrint = reject; }))`;
 
-export default async function captureReports({
-  admin,
-  page,
-  t,
-  signIn,
-  openApp,
-  setOffline,
-  press,
-  capture,
-}: ScenarioContext): Promise<void> {
+export default async function captureReports(context: ScenarioContext): Promise<void> {
+  const { admin, page, t, signIn, openApp, setOffline, press, scrollToText, capture } = context;
   const language = findLanguage([await page.evaluate<string>('navigator.language')]);
   const seeded = await seedOrganization(admin);
   const template = await seedTemplate(seeded, getStarterTemplate('handover', language));
@@ -31,7 +23,11 @@ export default async function captureReports({
   const site = { propertyId: property.id, unitId: unit.id };
   const contacts = await Promise.all([
     seedContact(seeded, { ...site, email: 'greta.lindqvist@post.example' }),
-    seedContact(seeded, { name: 'Otto Brandt', kind: 'owner', email: 'o.brandt@post.example' }),
+    seedContact(seeded, {
+      name: 'Eigentümergemeinschaft Mühlenhof',
+      kind: 'owner',
+      email: 'verwaltungsbeirat@muehlenhof-berlin.example',
+    }),
     seedContact(seeded, { name: 'Kaya Plumbing', kind: 'contractor', email: null }),
   ]);
   const contactIds = contacts.map(({ id }) => id);
@@ -69,7 +65,7 @@ export default async function captureReports({
   await press(t('reports.send.submit', { count: 1 }));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await press(t('common.back'));
-  await page.getByText(t('processes.history.unsent')).scrollIntoViewIfNeeded();
+  await scrollToText(t('processes.history.unsent'));
   await capture('card');
 
   await openApp(`/processes/${startedProcess.id}`);
@@ -85,6 +81,5 @@ export default async function captureReports({
   await page.waitForFunction('Boolean(window.rejectPrint)');
   await capture('progress');
   await page.evaluate(`rejectPrint(new Error('convertToBlob failed'))`);
-  await page.getByText(t('reports.failed.title')).waitFor();
-  await capture('failed');
+  await capture('failed', t('reports.failed.title'));
 }

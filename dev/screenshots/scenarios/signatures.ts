@@ -2,10 +2,11 @@ import type { TemplateContent } from '@/domain/entities/template';
 import { createChecklistItem } from '@/domain/forms/values';
 
 import { seedOrganization } from '../../seed/seedOrganization';
-import { seedAnswers, seedProcess } from '../../seed/seedProcess';
-import { seedContact, seedProperty, seedTemplate } from '../../seed/seedRecords';
+import { seedAnswers } from '../../seed/seedProcess';
+import { seedContact } from '../../seed/seedRecords';
 import { drawStroke, signField } from '../captureSteps';
 import type { ScenarioContext } from '../scenarioContext';
+import { seedSiteProcess } from '../seedSiteProcess';
 
 const CELLAR_HANDOVER: TemplateContent = {
   kind: 'tenant_change',
@@ -41,12 +42,13 @@ const CELLAR_HANDOVER: TemplateContent = {
 };
 
 export default async function captureSignatures(context: ScenarioContext): Promise<void> {
-  const { admin, page, t, signIn, openApp, press, capture } = context;
+  const { admin, page, t, signIn, openApp, press, fillField, capture } = context;
   const seeded = await seedOrganization(admin);
-  const template = await seedTemplate(seeded, CELLAR_HANDOVER);
-  const { id: propertyId } = await seedProperty(seeded);
-  const contactIds = [(await seedContact(seeded, { propertyId })).id];
-  const process = await seedProcess(seeded, { template, propertyId, contactIds, status: 'in_progress' });
+  const tenant = await seedContact(seeded, { name: 'Annemarie Schulze-Delitzsch' });
+  const process = await seedSiteProcess(seeded, CELLAR_HANDOVER, {
+    contactIds: [tenant.id],
+    status: 'in_progress',
+  });
   await seedAnswers(seeded, process, {
     'condition.0': { rating: 'defect', note: 'The lock sticks', severity: 'routine' },
     'condition.1': createChecklistItem('ok'),
@@ -56,8 +58,8 @@ export default async function captureSignatures(context: ScenarioContext): Promi
 
   await press(t('capture.signature.sign', { label: 'Tenant' }));
   await capture('summary-incomplete');
-  await press(t('common.back'));
-  await page.getByRole('textbox', { name: 'Keys returned' }).fill('2');
+  await press(t('capture.signature.backToForm'));
+  await fillField('Keys returned', '2');
   await press(t('capture.signature.sign', { label: 'Tenant' }));
   await capture('summary');
   await press(t('capture.signature.continue'));
@@ -66,7 +68,7 @@ export default async function captureSignatures(context: ScenarioContext): Promi
   await drawStroke(context);
   await capture('pad');
   await press(t('capture.signature.outcomes.refused'), 'radio');
-  await page.getByRole('textbox', { name: t('capture.signature.note') }).fill('Disputes the door lock.');
+  await fillField(t('capture.signature.note'), 'Disputes the door lock.');
   await capture('refused');
   await press(t('capture.signature.saveNote'));
 
@@ -76,8 +78,11 @@ export default async function captureSignatures(context: ScenarioContext): Promi
   await capture('fields');
   await press(removeLabel);
   await capture('remove-dialog');
+  await press(t('common.cancel'));
+  await press('Cellar 3/3');
+  await press(`Cellar, Floor: ${t('terms.rating.not_applicable')}`, 'checkbox');
+  await capture('change-dialog', t('forms.signatureGuard.title'));
 
   await openApp(`/processes/${process.id}/signature?valueKey=unknown`);
-  await page.getByText(t('capture.fieldUnavailable.title')).waitFor();
-  await capture('unavailable');
+  await capture('unavailable', t('capture.fieldUnavailable.title'));
 }

@@ -1,18 +1,14 @@
 import { STAIRWELL_INSPECTION } from '../../seed/inspectionTemplate';
 import { seedMessages } from '../../seed/seedMessages';
 import { seedOrganization, seedRows } from '../../seed/seedOrganization';
-import { seedProcess } from '../../seed/seedProcess';
-import { seedProperty, seedTemplate } from '../../seed/seedRecords';
 import type { ScenarioContext } from '../scenarioContext';
+import { seedSiteProcess } from '../seedSiteProcess';
 
 export default async function captureThreadNotices(context: ScenarioContext): Promise<void> {
-  const { page, t, signIn, press, capture, setOffline } = context;
+  const { t, signIn, press, waitForText, capture, setOffline } = context;
   const seeded = await seedOrganization(context.admin);
   const { admin, worker } = seeded.users;
-  const process = await seedProcess(seeded, {
-    template: await seedTemplate(seeded, STAIRWELL_INSPECTION),
-    propertyId: (await seedProperty(seeded)).id,
-  });
+  const process = await seedSiteProcess(seeded, STAIRWELL_INSPECTION);
   const createdAt = Date.now() - 20 * 60_000;
   await seedMessages(seeded, process, [{ authorId: worker.id, body: 'Who has the cellar key?', createdAt }]);
   await signIn(admin);
@@ -32,8 +28,7 @@ export default async function captureThreadNotices(context: ScenarioContext): Pr
   await press(/It is in the office/);
   await press(t('messages.details.delete'));
   await press(t('common.delete'));
-  await page.getByText(t('messages.thread.deletionRefused')).waitFor();
-  await capture('deletion-refused');
+  await capture('deletion-refused', t('messages.thread.deletionRefused'));
   await press(t('common.dismiss'));
 
   // A deleted process stays visible while it has a refused change.
@@ -42,10 +37,9 @@ export default async function captureThreadNotices(context: ScenarioContext): Pr
   await press(t('common.back'));
   await press(t('processes.actions.more'));
   await press(t('processes.actions.cancel'));
-  await page.getByText(t('processes.cancelDialog.title')).waitFor();
+  await waitForText(t('processes.cancelDialog.title'));
   await press(t('processes.actions.cancel'));
   await press(t('messages.card.open'));
   await setOffline(false);
-  await page.getByText(t('sync.errors.closed')).filter({ visible: true }).waitFor();
-  await capture('read-only');
+  await capture('read-only', t('sync.errors.closed'));
 }
