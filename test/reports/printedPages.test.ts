@@ -32,6 +32,19 @@ test('an answer that is longer than a page loses no line', async () => {
   expect(pages.flatMap(({ text }) => text.match(/Line/g) ?? [])).toHaveLength(150);
 });
 
+test('a checklist that does not fit on the first page moves to the second with its heading', async () => {
+  const options = Array.from({ length: 20 }, (_, itemIndex) => `Item ${itemIndex + 1}`);
+  const html = renderTestReport(
+    createSchema(createField('notes', 'text'), createField('Kitchen', 'checklist', { options })),
+    { values: { notes: 'Line\n'.repeat(26) } },
+  );
+
+  const [firstPage, secondPage] = readPdfPages(await printWithChromium(html));
+
+  expect(firstPage.text).not.toContain('Item');
+  expect(secondPage.text).toMatch(/Kitchen.*Item 1.*Item 20/);
+});
+
 describe('as the signature moves across the end of the first page', () => {
   const reports = [];
 

@@ -71,6 +71,21 @@ test('a photo that is not on the device causes a warning until it is downloaded'
   expect(screen.queryByText('Not everything is on this phone')).toBeNull();
 });
 
+test('Export PDF does not open the share sheet over the warning about a missing photo', async () => {
+  const seeded = await seedInspection({ status: 'approved' });
+  await seedAttachment(seeded, seeded.process, createImageBytes('jpg'), { fieldKey: 'photo' });
+  const device = await launchAppAs(seeded.users.worker);
+  await setConnected(device, false);
+  const copyFile = jest.spyOn(device.files, 'copyFile');
+
+  await navigateTo(`/processes/${seeded.process.id}/report?action=share`);
+  await screen.findByText('Not everything is on this phone');
+  await press('Share');
+
+  await waitFor(() => expect(device.documents.sharedFiles).not.toEqual([]));
+  expect(copyFile).toHaveBeenCalledTimes(1);
+});
+
 test('while the report is being printed, the screen says so and Share is disabled', async () => {
   const seeded = await seedInspection({ status: 'approved' });
   const device = createTestDevice();
@@ -135,6 +150,17 @@ test('only contacts with an address are offered, and none of several is preselec
   expect(await screen.findByRole('button', { name: 'Choose who gets it' })).toBeDisabled();
   expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(2);
   expect(screen.getByText('No e-mail address: Kaya Plumbing')).toBeOnTheScreen();
+});
+
+test('Send report says that the PDF is not yet approved', async () => {
+  const seeded = await seedInspection({ status: 'submitted' });
+  await seedProcessContacts(seeded);
+
+  await launchAppAs(seeded.users.worker, `/processes/${seeded.process.id}/report?action=send`);
+
+  expect(
+    await screen.findByText(/Replies go to you\. The PDF is marked “Not yet approved”/),
+  ).toBeOnTheScreen();
 });
 
 test('Send report explains a process without contacts', async () => {

@@ -26,7 +26,7 @@ function ReportCard({ process }: { process: Process }): ReactElement | null {
         <AppText variant="label">{t('reports.number', { number: getReportNumber(process.id) })}</AppText>
         <AppText color="secondaryText">
           {caveat
-            ? t('reports.card.marked', { mark: t(`reports.caveat.${caveat}.title`) })
+            ? t('reports.marked', { mark: t(`reports.caveat.${caveat}.title`) })
             : t('reports.card.approved')}
         </AppText>
       </Column>

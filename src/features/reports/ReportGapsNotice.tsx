@@ -6,7 +6,7 @@ import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import type { PressAction } from '@/hooks/usePressAction';
 
-import type { ReportGaps } from './printReport';
+import { hasGaps, type ReportGaps } from './printReport';
 
 interface ReportGapsNoticeProps {
   gaps: ReportGaps;
@@ -16,12 +16,12 @@ interface ReportGapsNoticeProps {
 
 export function ReportGapsNotice({ gaps, onRetry, style }: ReportGapsNoticeProps): ReactElement | null {
   const { t } = useTranslation();
+  if (!hasGaps(gaps)) return null;
   const warnings = [
     gaps.missingImageCount > 0 && t('reports.warnings.missingImages', { count: gaps.missingImageCount }),
     gaps.mayLackAnswers && t('reports.warnings.outdated'),
     gaps.mayLackTimeEntries && t('reports.warnings.timeEntries'),
   ].filter(Boolean);
-  if (warnings.length === 0) return null;
   return (
     <Column style={style}>
       <Notice

@@ -15,7 +15,7 @@ import { createStylesHook } from '@/theme';
 
 import { ProcessGate, type LoadedProcess } from '../processes/ProcessGate';
 import { useProcessContacts } from '../processes/useProcessContacts';
-import type { PrintedReport } from './printReport';
+import { hasGaps, type PrintedReport } from './printReport';
 import { ReportGapsNotice } from './ReportGapsNotice';
 import { selectCanSendReport } from './reportSelectors';
 import { shareReport } from './reportThunks';
@@ -60,6 +60,7 @@ function ReportPreview({ report, onRetry }: { report: PrintedReport; onRetry: Pr
   );
 }
 
+/** A report with gaps is not shared unasked, because the share sheet would cover the warning. */
 function useInitialShare(report: PrintedReport | undefined, isRequested: boolean): void {
   const dispatch = useAppDispatch();
   const { showError } = useToast();
@@ -67,7 +68,7 @@ function useInitialShare(report: PrintedReport | undefined, isRequested: boolean
   useEffect(() => {
     if (!report || !isPendingRef.current) return;
     isPendingRef.current = false;
-    dispatch(shareReport(report)).catch(showError);
+    if (!hasGaps(report.gaps)) dispatch(shareReport(report)).catch(showError);
   }, [dispatch, report, showError]);
 }
 

@@ -33,17 +33,9 @@ function RecipientPicker({ contacts, report, onClose }: SendReportSheetProps): R
   const dispatch = useAppDispatch();
   const { showSuccess } = useToast();
   const isOffline = useAppSelector(selectIsOffline);
+  // The rows have no tile, which leaves an address the width of a narrow phone.
   const options = contacts.flatMap(({ id, name, kind, email }) =>
-    email
-      ? [
-          {
-            id,
-            label: name,
-            detail: `${t(`terms.contactKind.${kind}`)}\n${email}`,
-            tile: 'initials' as const,
-          },
-        ]
-      : [],
+    email ? [{ id, label: name, detail: `${t(`terms.contactKind.${kind}`)}\n${email}` }] : [],
   );
   const contactsWithoutEmail = contacts.filter(({ email }) => !email);
   // A report holds personal data, so among several contacts none is preselected.
@@ -61,7 +53,10 @@ function RecipientPicker({ contacts, report, onClose }: SendReportSheetProps): R
 
   return (
     <>
-      <AppText color="secondaryText">{t('reports.send.body')}</AppText>
+      <AppText color="secondaryText">
+        {t('reports.send.body')}
+        {report?.caveat && ` ${t('reports.marked', { mark: t(`reports.caveat.${report.caveat}.title`) })}`}
+      </AppText>
       <Column>
         {options.map((option) => (
           <OptionRow

@@ -1,6 +1,6 @@
 import { joinLabels } from '@/domain/joinLabels';
 import { getReportNumber } from '@/domain/reports/reportNumber';
-import { listReportImageIds, type ReportSource } from '@/domain/reports/reportSource';
+import { listReportImageIds, type ReportCaveat, type ReportSource } from '@/domain/reports/reportSource';
 import { selectContentState } from '@/redux/selectors/processes';
 import { selectCurrentUser } from '@/redux/selectors/session';
 import type { Services } from '@/services';
@@ -8,7 +8,7 @@ import type { Session } from '@/sync/session';
 
 import { loadReportImages } from './loadReportImages';
 import { renderReport } from './render/renderReport';
-import { type ReportOptions } from './render/reportContext';
+import type { ReportOptions } from './render/reportContext';
 
 /** Leaves room for the report number within the length of a file name. */
 const MAX_DESCRIPTION_LENGTH = 70;
@@ -23,11 +23,16 @@ export interface ReportGaps {
   mayLackTimeEntries: boolean;
 }
 
+export function hasGaps({ missingImageCount, mayLackAnswers, mayLackTimeEntries }: ReportGaps): boolean {
+  return missingImageCount > 0 || mayLackAnswers || mayLackTimeEntries;
+}
+
 export interface PrintedReport {
   processId: string;
   uri: string;
   /** Names the file and the share sheet. */
   title: string;
+  caveat: ReportCaveat | null;
   gaps: ReportGaps;
 }
 
@@ -71,6 +76,7 @@ export async function printReport(
     processId,
     uri: await services.printer.printToFile(html),
     title: getReportTitle(source),
+    caveat,
     gaps: {
       missingImageCount: imageIds.filter((id) => !imagesById.has(id)).length,
       mayLackAnswers:

@@ -4,10 +4,10 @@ const en = {
   title: 'Report',
   number: 'Report no. {{number}}',
   share: 'Share',
+  marked: 'The PDF is marked “{{mark}}”.',
   card: {
     view: 'View PDF',
     approved: 'The approved record, with photos and signatures.',
-    marked: 'The PDF is marked “{{mark}}”.',
   },
   caveat: {
     unapproved: {
@@ -61,7 +61,7 @@ const en = {
     queued: 'The report is on its way to {{names}}.',
     queuedOffline: 'The report will be sent to {{names}} when you have signal.',
     noRecipients: {
-      title: 'Nobody to send it to',
+      title: 'No recipients',
       noContacts: 'This process has no contacts. A manager can add them, or you can share the PDF yourself.',
       noAddresses:
         'No contact of this process has an e-mail address. Add one under Contacts, or share the PDF yourself.',
@@ -75,10 +75,10 @@ const de: typeof en = {
   title: 'Protokoll',
   number: 'Protokoll-Nr. {{number}}',
   share: 'Teilen',
+  marked: 'Das PDF trägt den Vermerk „{{mark}}“.',
   card: {
     view: 'Ansehen',
     approved: 'Die freigegebene Fassung mit Fotos und Unterschriften.',
-    marked: 'Das PDF trägt den Vermerk „{{mark}}“.',
   },
   caveat: {
     unapproved: {

@@ -13,7 +13,7 @@ import {
   renderTag,
 } from '../document/documentParts';
 import { renderRowWithPhotos } from './renderPhotos';
-import { type ReportContext } from './reportContext';
+import type { ReportContext } from './reportContext';
 
 export function renderSeverity({ t }: ReportContext, { severity }: Pick<FormDefect, 'severity'>): Html {
   return renderTag(SEVERITY_APPEARANCES[severity], t(`terms.severity.${severity}`));

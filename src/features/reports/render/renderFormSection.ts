@@ -18,11 +18,15 @@ import {
   renderSecondary,
   renderSection,
   renderTag,
+  renderUnbreakable,
 } from '../document/documentParts';
 import { renderDefectDetails } from './renderDefects';
 import { renderRowWithPhotos } from './renderPhotos';
 import { renderPreviousAnswer } from './renderSiteHistory';
-import { type ReportContext } from './reportContext';
+import type { ReportContext } from './reportContext';
+
+/** A checklist of up to this many items fills about a third of a page. */
+const MAX_UNBREAKABLE_ITEM_COUNT = 20;
 
 function renderRating({ t, values, defectsByKey }: ReportContext, itemKey: string): Html {
   const rating = parseValue(checklistItemSchema, values[itemKey])?.rating;
@@ -40,8 +44,11 @@ function renderChecklist(context: ReportContext, { field, itemKeys }: ResolvedFi
         ${renderRating(context, itemKey)}
       </div>`,
   );
+  // Items at the top of a page would not say which room they belong to.
+  const blocks =
+    items.length > MAX_UNBREAKABLE_ITEM_COUNT ? renderPairs(items) : [renderUnbreakable(renderPairs(items))];
   return [
-    ...prependHeading(html`<h4>${field.label}</h4>`, renderPairs(items)),
+    ...prependHeading(html`<h4>${field.label}</h4>`, blocks),
     ...renderDefectDetails(context, itemKeys),
   ];
 }

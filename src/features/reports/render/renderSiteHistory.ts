@@ -15,7 +15,7 @@ import {
   renderTag,
 } from '../document/documentParts';
 import { renderSeverity } from './renderDefects';
-import { type ReportContext } from './reportContext';
+import type { ReportContext } from './reportContext';
 
 /** Prints the answers about earlier defects, and not their records, which change after approval. */
 export function renderDefectChecks(context: ReportContext): Html | null {
