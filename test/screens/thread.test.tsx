@@ -1,3 +1,6 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { GiftedChat } from 'react-native-gifted-chat';
 
@@ -79,6 +82,19 @@ test('text and a photo written offline wait, and are sent on reconnect', async (
   expect(await fetchServerRows(seeded, 'messages', seeded.process.id)).toMatchObject([
     { body: 'The lock is broken.', attachmentIds: [expect.any(String)] },
   ]);
+});
+
+test('the temporary file of a sent photo is deleted', async () => {
+  const { capture } = await launchThread(await seedInspection());
+  const createPhoto = jest.spyOn(capture.imageEditor, 'createPhoto');
+  await press('Add a photo');
+  await press('Take a photo');
+  await screen.findByRole('button', { name: 'Remove photo 1' });
+
+  await press('Send');
+
+  await screen.findByRole('img', { name: 'Sent' });
+  expect(existsSync(fileURLToPath(await createPhoto.mock.results[0].value))).toBe(false);
 });
 
 test('blank text cannot be sent', async () => {

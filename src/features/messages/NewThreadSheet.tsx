@@ -10,9 +10,11 @@ import { useAppStore } from '@/hooks/useStore';
 import type { RootState } from '@/redux/rootReducer';
 import { selectProcesses, selectSiteLabel, selectTemplateOf } from '@/redux/selectors/processes';
 import { selectRow } from '@/redux/selectors/rows';
+import { selectCurrentUser } from '@/redux/selectors/session';
 import { KIND_APPEARANCES } from '@/theme/appearances';
 
 function selectOpenProcessOptions(state: RootState): Option[] {
+  const userId = selectCurrentUser(state).id;
   const options = selectProcesses(state)
     .filter((process) => !isClosed(process))
     .map((process) => {
@@ -21,7 +23,7 @@ function selectOpenProcessOptions(state: RootState): Option[] {
       return {
         id: process.id,
         label: selectSiteLabel(state, process),
-        detail: joinLabels(template?.title, assignee?.name),
+        detail: joinLabels(template?.title, assignee?.id !== userId && assignee?.name),
         tile: KIND_APPEARANCES[template?.kind ?? 'custom'],
       };
     });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { bindUnitNumber } from '@/components/bindUnitNumber';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
@@ -11,6 +12,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectSiteLabel, selectTemplateOf } from '@/redux/selectors/processes';
 import { createStylesHook } from '@/theme';
 import { KIND_APPEARANCES } from '@/theme/appearances';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { DeliveryIcon } from './DeliveryIcon';
 import { selectMessageDraft } from './messageDraft';
@@ -34,17 +36,19 @@ export function ThreadRow({
     <Touchable onPress={() => router.navigate(`/processes/${process.id}/messages`)} style={styles.card}>
       <IconTile {...KIND_APPEARANCES[template?.kind ?? 'custom']} />
       <Column isFlexible>
-        <Row style={styles.titleRow}>
-          <AppText variant="rowTitle" style={styles.flexibleText}>
-            {siteLabel}
+        <AppText variant="rowTitle">{bindUnitNumber(siteLabel)}</AppText>
+        <Row style={styles.captionRow}>
+          <AppText variant="caption" color="secondaryText" style={styles.flexibleText}>
+            {template?.title}
           </AppText>
-          <AppText variant="caption" color={hasUnread ? 'primary' : 'secondaryText'}>
+          <AppText
+            variant="caption"
+            color={hasUnread ? 'primary' : 'secondaryText'}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {timeLabel}
           </AppText>
         </Row>
-        <AppText variant="caption" color="secondaryText">
-          {template?.title}
-        </AppText>
         <Row gap="xs" style={styles.preview}>
           {draft && !hasUnread ? (
             <AppText color="secondaryText" numberOfLines={1} style={styles.flexibleText}>
@@ -67,7 +71,12 @@ export function ThreadRow({
               aria-label={t('messages.unreadCount', { count: unreadCount })}
               style={styles.badge}
             >
-              <AppText variant="caption" color="onHue" isCentered>
+              <AppText
+                variant="caption"
+                color="onHue"
+                isCentered
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              >
                 {unreadCount}
               </AppText>
             </View>
@@ -87,7 +96,7 @@ const useStyles = createStylesHook(({ colors, radius, shadows, spacing }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.row,
   },
-  titleRow: { alignItems: 'baseline' },
+  captionRow: { alignItems: 'baseline' },
   flexibleText: { flex: 1 },
   preview: { marginTop: spacing.xs },
   badge: {

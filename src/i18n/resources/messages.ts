@@ -98,7 +98,7 @@ const de: typeof en = {
     library: 'Aus der Mediathek wählen',
     removePhoto: 'Foto {{number}} entfernen',
     photoLimit: 'Eine Nachricht fasst bis zu {{maxCount}} Fotos.',
-    offline: 'Offline. Versand folgt bei Empfang.',
+    offline: 'Offline. Wird später gesendet.',
   },
   delivery: { pending: 'Wartet auf Versand', failed: 'Nicht gesendet', sent: 'Gesendet', read: 'Gelesen' },
   details: {

@@ -8,6 +8,7 @@ import { RoundIconButton } from '@/components/RoundIconButton';
 import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useServices } from '@/services/ServicesContext';
 import { createStylesHook, useTheme } from '@/theme';
 
 import { saveMessageDraft, selectMessageDraft, sendMessageDraft } from '../messageDraft';
@@ -22,6 +23,7 @@ export function MessageComposer({ processId, onSent }: MessageComposerProps): Re
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const { capture } = useServices();
   const dispatch = useAppDispatch();
   const text = useAppSelector((state) => selectMessageDraft(state, processId));
   const [photoUris, setPhotoUris] = useState<string[]>([]);
@@ -30,6 +32,7 @@ export function MessageComposer({ processId, onSent }: MessageComposerProps): Re
 
   function removePhotos(removedUris: string[]): void {
     setPhotoUris((currentUris) => currentUris.filter((uri) => !removedUris.includes(uri)));
+    for (const uri of removedUris) capture.deleteTemporaryImage(uri);
   }
 
   async function submitMessage(): Promise<void> {

@@ -9,6 +9,7 @@ import {
   type IMessage,
   type MessageProps,
 } from 'react-native-gifted-chat';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
@@ -46,6 +47,7 @@ export function ThreadChat({ process }: { process: Process }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const today = useToday();
   const userId = useAppSelector(selectCurrentUser).id;
   const { messages, unreadMessages } = useAppSelector((state) => selectThread(state, process.id));
@@ -104,7 +106,7 @@ export function ThreadChat({ process }: { process: Process }): ReactElement {
         renderInputToolbar={() => (
           <ThreadToolbar
             processId={process.id}
-            onSent={() => listRef.current?.scrollToOffset({ offset: 0 })}
+            onSent={() => listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced })}
           />
         )}
         loadEarlierMessagesProps={{
@@ -120,7 +122,7 @@ export function ThreadChat({ process }: { process: Process }): ReactElement {
         scrollToBottomContentStyle={styles.scrollButton}
         scrollToBottomComponent={() => (
           <View accessible role="button" aria-label={t('messages.thread.scrollToLatest')}>
-            <Icon name="chevron-down" color="primary" />
+            <Icon isFixedSize name="chevron-down" color="primary" />
           </View>
         )}
         listProps={{

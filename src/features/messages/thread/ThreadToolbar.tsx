@@ -9,6 +9,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOffline } from '@/redux/selectors/syncStatus';
 import { createStylesHook, useTheme } from '@/theme';
 import type { IconName } from '@/theme/appearances';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { selectThreadRefusal } from '../threadSelectors';
 import { MessageComposer, type MessageComposerProps } from './MessageComposer';
@@ -18,7 +19,12 @@ function ToolbarHint({ icon, text }: { icon: IconName; text: string }): ReactEle
   return (
     <Row aria-live="polite" style={styles.hint}>
       <Icon name={icon} size={16} color="warning" />
-      <AppText variant="caption" color="warning" style={styles.hintText}>
+      <AppText
+        variant="caption"
+        color="warning"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.hintText}
+      >
         {text}
       </AppText>
     </Row>
