@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ALL_FIELDS_TEMPLATE } from '../../dev/seed/allFieldsTemplate';
 import { seedRows } from '../../dev/seed/seedOrganization';
@@ -16,7 +17,7 @@ import {
   renderApp,
   setConnected,
 } from '../support/renderApp';
-import { fetchServerValues, seedInspection } from '../support/seedInspection';
+import { fetchServerValues, OPTIONAL_FORM, seedInspection } from '../support/seedInspection';
 
 async function openAllFieldsForm() {
   const seeded = await seedInspection({}, ALL_FIELDS_TEMPLATE);
@@ -192,6 +193,12 @@ test('progress counts the required answers per section and overall', async () =>
   expect(screen.getByText('2 of 7 required answers')).toBeOnTheScreen();
 });
 
+test('progress says that a form has no required answer', async () => {
+  await openFormAsWorker(await seedInspection({}, OPTIONAL_FORM));
+
+  expect(screen.getByText('All answers are optional')).toBeOnTheScreen();
+});
+
 test('the list of missing answers names each with its section', async () => {
   await openAllFieldsForm();
   await press('Swept: Yes', 'radio');
@@ -201,6 +208,34 @@ test('the list of missing answers names each with its section', async () => {
   const [firstRow, secondRow] = screen.getAllByRole('button', { name: 'General' });
   expect(firstRow).toHaveTextContent(/Occasion/);
   expect(secondRow).toHaveTextContent(/Date/);
+});
+
+test('the list of missing answers has one row for the unrated items of a checklist', async () => {
+  await openAllFieldsForm();
+  await press('Add Kitchen');
+  await press('Kitchen, Floor: Defect', 'checkbox');
+
+  await press('7 missing');
+
+  expect(screen.getByRole('button', { name: 'Kitchen · 3 items to rate' })).toHaveTextContent(/Condition/);
+  expect(screen.getByRole('button', { name: 'Floor' })).toHaveTextContent(/Kitchen/);
+});
+
+describe('while the keyboard is open', () => {
+  const selectClosedState = jest.mocked(useKeyboardState).getMockImplementation();
+  afterEach(() => jest.mocked(useKeyboardState).mockImplementation(selectClosedState));
+
+  test('Hide keyboard replaces Submit', async () => {
+    const { users, process } = await seedInspection();
+    jest
+      .mocked(useKeyboardState)
+      .mockImplementation((selectState) => selectState({ isVisible: true, height: 300 }));
+
+    await launchAppAs(users.worker, `/processes/${process.id}/form`);
+
+    expect(await screen.findByRole('button', { name: 'Hide keyboard' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
+  });
 });
 
 test('choosing a known meter fills in its number', async () => {

@@ -56,6 +56,26 @@ describe('the summary before signing', () => {
     expect(await screen.findByText('1 answer is missing or not valid')).toBeOnTheScreen();
   });
 
+  test('leads back to a form with missing answers', async () => {
+    await openAnsweredForm();
+    await enterText('Notes', '');
+    await press('Sign: Landlord');
+
+    await press('Back to form');
+
+    expect(await screen.findByRole('button', { name: 'Submit' })).toBeOnTheScreen();
+  });
+
+  test('lets a form with missing answers be signed anyway', async () => {
+    await openAnsweredForm();
+    await enterText('Notes', '');
+    await press('Sign: Landlord');
+
+    await press('Sign anyway');
+
+    expect(await screen.findByLabelText('Signature pad')).toBeOnTheScreen();
+  });
+
   test('returns if a sync changes an answer while the pad is open', async () => {
     const seeded = await openAnsweredForm();
     await openSignaturePad('Tenant');

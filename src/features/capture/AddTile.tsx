@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import type { ButtonAction } from '@/components/PillButton';
 import { Touchable } from '@/components/Touchable';
 import { createStylesHook } from '@/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 interface AddTileProps extends Required<ButtonAction> {
   accessibilityLabel: string;
@@ -17,8 +18,8 @@ export function AddTile({ icon, label, accessibilityLabel, onPress, style }: Add
   const styles = useStyles();
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={[styles.tile, style]}>
-      <Icon name={icon} size={26} color="primary" />
-      <AppText variant="caption" color="primary" isCentered maxFontSizeMultiplier={1.4}>
+      <Icon isFixedSize name={icon} size={26} color="primary" />
+      <AppText variant="caption" color="primary" isCentered maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { RoundIconButton } from '@/components/RoundIconButton';
 import { DARK_THEME, ThemeContext } from '@/theme';
 import { SPACING } from '@/theme/spacing';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 interface DarkScreenProps {
   title: string;
@@ -33,7 +34,12 @@ export function DarkScreen({
         <Row style={styles.header}>
           <RoundIconButton icon="close" hue="neutral" label={t('common.close')} onPress={onClose} />
           <Column isFlexible>
-            <AppText role="heading" variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <AppText
+              role="heading"
+              variant="rowTitle"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
               {title}
             </AppText>
             {subtitle ? (
@@ -41,7 +47,7 @@ export function DarkScreen({
                 variant="caption"
                 color="secondaryText"
                 accessibilityLiveRegion="polite"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               >
                 {subtitle}
               </AppText>

@@ -55,7 +55,7 @@ export function MediaThumbnail({
         />
       )}
       {file.status === 'loading' && <ActivityIndicator size={20} aria-hidden />}
-      {file.status === 'unavailable' && <Icon name="cloud-offline-outline" color="neutral" />}
+      {file.status === 'unavailable' && <Icon isFixedSize name="cloud-offline-outline" color="neutral" />}
       {file.status === 'unavailable' && !isCompact && (
         <AppText variant="caption" color="neutral" isCentered numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {t('capture.photos.notOnDevice')}

@@ -50,7 +50,12 @@ export function PhotoStrip({ processId, fieldKey, label, isReadOnly }: PhotoStri
     router.navigate({ pathname: '/processes/[processId]/camera', params: { processId, fieldKey } });
   }
 
-  if (isReadOnly && !hasPhotos) return <AppText color="secondaryText">{t('capture.photos.none')}</AppText>;
+  if (isReadOnly && !hasPhotos)
+    return (
+      <AppText variant="input" color="secondaryText">
+        {t('capture.photos.none')}
+      </AppText>
+    );
   return (
     <Column gap="sm">
       <View style={styles.grid}>

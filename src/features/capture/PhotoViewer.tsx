@@ -9,7 +9,7 @@ import { RoundIconButton } from '@/components/RoundIconButton';
 import { ModalPortal } from '@/components/ModalPortal';
 import { useOverlay } from '@/hooks/useOverlay';
 import { SPACING } from '@/theme/spacing';
-import { TEXT_STYLES } from '@/theme/textStyles';
+import { MAX_CHROME_FONT_SCALE, TEXT_STYLES } from '@/theme/textStyles';
 
 import { DarkScreen } from './DarkScreen';
 import { PhotoPager, type ViewerPhoto } from './viewer/PhotoPager';
@@ -71,7 +71,7 @@ function ViewerContent<Photo extends ViewerPhoto>({
       <PhotoPager listRef={listRef} photos={photos} index={index} onIndexChange={setSelectedIndex} />
       {photo && (
         <Column gap="md" style={styles.footer}>
-          <AppText variant="input" maxFontSizeMultiplier={1.4} style={styles.caption}>
+          <AppText variant="input" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.caption}>
             {photo.caption}
           </AppText>
           {renderFooter?.(photo)}

@@ -78,19 +78,27 @@ export function SignatureTile({
     router.navigate({ pathname: '/processes/[processId]/signature', params: target });
   }
 
-  async function removeSignature({ signerName }: Signature): Promise<void> {
+  async function removeSignature({ signerName, outcome }: Signature): Promise<void> {
+    const isSigned = outcome === 'signed';
     const isConfirmed = await confirm({
       icon: 'trash-outline',
       hue: 'danger',
-      title: t('capture.signature.removeTitle'),
-      body: t('capture.signature.removeBody', { name: signerName }),
+      title: t(isSigned ? 'capture.signature.removeTitle' : 'capture.signature.removeNoteTitle'),
+      body: t(isSigned ? 'capture.signature.removeBody' : 'capture.signature.removeNoteBody', {
+        name: signerName,
+      }),
       confirmLabel: t('common.remove'),
     });
     if (isConfirmed) await dispatch(saveSignature(target, null));
   }
 
   if (!signature) {
-    if (isReadOnly) return <AppText color="secondaryText">{t('capture.signature.none')}</AppText>;
+    if (isReadOnly)
+      return (
+        <AppText variant="input" color="secondaryText">
+          {t('capture.signature.none')}
+        </AppText>
+      );
     return (
       <AddTile
         icon="create-outline"

@@ -1,28 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  createContext,
-  use,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import { StyleSheet } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { NO_POSITION_ANCHOR } from '@/components/CardList';
-import { KeyboardScrollView } from '@/components/KeyboardScrollView';
 import { useAppStore } from '@/hooks/useStore';
-import { SPACING } from '@/theme/spacing';
 
-import { FormContext, useSnapshot, type FormController } from './FormContext';
+import { FormContext, type FormController } from './FormContext';
+import { FormListContext, VisibleIndexesContext } from './formListContexts';
 import type { FormRow } from './formRows';
 import { createSnapshotSelector, type FormSource } from './formSnapshot';
-import { FormRowView } from './rows/FormRowView';
-
-const ListRefContext = createContext<Ref<FlashListRef<FormRow>>>(null);
 
 /** Provides the `FormController` to a `FormList` and to the controls around it. */
 export function FormHost({ source, children }: { source: FormSource; children: ReactNode }): ReactElement {
@@ -30,6 +15,8 @@ export function FormHost({ source, children }: { source: FormSource; children: R
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<FormRow>>(null);
   const [revealedKeys, setRevealedKeys] = useState<ReadonlySet<string>>(new Set());
+  const [visibleIndexes, setVisibleIndexes] = useState<readonly number[]>([]);
+  const listBinding = useMemo(() => ({ listRef, setVisibleIndexes }), []);
   const selectSnapshot = useMemo(() => createSnapshotSelector(source), [source]);
 
   const controller = useMemo((): FormController => {
@@ -52,33 +39,9 @@ export function FormHost({ source, children }: { source: FormSource; children: R
 
   return (
     <FormContext value={controller}>
-      <ListRefContext value={listRef}>{children}</ListRefContext>
+      <FormListContext value={listBinding}>
+        <VisibleIndexesContext value={visibleIndexes}>{children}</VisibleIndexesContext>
+      </FormListContext>
     </FormContext>
   );
 }
-
-/** The key prevents recycling, which would carry a focused input's text over to another field. */
-function renderRow({ item }: { item: FormRow }): ReactElement {
-  return <FormRowView key={item.key} row={item} />;
-}
-
-export function FormList({ header, onLoad }: { header?: ReactElement; onLoad?: () => void }): ReactElement {
-  return (
-    <FlashList
-      ref={use(ListRefContext)}
-      data={useSnapshot(({ rows }) => rows)}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderItem={renderRow}
-      renderScrollComponent={KeyboardScrollView}
-      ListHeaderComponent={header}
-      onLoad={onLoad}
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    />
-  );
-}
-
-const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.page } });

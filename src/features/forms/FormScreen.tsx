@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Column } from '@/components/Layout';
 import { PillButton } from '@/components/PillButton';
@@ -20,11 +21,13 @@ import { useSubmitProcess } from '../processes/useSubmitProcess';
 import { SessionNotice } from '../shell/SessionNotice';
 import { FindingsCard } from './FindingsCard';
 import { useFormController } from './FormContext';
-import { FormHost, FormList } from './FormHost';
-import { FormProgressBar, SectionChips } from './FormNavigation';
+import { FormHost } from './FormHost';
+import { FormList } from './FormList';
+import { FormProgressBar } from './FormProgressBar';
 import type { FormSource } from './formSnapshot';
 import { MissingAnswersButton } from './MissingAnswersButton';
 import { SaveIndicator } from './SaveIndicator';
+import { SectionChips } from './SectionChips';
 import { useSignatureGuard } from './useSignatureGuard';
 
 interface FormScreenProps {
@@ -39,6 +42,7 @@ function useFooter({ process, template }: LoadedProcess): ReactElement | null {
   const { t } = useTranslation();
   const { revealErrors } = useFormController();
   const { canEdit, canExport, canRequest } = useProcessPermissions(process);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const submitForm = useSubmitProcess({
     process,
     template,
@@ -47,6 +51,18 @@ function useFooter({ process, template }: LoadedProcess): ReactElement | null {
   });
   if (canRequest('approve')) return <ReviewButtons process={process} onDecided={goBack} />;
   if (!canEdit) return canExport ? <ExportButton processId={process.id} /> : null;
+  // The footer sits directly above the keys, where a mistyped letter would submit the form and lock it.
+  if (isKeyboardVisible) {
+    return (
+      <PillButton
+        isFlexible
+        variant="tinted"
+        icon="chevron-down"
+        label={t('forms.hideKeyboard')}
+        onPress={() => Keyboard.dismiss()}
+      />
+    );
+  }
   return (
     <>
       <MissingAnswersButton />

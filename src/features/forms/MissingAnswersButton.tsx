@@ -6,43 +6,48 @@ import { ListRow } from '@/components/ListRow';
 import { PillButton } from '@/components/PillButton';
 import { Sheet } from '@/components/Sheet';
 import { SheetList } from '@/components/SheetList';
+import type { FieldType } from '@/domain/forms/schema';
+import { joinLabels } from '@/domain/joinLabels';
+import type { IconName } from '@/theme/appearances';
 
 import { useFormController, useSnapshot } from './FormContext';
-import { isAnswerRow, type AnswerRow } from './formRows';
+import { listMissingAnswers, type MissingAnswer } from './listMissingAnswers';
 
 const MAX_UNVIRTUALIZED_ROW_COUNT = 8;
+const FIELD_ICONS: Partial<Record<FieldType, IconName>> = {
+  checklist: 'checkbox-outline',
+  date: 'calendar-outline',
+  photo: 'camera-outline',
+  meter_reading: 'speedometer-outline',
+  gps_stamp: 'location-outline',
+};
 
 /** Counts what still blocks Submit, and lists it in a sheet from which the user jumps to each answer. */
 export function MissingAnswersButton(): ReactElement | null {
   const { t } = useTranslation();
   const { getSnapshot, revealErrors } = useFormController();
   const errorCount = useSnapshot(({ errors }) => errors.size);
-  const [missingRows, setMissingRows] = useState<AnswerRow[] | null>(null);
+  const [missingAnswers, setMissingAnswers] = useState<MissingAnswer[] | null>(null);
   if (errorCount === 0) return null;
 
-  function openSheet(): void {
-    const { rows, errors } = getSnapshot();
-    setMissingRows(rows.filter(isAnswerRow).filter(({ key }) => errors.has(key)));
-  }
-
-  function renderRow({ key, label, cardTitle }: AnswerRow): ReactElement {
+  function renderRow({ row: { key, label, cardTitle, field }, rowCount }: MissingAnswer): ReactElement {
     const jumpToRow = (): void => {
-      setMissingRows(null);
+      setMissingAnswers(null);
       revealErrors(key);
     };
     return (
       <ListRow
         key={key}
         variant="plain"
-        leading={<IconTile icon="create-outline" hue="warning" />}
-        title={label}
-        subtitle={cardTitle}
+        leading={<IconTile icon={FIELD_ICONS[field.type] ?? 'create-outline'} hue="warning" />}
+        title={rowCount > 1 ? field.label : label}
+        subtitle={joinLabels(cardTitle, rowCount > 1 && t('forms.missing.unratedItems', { count: rowCount }))}
         onPress={jumpToRow}
       />
     );
   }
 
-  const isTall = (missingRows?.length ?? 0) > MAX_UNVIRTUALIZED_ROW_COUNT;
+  const isTall = (missingAnswers?.length ?? 0) > MAX_UNVIRTUALIZED_ROW_COUNT;
   return (
     <>
       <PillButton
@@ -50,19 +55,19 @@ export function MissingAnswersButton(): ReactElement | null {
         hue="navy"
         icon="list-outline"
         label={t('forms.missing.button', { count: errorCount })}
-        onPress={openSheet}
+        onPress={() => setMissingAnswers(listMissingAnswers(getSnapshot()))}
       />
-      {missingRows && (
-        <Sheet title={t('forms.missing.title')} isTall={isTall} onClose={() => setMissingRows(null)}>
+      {missingAnswers && (
+        <Sheet title={t('forms.missing.title')} isTall={isTall} onClose={() => setMissingAnswers(null)}>
           {isTall ? (
             <SheetList
-              data={missingRows}
+              data={missingAnswers}
               hasRowGap
-              keyExtractor={({ key }) => key}
+              keyExtractor={({ row }) => row.key}
               renderItem={({ item }) => renderRow(item)}
             />
           ) : (
-            missingRows.map(renderRow)
+            missingAnswers.map(renderRow)
           )}
         </Sheet>
       )}

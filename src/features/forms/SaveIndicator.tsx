@@ -7,6 +7,7 @@ import { Row } from '@/components/Layout';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectProcessAggregate } from '@/redux/selectors/processes';
 import { selectSaveState } from '@/redux/selectors/syncStatus';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 const SAVE_ICONS = {
   saved: 'checkmark-circle',
@@ -27,14 +28,14 @@ export function SaveIndicator({ processId }: { processId: string }): ReactElemen
       {uploadCount > 0 && (
         <Row gap="xs" accessible aria-label={t('forms.pendingUploads', { count: uploadCount })}>
           <Icon name="cloud-upload-outline" size={14} color="onHeader" />
-          <AppText variant="caption" color="onHeader" maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color="onHeader" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
             {uploadCount}
           </AppText>
         </Row>
       )}
       <Row gap="xs">
         <Icon name={SAVE_ICONS[saveState]} size={14} color="onHeader" />
-        <AppText variant="caption" color="onHeader" maxFontSizeMultiplier={1.4}>
+        <AppText variant="caption" color="onHeader" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {t(`forms.saveState.${saveState}`)}
         </AppText>
       </Row>

@@ -8,9 +8,11 @@ import type { FormValues } from '@/domain/forms/values';
 import { useToast } from '@/hooks/useToast';
 
 import { useFormController } from '../forms/FormContext';
-import { FormHost, FormList } from '../forms/FormHost';
-import { FormProgressBar, SectionChips } from '../forms/FormNavigation';
+import { FormHost } from '../forms/FormHost';
+import { FormList } from '../forms/FormList';
+import { FormProgressBar } from '../forms/FormProgressBar';
 import type { FormSource } from '../forms/formSnapshot';
+import { SectionChips } from '../forms/SectionChips';
 import { TemplateGate } from './TemplateGate';
 import { formatTemplateTitle } from './templateTexts';
 import type { TemplateRouteParams } from './useTemplateEditor';

@@ -5,7 +5,9 @@ const en = {
   pendingUploads_other: '{{count}} files to upload',
   notAnswered: 'Not answered',
   progress: '{{answeredCount}} of {{totalCount}} required answers',
-  missing: { button: '{{count}} missing', title: 'Still missing' },
+  noneRequired: 'All answers are optional',
+  missing: { button: '{{count}} missing', title: 'Still missing', unratedItems: '{{count}} items to rate' },
+  hideKeyboard: 'Hide keyboard',
   previewOnly: 'Photos and signatures are added in a process.',
   changeSign: 'Change sign of {{label}}',
   checklist: {
@@ -99,7 +101,13 @@ const de: typeof en = {
   pendingUploads_other: '{{count}} Dateien hochzuladen',
   notAnswered: 'Keine Angabe',
   progress: '{{answeredCount}} von {{totalCount}} Pflichtangaben',
-  missing: { button: '{{count}} offen', title: 'Das fehlt noch' },
+  noneRequired: 'Keine Pflichtangaben',
+  missing: {
+    button: '{{count}} offen',
+    title: 'Das fehlt noch',
+    unratedItems: '{{count}} Punkte zu bewerten',
+  },
+  hideKeyboard: 'Tastatur ausblenden',
   previewOnly: 'Fotos und Unterschriften werden im Vorgang erfasst.',
   changeSign: 'Vorzeichen von {{label}} wechseln',
   checklist: {

@@ -1,10 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Layout';
 import { SPACING } from '@/theme/spacing';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { FormPhotoViewer } from '../FormPhotoViewer';
 import { MediaThumbnail } from '../MediaThumbnail';
@@ -20,6 +22,7 @@ interface CapturedPhotosProps {
 /** The field's photos below the live image, scrolled to the newest. */
 export function CapturedPhotos({ target, label, isCameraReady }: CapturedPhotosProps): ReactElement | null {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const photos = useFieldPhotos(target);
   const scrollRef = useRef<ScrollView>(null);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
@@ -31,7 +34,7 @@ export function CapturedPhotos({ target, label, isCameraReady }: CapturedPhotosP
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced })}
         style={styles.list}
         contentContainerStyle={styles.listContent}
       >
@@ -50,7 +53,7 @@ export function CapturedPhotos({ target, label, isCameraReady }: CapturedPhotosP
         variant="caption"
         color="secondaryText"
         isCentered
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         style={styles.hint}
       >
         {t(hasPhotos ? 'capture.camera.editHint' : 'capture.camera.emptyHint')}

@@ -7,6 +7,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { AppText } from '@/components/AppText';
 import { appendPoint, createStrokePath, type Stroke } from '@/domain/capture/strokes';
 import { LIGHT_THEME, ThemeContext } from '@/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 // The PNG is printed in the report, so the pad has dark strokes on white in both themes.
 const { colors, radius, spacing } = LIGHT_THEME;
@@ -68,7 +69,12 @@ export function SignaturePad({
               ))}
             </Svg>
             <View style={styles.baseline}>
-              <AppText variant="caption" color="secondaryText" isCentered maxFontSizeMultiplier={1.3}>
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                isCentered
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              >
                 {t('capture.signature.padHint')}
               </AppText>
             </View>

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { PillButton } from '@/components/PillButton';
 import { SectionCard } from '@/components/SectionCard';
-import { StackScreen } from '@/components/StackScreen';
+import { goBack, StackScreen } from '@/components/StackScreen';
 import type { FormSchema } from '@/domain/forms/schema';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFormValues, selectSiteLabel } from '@/redux/selectors/processes';
@@ -17,7 +17,8 @@ import { SPACING } from '@/theme/spacing';
 
 import { FindingsCard } from '../../forms/FindingsCard';
 import { useSnapshot } from '../../forms/FormContext';
-import { FormHost, FormList } from '../../forms/FormHost';
+import { FormHost } from '../../forms/FormHost';
+import { FormList } from '../../forms/FormList';
 import type { FormSource } from '../../forms/formSnapshot';
 import { PreviousConditionNotice } from '../../previousCondition/PreviousAnswers';
 import type { LoadedField } from '../FieldGate';
@@ -77,6 +78,25 @@ function SummaryHeader({ process, template, hasChanged }: SigningSummaryProps): 
   );
 }
 
+/** While answers are missing, the main action returns to the form. */
+function SummaryButtons({ onContinue }: Pick<SigningSummaryProps, 'onContinue'>): ReactElement {
+  const { t } = useTranslation();
+  const isComplete = useSnapshot(({ errors }) => errors.size === 0);
+  if (isComplete)
+    return <PillButton isFlexible label={t('capture.signature.continue')} onPress={onContinue} />;
+  return (
+    <>
+      <PillButton
+        isFlexible
+        variant="outlined"
+        label={t('capture.signature.continueIncomplete')}
+        onPress={onContinue}
+      />
+      <PillButton isFlexible label={t('capture.signature.backToForm')} onPress={goBack} />
+    </>
+  );
+}
+
 /** Everything that the content hash covers, read-only, with the defects first. */
 export function SigningSummary(summaryProps: SigningSummaryProps): ReactElement {
   const { process, template, row, onContinue } = summaryProps;
@@ -93,16 +113,16 @@ export function SigningSummary(summaryProps: SigningSummaryProps): ReactElement 
     [template, processId],
   );
   return (
-    <StackScreen
-      hasOverlap
-      title={t('capture.signature.summaryTitle')}
-      subtitle={row.label}
-      footer={<PillButton isFlexible label={t('capture.signature.continue')} onPress={onContinue} />}
-    >
-      <FormHost source={source}>
+    <FormHost source={source}>
+      <StackScreen
+        hasOverlap
+        title={t('capture.signature.summaryTitle')}
+        subtitle={row.label}
+        footer={<SummaryButtons onContinue={onContinue} />}
+      >
         <FormList header={<SummaryHeader {...summaryProps} />} />
-      </FormHost>
-    </StackScreen>
+      </StackScreen>
+    </FormHost>
   );
 }
 

@@ -62,9 +62,7 @@ export function MeterChoice({
     <Column gap="sm">
       {offeredMeters.length > 0 && (
         <Column>
-          <AppText variant="caption" color="secondaryText">
-            {t('forms.meter.known')}
-          </AppText>
+          <AppText variant="label">{t('forms.meter.known')}</AppText>
           <ChipGroup>
             {offeredMeters.map(({ id, meterType, serialNumber }) => {
               const label = `${t(`terms.meterType.${meterType}`)} ${serialNumber}`;
@@ -83,9 +81,7 @@ export function MeterChoice({
       )}
       <SelectField
         label={t('forms.meter.type')}
-        isLabelHidden
         isRequired
-        placeholder={t('forms.meter.type')}
         options={typeOptions}
         selectedId={selectedMeter?.meterType ?? null}
         onChange={selectType}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { FieldFrame } from '@/components/FieldFrame';
-import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { findPreviousMeter } from '@/domain/entities/meter';
@@ -17,6 +16,7 @@ import {
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { usePreviousAnswers } from '../../previousCondition/usePreviousAnswers';
+import { AnswerPanel } from '../AnswerPanel';
 import { useSnapshot } from '../FormContext';
 import type { InputProps } from './inputProps';
 import { findImpliedMeter, MeterChoice } from './MeterChoice';
@@ -50,54 +50,56 @@ export function MeterInput({ row, frame, value, onChange }: InputProps): ReactEl
 
   return (
     <FieldFrame {...frame}>
-      <MeterChoice
-        labelPrefix={row.cardTitle}
-        meters={meters}
-        selectedMeter={answer}
-        onSelect={(identity) => saveAnswer({ ...UNREAD_METER, ...answer, ...identity })}
-      />
-      {answer && (
-        <Column gap="md">
-          <TextField
-            {...getLabels(t('forms.meter.serialNumber'))}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            value={answer.serialNumber}
-            onChangeText={(serialNumber) => saveAnswer({ ...answer, serialNumber })}
-          />
-          <DecimalField
-            {...getLabels(t('forms.meter.reading'))}
-            isRequired={frame.isRequired}
-            hint={
-              previousMeter
-                ? t('forms.meter.previous', {
-                    reading: formatDecimal(previousMeter.reading),
-                    date: formatDate(previousMeter.readAt),
-                  })
-                : undefined
-            }
-            value={answer.reading}
-            onChange={(reading) => saveAnswer({ ...answer, reading })}
-          />
-          {isLower && (
-            <Notice
-              icon="trending-down"
-              hue="warning"
-              title={t('forms.meter.lower')}
-              body={t('forms.meter.lowerBody')}
-            />
-          )}
-          {(isLower || answer.comment !== '') && (
+      <AnswerPanel>
+        <MeterChoice
+          labelPrefix={row.cardTitle}
+          meters={meters}
+          selectedMeter={answer}
+          onSelect={(identity) => saveAnswer({ ...UNREAD_METER, ...answer, ...identity })}
+        />
+        {answer && (
+          <>
             <TextField
-              {...getLabels(t('forms.meter.comment'))}
-              isRequired={isLower}
-              multiline
-              value={answer.comment}
-              onChangeText={(comment) => saveAnswer({ ...answer, comment })}
+              {...getLabels(t('forms.meter.serialNumber'))}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              value={answer.serialNumber}
+              onChangeText={(serialNumber) => saveAnswer({ ...answer, serialNumber })}
             />
-          )}
-        </Column>
-      )}
+            <DecimalField
+              {...getLabels(t('forms.meter.reading'))}
+              isRequired={frame.isRequired}
+              hint={
+                previousMeter
+                  ? t('forms.meter.previous', {
+                      reading: formatDecimal(previousMeter.reading),
+                      date: formatDate(previousMeter.readAt),
+                    })
+                  : undefined
+              }
+              value={answer.reading}
+              onChange={(reading) => saveAnswer({ ...answer, reading })}
+            />
+            {isLower && (
+              <Notice
+                icon="trending-down"
+                hue="warning"
+                title={t('forms.meter.lower')}
+                body={t('forms.meter.lowerBody')}
+              />
+            )}
+            {(isLower || answer.comment !== '') && (
+              <TextField
+                {...getLabels(t('forms.meter.comment'))}
+                isRequired={isLower}
+                multiline
+                value={answer.comment}
+                onChangeText={(comment) => saveAnswer({ ...answer, comment })}
+              />
+            )}
+          </>
+        )}
+      </AnswerPanel>
     </FieldFrame>
   );
 }

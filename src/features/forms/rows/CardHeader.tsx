@@ -90,7 +90,9 @@ export function CardHeader({
         {section.isRepeatable && !isReadOnly && <InstanceButtons instanceKey={cardKey} />}
       </Row>
       {section.description && !section.isRepeatable ? (
-        <AppText color="secondaryText">{section.description}</AppText>
+        <AppText color="secondaryText" style={styles.description}>
+          {section.description}
+        </AppText>
       ) : null}
     </>
   );
@@ -98,5 +100,6 @@ export function CardHeader({
 
 const styles = StyleSheet.create({
   titleRow: { minHeight: SIZES.touchTarget },
+  description: { paddingBottom: SPACING.sm },
   buttons: { gap: 0, marginRight: -SPACING.md },
 });

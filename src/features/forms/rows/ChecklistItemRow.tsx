@@ -21,6 +21,7 @@ import { createStylesHook } from '@/theme';
 import { RATING_APPEARANCES } from '@/theme/appearances';
 
 import { PreviousAnswers } from '../../previousCondition/PreviousAnswers';
+import { AnswerPanel } from '../AnswerPanel';
 import { useAnswer, useFormController, useVisibleError } from '../FormContext';
 import type { AnswerRow } from '../formRows';
 import { FormPhotos } from '../inputs/MediaInputs';
@@ -115,9 +116,9 @@ export function ChecklistItemRow({ row }: { row: AnswerRow }): ReactElement {
       </Row>
       <PreviousAnswers row={row} value={value} />
       {item?.rating === 'defect' ? (
-        <Column gap="md" style={styles.defect}>
+        <AnswerPanel style={styles.defect}>
           {isReadOnly ? (
-            <AppText>{item.note}</AppText>
+            <AppText variant="input">{item.note}</AppText>
           ) : (
             <>
               <TextField
@@ -137,7 +138,7 @@ export function ChecklistItemRow({ row }: { row: AnswerRow }): ReactElement {
             </>
           )}
           <FormPhotos valueKey={row.key} label={`${row.cardTitle}, ${row.label}`} />
-        </Column>
+        </AnswerPanel>
       ) : (
         <FieldError message={error} />
       )}
@@ -145,18 +146,12 @@ export function ChecklistItemRow({ row }: { row: AnswerRow }): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
+const useStyles = createStylesHook(({ colors, spacing }) => ({
   item: { paddingVertical: spacing.xs, borderTopWidth: 1, borderTopColor: colors.divider },
   titleRow: { rowGap: 0 },
   // A label that does not fit beside the controls moves them to a second line.
   label: { flexGrow: 1, maxWidth: '100%', paddingVertical: 6 },
   rating: { marginLeft: 'auto', maxWidth: '100%' },
   checkbox: { gap: 6, paddingRight: spacing.xs },
-  defect: {
-    marginTop: spacing.xs,
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radius.tile,
-    backgroundColor: colors.page,
-  },
+  defect: { marginTop: spacing.xs, marginBottom: spacing.sm },
 }));

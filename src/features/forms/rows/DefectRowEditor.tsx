@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { DateField } from '@/components/DateTimeFields';
@@ -13,8 +14,9 @@ import { defectRowSchema, parseValue, type DefectRow } from '@/domain/forms/valu
 import { MAX_DEFECT_ROW_COUNT } from '@/domain/limits';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatters } from '@/hooks/useFormatters';
-import { createStylesHook } from '@/theme';
+import { SPACING } from '@/theme/spacing';
 
+import { AnswerPanel } from '../AnswerPanel';
 import { useAnswer, useFormController, useVisibleError } from '../FormContext';
 import type { AnswerRow } from '../formRows';
 import { FormPhotos } from '../inputs/MediaInputs';
@@ -75,7 +77,6 @@ function DefectFacts({ defect }: { defect: DefectRow }): ReactElement {
 
 export function DefectRowEditor({ row }: { row: AnswerRow }): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useStyles();
   const confirm = useConfirm();
   const { isReadOnly } = useFormController();
   const [value, saveValue] = useAnswer(row.key);
@@ -97,7 +98,7 @@ export function DefectRowEditor({ row }: { row: AnswerRow }): ReactElement | nul
   }
 
   return (
-    <Column gap="md" style={styles.panel}>
+    <AnswerPanel>
       <Row style={!isReadOnly && styles.editableTitleRow}>
         <Column isFlexible>
           <AppText variant="rowTitle">{title}</AppText>
@@ -125,7 +126,7 @@ export function DefectRowEditor({ row }: { row: AnswerRow }): ReactElement | nul
         />
       )}
       <FormPhotos valueKey={row.key} label={title} />
-    </Column>
+    </AnswerPanel>
   );
 }
 
@@ -158,7 +159,6 @@ export function DefectListFooter({
   );
 }
 
-const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
-  panel: { padding: spacing.md, borderRadius: radius.tile, backgroundColor: colors.page },
-  editableTitleRow: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
-}));
+const styles = StyleSheet.create({
+  editableTitleRow: { marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
+});
