@@ -86,7 +86,7 @@ test('a move-out handover completed offline takes 10 rating taps and reaches the
   await signField('For the landlord');
   expect(screen.getByText('68 of 68 required answers')).toBeOnTheScreen();
   await press('Submit');
-  await press('Done');
+  await screen.findByRole('heading', { name: 'Form submitted' });
   await press('Send report');
   await press('Send to 1 contact');
   await screen.findByText('The report will be sent to Greta Lindqvist when you have signal.');
