@@ -65,6 +65,14 @@ describe('with tasks in every group', () => {
     expect(screen.getByRole('button', { name: 'Overdue: 1' })).toBeOnTheScreen();
   });
 
+  test('the header keeps counting overdue work in the review view', async () => {
+    await launchOnFebruaryTenth(users.manager);
+
+    await press('To review (1)', 'radio');
+
+    expect(screen.getByRole('button', { name: 'Overdue: 1' })).toBeOnTheScreen();
+  });
+
   test.each([
     ['Safety check', 'Today Road'],
     ['Returned', 'Overdue Road'],

@@ -107,7 +107,7 @@ async function captureFollowUp(
   processId: string,
   assigneeName: string,
 ): Promise<void> {
-  const { t, openApp, press, selectOption, scrollToText, waitForText, capture } = context;
+  const { page, t, openApp, press, selectOption, scrollToText, waitForText, capture } = context;
   await openApp(`/processes/${processId}`);
   await approveProcess(context);
   await scrollToText(REMAINING_DEFECTS[1]);
@@ -124,6 +124,7 @@ async function captureFollowUp(
   await capture('check');
   await press(t('processes.actions.submit'));
   await press(t('common.done'));
+  await page.getByText(t('sync.rowState.pending')).filter({ visible: true }).waitFor({ state: 'hidden' });
   await approveProcess(context);
   await scrollToText(t('defects.fixedOn', { date: '' }));
   await capture('closed');

@@ -24,8 +24,8 @@ async function captureSchedule(context: ScenarioContext, assigneeName: string): 
   await press(t('schedules.newSchedule'));
   await selectOption(t('processes.fields.template'), WINTER_SERVICE.title);
   await press(t('processes.fields.properties'));
-  for (const street of STREETS) await press(street, 'checkbox');
   await capture('properties');
+  for (const street of STREETS) await press(street, 'checkbox');
   await press(t('common.done'));
   await selectOption(t('processes.fields.assignee'), assigneeName);
   await scrollToText(t('schedules.editor.repeats'));

@@ -25,7 +25,7 @@ import type { SiteActions } from './useSiteActions';
 
 /** Large enough for a gloved finger, and the same in every state, so that no row moves under it. */
 const SITE_ROW_HEIGHT = 88;
-const MARK_SIZE = 40;
+const MARK_SIZE = 36;
 
 interface SiteRowProps {
   process: Process;
@@ -49,7 +49,7 @@ function SideButton({
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={[styles.side, styles.sideButton]}>
       <Icon name={icon} size={22} color={color} />
-      <AppText variant="caption" color={color} isCentered maxFontSizeMultiplier={1.2}>
+      <AppText variant="caption" color={color} isCentered maxFontSizeMultiplier={1.1}>
         {label}
       </AppText>
     </Touchable>
@@ -203,8 +203,7 @@ const useStyles = createStylesHook(({ colors, radius, shadows, spacing }) => ({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
   },
-  side: { width: 84, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  side: { width: 80, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   sideButton: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 }));

@@ -30,7 +30,10 @@ function SiteOrderRow({
   return (
     <Row gap="xs">
       <Column isFlexible>
-        <AppText variant="input">{`${siteIndex + 1}. ${name}`}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {t('schedules.editor.position', { position: siteIndex + 1 })}
+        </AppText>
+        <AppText variant="input">{name}</AppText>
       </Column>
       <RoundIconButton
         icon="arrow-up"
@@ -52,7 +55,7 @@ export function SiteOrderCard(cardProps: SiteOrderCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <SectionCard icon="trail-sign-outline" title={t('schedules.editor.order')}>
-      <Column>
+      <Column gap="xs">
         {cardProps.propertyIds.map((propertyId) => (
           <SiteOrderRow key={propertyId} {...cardProps} propertyId={propertyId} />
         ))}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { StatusTag, Tag } from '@/components/Tag';
 import { joinLabels } from '@/domain/joinLabels';
@@ -56,14 +57,15 @@ export function TaskRow({ process, today, variant, isPropertyImplied = false }: 
       onPress={() => router.navigate(`/processes/${process.id}`)}
     >
       <StatusTag status={process.status} />
-      <DueDateTag process={process} today={today} />
-      {syncState === 'synced' ? (
-        <View role="img" aria-label={t('sync.rowState.synced')}>
-          <Icon name="cloud-done-outline" size={16} />
-        </View>
-      ) : (
-        <SyncTag syncState={syncState} />
-      )}
+      <Row gap="xs">
+        <DueDateTag process={process} today={today} />
+        {syncState === 'synced' && (
+          <View role="img" aria-label={t('sync.rowState.synced')}>
+            <Icon name="cloud-done-outline" size={16} />
+          </View>
+        )}
+      </Row>
+      <SyncTag syncState={syncState} />
     </ListRow>
   );
 }

@@ -48,6 +48,11 @@ function ViewSwitcher({
   return <SegmentedControl segments={segments} value={view} onChange={onChange} />;
 }
 
+/** For the review view, whose own counts would always be zero. */
+function AllTaskCounts({ onSelect }: { onSelect: () => void }): ReactElement {
+  return <TaskCounts groups={useTaskGroups('all', NO_FILTERS, '')} onSelect={onSelect} />;
+}
+
 function TaskList(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
@@ -81,7 +86,13 @@ function TaskList(): ReactElement {
   return (
     <TabScreen
       title={t('common.tabs.tasks')}
-      headerContent={<TaskCounts groups={groups} onSelect={scrollToGroup} />}
+      headerContent={
+        view === 'review' ? (
+          <AllTaskCounts onSelect={() => setManagerView('all')} />
+        ) : (
+          <TaskCounts groups={groups} onSelect={scrollToGroup} />
+        )
+      }
     >
       <CardList
         ref={listRef}

@@ -26,6 +26,7 @@ const en = {
     nextDates: 'Next dates: {{dates}}. Tasks appear {{dayCount}} days ahead.',
     onDemandHint: 'The assignee starts a round whenever it is needed, also without signal.',
     order: 'Order of the round',
+    position: 'Stop {{position}}',
     moveUp: 'Move {{name}} up',
     moveDown: 'Move {{name}} down',
     chooseAssignee: 'Choose an assignee.',
@@ -57,7 +58,7 @@ const en = {
     sharedIncomplete: 'Fill in the top section first. It applies to every property.',
     complete: 'Round complete',
     received: 'The office has received {{receivedCount}} of {{siteCount}} records.',
-    remainder: 'The rest is saved on this phone and is sent when you have signal.',
+    remainder: 'The rest is saved and follows when you have signal.',
     missing: { title: 'Round not available', body: 'It was removed or assigned to someone else.' },
   },
 };
@@ -90,6 +91,7 @@ const de: typeof en = {
     nextDates: 'Nächste Termine: {{dates}}. Aufgaben erscheinen {{dayCount}} Tage vorher.',
     onDemandHint: 'Die zuständige Person startet einen Rundgang bei Bedarf, auch ohne Empfang.',
     order: 'Reihenfolge',
+    position: 'Station {{position}}',
     moveUp: '{{name}} nach oben',
     moveDown: '{{name}} nach unten',
     chooseAssignee: 'Wählen Sie eine zuständige Person.',
@@ -121,7 +123,7 @@ const de: typeof en = {
     sharedIncomplete: 'Füllen Sie zuerst den oberen Abschnitt aus. Er gilt für alle Objekte.',
     complete: 'Rundgang abgeschlossen',
     received: 'Die Verwaltung hat {{receivedCount}} von {{siteCount}} Nachweisen erhalten.',
-    remainder: 'Die übrigen sind auf diesem Gerät gespeichert und werden gesendet, sobald Sie Empfang haben.',
+    remainder: 'Der Rest ist gespeichert und folgt bei Empfang.',
     missing: { title: 'Rundgang nicht verfügbar', body: 'Er wurde entfernt oder jemand anderem zugewiesen.' },
   },
 };

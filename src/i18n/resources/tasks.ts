@@ -46,8 +46,8 @@ const de: typeof en = {
     status: 'Status',
     property: 'Objekt',
     anyProperty: 'Alle Objekte',
-    showResults_one: '1 Aufgabe zeigen',
-    showResults_other: '{{count}} Aufgaben zeigen',
+    showResults_one: '1 anzeigen',
+    showResults_other: '{{count}} anzeigen',
   },
   empty: {
     mine: {
