@@ -5,7 +5,7 @@ import { seedOrganization } from '../../dev/seed/seedOrganization';
 import { seedAnswers } from '../../dev/seed/seedProcess';
 import { seedProperty, seedTemplate } from '../../dev/seed/seedRecords';
 import { admin } from '../support/admin';
-import { enterText, launchAppAs, press, selectOption } from '../support/renderApp';
+import { enterText, launchAppAs, pickDateTime, press, selectOption } from '../support/renderApp';
 import { fetchServerProcess, fetchServerRows, seedInspection } from '../support/seedInspection';
 
 test('check 2: a process that the manager creates is under Upcoming for the worker, as assigned', async () => {
@@ -18,6 +18,7 @@ test('check 2: a process that the manager creates is under Upcoming for the work
   await selectOption('Form', 'Stairwell inspection');
   await selectOption('Property', 'Mühlenstraße 4');
   await selectOption('Assignee', 'Jonas Weber');
+  await pickDateTime('Due date', '2099-02-01T12:00');
   await press('Create');
   await screen.findByText('Created for Jonas Weber');
   await waitFor(async () => expect(await fetchServerRows(seeded, 'processes')).toHaveLength(1));

@@ -8,6 +8,19 @@ beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+// Hermes lacks these, so the app and its libraries must work without them.
+delete Array.prototype.toSorted;
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -18,6 +31,13 @@ jest.mock(
 );
 // The package's CommonJS build throws under Jest.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// A slow render can outlast a toast, so one with an action stays until the test presses it.
+jest.mock('react-native-toast-message', () => {
+  const actualModule = jest.requireActual('react-native-toast-message');
+  const { show } = actualModule.default;
+  actualModule.default.show = (params) => show({ ...params, autoHide: !params.props?.action });
+  return actualModule;
+});
 // Jest has no app manifest from which to read the URL scheme.
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
