@@ -75,7 +75,12 @@ export function createFileStore(): FileStore {
     async downloadFile(url, path) {
       // Android streams into the destination, so an interrupted download would leave a partial file there.
       const temporaryFile = new File(Paths.cache, randomUUID());
-      await runTransfer((options) => File.downloadFileAsync(url, temporaryFile, options));
+      try {
+        await runTransfer((options) => File.downloadFileAsync(url, temporaryFile, options));
+      } catch (error) {
+        deleteEntry(temporaryFile);
+        throw error;
+      }
       const file = prepareDestination(path);
       await temporaryFile.move(file, { overwrite: true });
       return file.uri;
