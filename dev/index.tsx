@@ -14,6 +14,7 @@ import { connectEmulators } from './backend/connectEmulators';
 import { createDevLinkOpener } from './backend/createDevLinkOpener';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { DevPdfViewer } from './preview/DevPdfViewer';
+import { preserveCoveredScreenLayout } from './preview/preserveCoveredScreenLayout';
 
 function startApp(emulatorHost: string, persistence: Persistence, deviceServices: DeviceServices): void {
   const backendServices = createBackendServices(connectEmulators(emulatorHost, persistence), deviceServices);
@@ -23,6 +24,7 @@ function startApp(emulatorHost: string, persistence: Persistence, deviceServices
 
 const phoneServices = createDeviceServices(DevPdfViewer);
 if (Platform.OS === 'web') {
+  preserveCoveredScreenLayout();
   // In the single sign-on popup, this hands the callback URL to the opening window.
   if (maybeCompleteAuthSession().type !== 'success')
     startApp(window.location.hostname, browserLocalPersistence, createPreviewServices(phoneServices));

@@ -23,7 +23,7 @@ const COLUMN_STYLE = `
 export const pageUrisByPdfUri = new Map<string, string[]>();
 
 /** Returns one image that has all pages side by side. */
-async function layOutPages(html: string): Promise<{ image: HTMLImageElement; pageCount: number }> {
+async function renderPageStrip(html: string): Promise<{ image: HTMLImageElement; pageCount: number }> {
   const frame = Object.assign(document.createElement('iframe'), { srcdoc: html });
   frame.style.cssText = 'position: fixed; visibility: hidden';
   await new Promise((resolve) => document.body.appendChild(frame).addEventListener('load', resolve));
@@ -55,7 +55,7 @@ async function drawPage(image: HTMLImageElement, pageIndex: number): Promise<Pag
 
 export const previewPrinter: Printer = {
   async printToFile(html) {
-    const { image, pageCount } = await layOutPages(html);
+    const { image, pageCount } = await renderPageStrip(html);
     const pages = await Promise.all(
       Array.from({ length: pageCount }, (_, pageIndex) => drawPage(image, pageIndex)),
     );

@@ -2,7 +2,7 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import { CONTACT_KINDS } from '@/domain/entities/contact';
 import { PROCESS_KINDS, type FormTemplate } from '@/domain/entities/template';
 import { listFormPhotos } from '@/domain/forms/formAttachments';
-import { resolveForm } from '@/domain/forms/resolveForm';
+import { listFieldGroups } from '@/domain/forms/resolveForm';
 import { validateForm } from '@/domain/forms/validateForm';
 import { toFormValues } from '@/domain/forms/values';
 import { LANGUAGES } from '@/domain/primitives';
@@ -82,12 +82,10 @@ describe.each(LANGUAGES)('the sample answers in language %s', (language) => {
 
     const { values, attachments } = await seedSampleAnswers(seeded, seeded.process, content.schema, sample);
 
-    const visibleKeys = resolveForm(content.schema, values)
-      .flatMap(({ groups }) => groups)
-      .flatMap(({ instance, fields }) => [
-        instance?.valueKey,
-        ...fields.flatMap(({ valueKey, itemKeys }) => [valueKey, ...itemKeys]),
-      ]);
+    const visibleKeys = listFieldGroups(content.schema, values).flatMap(({ instance, fields }) => [
+      instance?.valueKey,
+      ...fields.flatMap(({ valueKey, itemKeys }) => [valueKey, ...itemKeys]),
+    ]);
     expect(validateForm(content.schema, values, { attachments })).toEqual([]);
     expect(visibleKeys).toEqual(expect.arrayContaining(Object.keys(values)));
     expect(listFormPhotos(content.schema, values, attachments)).toHaveLength(sample.photos.length);
