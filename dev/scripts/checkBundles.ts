@@ -6,6 +6,8 @@ import { runScript } from '../backend/processSupervisor';
 
 const EXPORT_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const PLATFORMS = ['ios', 'android'];
+/** Development code, and the icon font that a Paper component with an icon brings along. */
+const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|bench)\/|^\/(src|app)\/.*\.test\.|MaterialCommunityIcons/;
 
 async function verifyProductionBundle(platform: string): Promise<void> {
   const bundleDirectory = path.join(ROOT_DIRECTORY, 'dist/_expo/static/js', platform);
@@ -16,9 +18,7 @@ async function verifyProductionBundle(platform: string): Promise<void> {
   const { sources } = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
   if (!sources.includes('/src/createApp.tsx'))
     throw new Error(`The source map of ${bundleName} does not list /src/createApp.tsx`);
-  const forbiddenSources = sources.filter((source) =>
-    /^\/(dev|test|bench)\/|^\/(src|app)\/.*\.test\./.test(source),
-  );
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
   if (forbiddenSources.length > 0)
     throw new Error(`The ${platform} bundle includes ${forbiddenSources.join(', ')}`);
   console.log(

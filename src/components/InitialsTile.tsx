@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Avatar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme';
 import { SIZES } from '@/theme/spacing';
+
+import { AppText } from './AppText';
 
 const PERSON_HUES = ['primary', 'indigo', 'purple', 'success', 'warning', 'navy'] as const;
 
@@ -16,18 +17,26 @@ function getInitials(name: string): string {
 }
 
 export function InitialsTile({ name, size = SIZES.iconTile }: { name: string; size?: number }): ReactElement {
-  const { colors, textStyles } = useTheme();
+  const { colors } = useTheme();
   const hue = PERSON_HUES[(name.length + name.charCodeAt(0)) % PERSON_HUES.length] ?? 'primary';
+  const circleStyle = {
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    backgroundColor: colors.tint[hue],
+  };
   return (
-    <View aria-hidden>
-      <Avatar.Text
-        label={getInitials(name)}
-        size={size}
-        color={colors[hue]}
-        style={{ backgroundColor: colors.tint[hue] }}
-        labelStyle={{ fontFamily: textStyles.label.fontFamily, fontSize: size * 0.36 }}
+    <View aria-hidden style={[styles.circle, circleStyle]}>
+      <AppText
+        variant="label"
+        color={hue}
         maxFontSizeMultiplier={1}
-      />
+        style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
+      >
+        {getInitials(name)}
+      </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ circle: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,70 +1,68 @@
 import {
   createContext,
   use,
-  useEffect,
   useId,
+  useLayoutEffect,
   useState,
   type Dispatch,
   type ReactElement,
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { Portal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 
-import { Column } from './Layout';
+/** The content of the mounted portals of a host by portal ID, the topmost last. */
+type PortalContents = ReadonlyMap<string, ReactNode>;
 
-/** The IDs of the mounted portals of a host, the topmost last, and their setter. */
-type PortalStack = [string[], Dispatch<SetStateAction<string[]>>];
-
-const PortalStackContext = createContext<PortalStack | null>(null);
+const SetContentsContext = createContext<Dispatch<SetStateAction<PortalContents>> | null>(null);
 
 /** `accessibilityViewIsModal` is not enough: Android lacks it, and on iOS it hides only a view's siblings. */
 function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactElement {
   const isHidden = useIsScreenReaderEnabled() && isCovered;
   return (
-    <Column
-      isFlexible
+    <View
+      style={StyleSheet.absoluteFill}
       collapsable={false}
       accessibilityElementsHidden={isHidden}
       importantForAccessibility={isHidden ? 'no-hide-descendants' : 'auto'}
     >
       {children}
-    </Column>
+    </View>
   );
 }
 
-function PortalLayer({ children }: { children: ReactNode }): ReactElement {
-  const portalStack = use(PortalStackContext);
-  if (!portalStack) throw new Error('ModalPortal requires a ModalPortalHost');
-  const [portalIds, setPortalIds] = portalStack;
+/**
+ * Renders `children` above the nearest host, and hides everything below them from screen readers. Paper's
+ * `Portal` does only the former, and adds a 1.3 MB icon font to the bundle.
+ */
+export function ModalPortal({ children }: { children: ReactNode }): null {
+  const setContents = use(SetContentsContext);
+  if (!setContents) throw new Error('ModalPortal requires a ModalPortalHost');
   const portalId = useId();
 
-  useEffect(() => {
-    setPortalIds((ids) => [...ids, portalId]);
-    return () => setPortalIds((ids) => ids.filter((id) => id !== portalId));
-  }, [portalId, setPortalIds]);
-
-  return <Layer isCovered={portalIds.slice(0, -1).includes(portalId)}>{children}</Layer>;
-}
-
-/** Renders `children` above the nearest host, and hides everything below them from screen readers. */
-export function ModalPortal({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Portal>
-      <PortalLayer>{children}</PortalLayer>
-    </Portal>
+  useLayoutEffect(() => {
+    setContents((contents) => new Map(contents).set(portalId, children));
+  }, [setContents, portalId, children]);
+  useLayoutEffect(
+    () => () => setContents((contents) => new Map([...contents].filter(([id]) => id !== portalId))),
+    [setContents, portalId],
   );
+  return null;
 }
 
+/** Fills its parent. */
 export function ModalPortalHost({ children }: { children: ReactNode }): ReactElement {
-  const [portalIds, setPortalIds] = useState<string[]>([]);
+  const [contents, setContents] = useState<PortalContents>(new Map());
   return (
-    <PortalStackContext value={[portalIds, setPortalIds]}>
-      <Portal.Host>
-        <Layer isCovered={portalIds.length > 0}>{children}</Layer>
-      </Portal.Host>
-    </PortalStackContext>
+    <SetContentsContext value={setContents}>
+      <Layer isCovered={contents.size > 0}>{children}</Layer>
+      {[...contents].map(([portalId, content], index) => (
+        <Layer key={portalId} isCovered={index < contents.size - 1}>
+          {content}
+        </Layer>
+      ))}
+    </SetContentsContext>
   );
 }

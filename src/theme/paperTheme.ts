@@ -1,17 +1,18 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from '.';
 
+/** Extends `DefaultTheme`, because Paper's Babel plugin bundles the whole library for `MD3DarkTheme`. */
 export function createPaperTheme({ isDark, colors, textStyles }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { card } = colors;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: textStyles.body.fontFamily, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onHue,
       primaryContainer: colors.tint.primary,
