@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { rowsPulled } from './database/actions';
+
 export type CycleOutcome = 'completed' | 'unreachable' | 'session_expired' | 'user_inactive' | 'failed';
 
 export interface ConnectionState {
@@ -29,14 +31,16 @@ export const connectionSlice = createSlice({
       state.isSyncing = true;
       state.pulledRowCount = 0;
     },
-    pagePulled(state, { payload: rowCount }: PayloadAction<number>) {
-      state.pulledRowCount += rowCount;
-    },
     cycleEnded(state, { payload }: PayloadAction<CycleOutcome>) {
       state.isSyncing = false;
       state.lastOutcome = payload;
     },
   },
+  extraReducers(builder) {
+    builder.addCase(rowsPulled, (state, { payload: { rows } }) => {
+      if (state.isSyncing) state.pulledRowCount += rows.length;
+    });
+  },
 });
 
-export const { networkChanged, cycleStarted, pagePulled, cycleEnded } = connectionSlice.actions;
+export const { networkChanged, cycleStarted, cycleEnded } = connectionSlice.actions;

@@ -54,8 +54,7 @@ async function pullTable<Table extends TableName>(
     orderBy: 'syncedAt',
     startAfter,
   };
-  await pullPages(context, query, (rows, cursor) => {
-    storeRows(rows);
+  await pullPages(context, query, storeRows, (cursor) => {
     if (cursor.value < finalCursor.value) dispatch(cursorAdvanced({ table, cursor }));
   });
   dispatch(cursorAdvanced({ table, cursor: finalCursor }));

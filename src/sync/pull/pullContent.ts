@@ -32,8 +32,8 @@ export async function pullContent(context: SyncContext, kind: ContentKind, proce
     await pullPages(
       context,
       { table, parentId: process.id, orderBy: 'syncedAt', startAfter },
-      (rows, cursor) => {
-        dispatch(rowsPulled({ table, rows }));
+      (rows) => dispatch(rowsPulled({ table, rows })),
+      (cursor) => {
         if (cursor.value < finalCursor.value) storeCursor(table, cursor);
       },
     );

@@ -1,5 +1,4 @@
 import type { TableName, Tables } from '@/domain/tables';
-import { pagePulled } from '@/redux/connectionSlice';
 import type { Cursor, RowQuery } from '@/services/backend';
 
 import type { SyncContext } from '../syncContext';
@@ -16,11 +15,15 @@ export function getFinalCursor(serverTime: number): Cursor {
   return { value: serverTime - PULL_OVERLAP_MS, rowId: null };
 }
 
-/** Fetches the rows of `query`, and passes each non-empty page to `storePage` with the position after it. */
+/**
+ * Fetches the rows of `query`, and passes each non-empty page to `storeRows`. Between two pages, it passes the
+ * position from which an interrupted pull can resume to `storeCursor`.
+ */
 export async function pullPages<Table extends TableName>(
-  { dispatch, services, user }: SyncContext,
+  { services, user }: SyncContext,
   { maxRowCount = Infinity, ...query }: PagedQuery<Table>,
-  storePage: (rows: Tables[Table][], cursor: Cursor) => void,
+  storeRows: (rows: Tables[Table][]) => void,
+  storeCursor?: (cursor: Cursor) => void,
 ): Promise<void> {
   let startAfter = query.startAfter;
   for (let remainingCount = maxRowCount; remainingCount > 0; remainingCount -= PAGE_SIZE) {
@@ -28,9 +31,9 @@ export async function pullPages<Table extends TableName>(
     const rows = await services.remoteDatabase.fetchRows({ ...query, orgId: user.orgId, startAfter, limit });
     const lastRow = rows.at(-1);
     if (!lastRow) return;
-    startAfter = { value: Reflect.get(lastRow, query.orderBy) as Cursor['value'], rowId: lastRow.id };
-    storePage(rows, startAfter);
-    dispatch(pagePulled(rows.length));
+    storeRows(rows);
     if (rows.length < limit) return;
+    startAfter = { value: Reflect.get(lastRow, query.orderBy) as Cursor['value'], rowId: lastRow.id };
+    storeCursor?.(startAfter);
   }
 }
