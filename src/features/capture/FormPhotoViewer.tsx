@@ -15,6 +15,7 @@ import { useUserName } from '@/hooks/useUserName';
 import { removeFormAttachment, selectIsAttachmentUnsynced } from '@/redux/attachmentThunks';
 import { selectCurrentUser } from '@/redux/selectors/session';
 import { selectUploadState } from '@/redux/selectors/syncStatus';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/textStyles';
 
 import { useSignatureGuard } from '../forms/useSignatureGuard';
 import { PhotoViewer } from './PhotoViewer';
@@ -28,10 +29,10 @@ function PhotoDetails({ photo }: { photo: Attachment }): ReactElement {
   return (
     <Row>
       <Column isFlexible>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {ownerName}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {formatDateTime(photo.createdAt)}
         </AppText>
       </Column>

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
@@ -9,7 +9,7 @@ import { RoundIconButton } from '@/components/RoundIconButton';
 import { ModalPortal } from '@/components/ModalPortal';
 import { useOverlay } from '@/hooks/useOverlay';
 import { SPACING } from '@/theme/spacing';
-import { MAX_CHROME_FONT_SCALE, TEXT_STYLES } from '@/theme/textStyles';
+import { TEXT_STYLES } from '@/theme/textStyles';
 
 import { DarkScreen } from './DarkScreen';
 import { PhotoPager, type ViewerPhoto } from './viewer/PhotoPager';
@@ -71,9 +71,9 @@ function ViewerContent<Photo extends ViewerPhoto>({
       <PhotoPager listRef={listRef} photos={photos} index={index} onIndexChange={setSelectedIndex} />
       {photo && (
         <Column gap="md" style={styles.footer}>
-          <AppText variant="input" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={styles.caption}>
-            {photo.caption}
-          </AppText>
+          <ScrollView style={styles.caption}>
+            <AppText variant="input">{photo.caption}</AppText>
+          </ScrollView>
           {renderFooter?.(photo)}
         </Column>
       )}
@@ -96,6 +96,10 @@ export function PhotoViewer<Photo extends ViewerPhoto>(viewerProps: PhotoViewerP
 
 const styles = StyleSheet.create({
   footer: { padding: SPACING.lg },
-  // Keeps the photo in position when paging between photos with and without a caption.
-  caption: { minHeight: TEXT_STYLES.input.lineHeight },
+  // The minimum keeps the photo in position when paging between photos with and without a caption.
+  caption: {
+    flexGrow: 0,
+    minHeight: TEXT_STYLES.input.lineHeight,
+    maxHeight: 6 * TEXT_STYLES.input.lineHeight,
+  },
 });

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Column } from '@/components/Layout';
@@ -66,7 +66,7 @@ function useFooter({ process, template }: LoadedProcess): ReactElement | null {
   return (
     <>
       <MissingAnswersButton />
-      <PillButton isFlexible label={t('processes.actions.submit')} onPress={submitForm} />
+      <PillButton label={t('processes.actions.submit')} onPress={submitForm} style={styles.submit} />
     </>
   );
 }
@@ -132,3 +132,6 @@ export function FormScreen({ processId, startsAtErrors }: FormScreenProps): Reac
     </ProcessGate>
   );
 }
+
+// Unlike `isFlexible`, this has no minimum width, so the footer keeps one row with large text.
+const styles = StyleSheet.create({ submit: { flexGrow: 1 } });

@@ -101,8 +101,9 @@ const useStyles = createStylesHook(({ colors, radius, shadows, spacing }) => ({
   preview: { marginTop: spacing.xs },
   badge: {
     minWidth: spacing.xxl,
+    minHeight: spacing.xxl,
+    justifyContent: 'center',
     paddingHorizontal: 6,
-    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.primary,
   },
