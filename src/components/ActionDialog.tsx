@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -42,8 +42,15 @@ export function ActionDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const scrollRef = useRef<ScrollView>(null);
   // A toast lies above every portal, and could cover the buttons.
   useEffect(() => Toast.hide(), []);
+
+  /** The keyboard shortens the dialog, and its input is the last content. */
+  function revealInput(): void {
+    if (keyboardHeight > 0) scrollRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <ModalPortal>
       <Modal
@@ -56,7 +63,12 @@ export function ActionDialog({
         contentContainerStyle={styles.dialog}
       >
         <Column role="dialog" aria-label={title} style={styles.frame}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            onLayout={revealInput}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Column gap="sm" style={styles.heading}>
               {icon && <IconTile icon={icon} hue={hue} size={64} isRound />}
               <AppText role="heading" variant="section" isCentered>

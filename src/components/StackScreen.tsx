@@ -47,6 +47,8 @@ export function StackScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
+  // A long compound, such as "Wohnungsübergabe", shrinks instead of breaking within the word.
+  const isTitleOneWord = !title.includes(' ');
   return (
     <View style={styles.screen}>
       <HeaderSurface style={[styles.header, hasOverlap && styles.overlappedHeader]}>
@@ -57,7 +59,9 @@ export function StackScreen({
               role="heading"
               variant="compactTitle"
               color="onHeader"
-              numberOfLines={2}
+              numberOfLines={isTitleOneWord ? 1 : 2}
+              adjustsFontSizeToFit={isTitleOneWord}
+              minimumFontScale={0.7}
               maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             >
               {bindUnitNumber(title)}

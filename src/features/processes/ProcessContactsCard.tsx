@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactButtons } from '@/components/ContactButtons';
-import { InitialsTile } from '@/components/InitialsTile';
 import { ListRow } from '@/components/ListRow';
 import { SectionCard } from '@/components/SectionCard';
 import type { Process } from '@/domain/processes/process';
@@ -19,7 +18,6 @@ export function ProcessContactsCard({ process }: { process: Process }): ReactEle
         <ListRow
           key={contact.id}
           variant="plain"
-          leading={<InitialsTile name={contact.name} />}
           title={contact.name}
           subtitle={t(`terms.contactKind.${contact.kind}`)}
           trailing={<ContactButtons {...contact} />}
