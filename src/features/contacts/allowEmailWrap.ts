@@ -1,4 +1,4 @@
-/** Lets an address that is too long for its line break before the "@" instead of inside a word. */
+/** Lets an address that is too long for its line break before the "@" or a dot instead of inside a word. */
 export function allowEmailWrap(email: string): string {
-  return email.replace('@', '\u200b@');
+  return email.replace(/[@.]/g, '\u200b$&');
 }
