@@ -29,7 +29,7 @@ test('an entry that is added offline is listed at once and sent after a reconnec
   await press('Save');
 
   expect(await screen.findByRole('button', { name: /Replaced two lamps/ })).toHaveTextContent(
-    /Mühlenstraße 4.*07:00 – 11:15.*30 min break.*Pending.*3:45 h/,
+    /Mühlenstraße 4.*3:45 h.*07:00 – 11:15.*30 min break.*Pending/,
   );
   await setConnected(device, true);
   await expectServerEntries([{ start: Date.parse('2026-03-11T07:00'), breakMin: 30, source: 'manual' }]);
