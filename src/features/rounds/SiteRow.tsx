@@ -107,7 +107,9 @@ function SiteStatus({ process, site }: { process: Process; site: string }): Reac
           isRound
         />
         <Column isFlexible>
-          <AppText variant="rowTitle">{site}</AppText>
+          <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+            {site}
+          </AppText>
           <Row isWrapping gap="xs">
             <StatusTag status={process.status} />
             {!isPending && <SyncTag syncState={syncState} />}
@@ -146,8 +148,12 @@ export function SiteRow({ process, actions }: SiteRowProps): ReactElement {
         <Row style={styles.content}>
           <Icon isFixedSize name="checkmark-circle" size={MARK_SIZE} color="success" />
           <Column isFlexible>
-            <AppText variant="rowTitle">{site}</AppText>
-            <AppText color="success">{actions.recordedTexts[process.id]}</AppText>
+            <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+              {site}
+            </AppText>
+            <AppText color="success" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+              {actions.recordedTexts[process.id]}
+            </AppText>
           </Column>
         </Row>
         <SideButton
@@ -175,8 +181,12 @@ export function SiteRow({ process, actions }: SiteRowProps): ReactElement {
           color="primary"
         />
         <Column isFlexible>
-          <AppText variant="rowTitle">{site}</AppText>
-          <AppText color="primary">{actionText}</AppText>
+          <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+            {site}
+          </AppText>
+          <AppText color="primary" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+            {actionText}
+          </AppText>
         </Column>
       </Touchable>
       {answerText !== null && (

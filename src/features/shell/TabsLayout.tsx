@@ -32,6 +32,8 @@ export function TabsLayout(): ReactElement {
           sceneStyle: styles.page,
           tabBarStyle: [styles.bar, { height: sizes.tabBar + insets.bottom }],
           tabBarBadgeStyle: styles.badge,
+          // The badge has a fixed height. The label sets its own limit.
+          tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
         }}
       >

@@ -98,7 +98,7 @@ const en = {
     cancel: 'Process cancelled',
     delete: 'Process deleted',
     send_report: 'Report to {{names}}',
-    send_email: 'E-mail sent to {{names}}',
+    send_email: 'E-mail to {{names}}',
   },
 };
 
@@ -207,7 +207,7 @@ const de: typeof en = {
     cancel: 'Vorgang storniert',
     delete: 'Vorgang gelöscht',
     send_report: 'Protokoll an {{names}}',
-    send_email: 'E-Mail an {{names}} gesendet',
+    send_email: 'E-Mail an {{names}}',
   },
 };
 
