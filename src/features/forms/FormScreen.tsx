@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Column } from '@/components/Layout';
 import { PillButton } from '@/components/PillButton';
 import { goBack, StackScreen } from '@/components/StackScreen';
+import { joinLabels } from '@/domain/joinLabels';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import { saveAnswers } from '@/redux/processThunks';
@@ -79,7 +80,7 @@ function FormLayout({ process, template, startsAtErrors }: ProcessFormProps): Re
   return (
     <StackScreen
       title={template.title}
-      subtitle={isReadOnly ? `${t('forms.readOnly')} · ${siteLabel}` : siteLabel}
+      subtitle={joinLabels(siteLabel, isReadOnly && t('forms.readOnly'))}
       headerContent={!isReadOnly && <FormProgressBar accessory={<SaveIndicator processId={process.id} />} />}
       footer={footer}
     >

@@ -81,7 +81,7 @@ export function MeterChoice({
       )}
       <SelectField
         label={t('forms.meter.type')}
-        isRequired
+        isRequired={selectedMeter !== null}
         options={typeOptions}
         selectedId={selectedMeter?.meterType ?? null}
         onChange={selectType}
