@@ -6,7 +6,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -62,6 +62,8 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   // Only a tall sheet holds an input, and its list and button must end above the keyboard.
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, isTall ? keyboardHeight : 0) + spacing.lg };
+  // Until the sheet has measured itself, a list without this bound could mount all of its rows.
+  const maxHeight = useWindowDimensions().height;
   useOverlay(onClose);
 
   const titleRow = (
@@ -95,7 +97,7 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
           onClose={onClose}
         >
           {isTall ? (
-            <Column isFlexible style={[styles.content, bottomPadding]}>
+            <Column isFlexible style={[styles.content, bottomPadding, { maxHeight }]}>
               {titleRow}
               {children}
             </Column>
