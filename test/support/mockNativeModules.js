@@ -31,6 +31,8 @@ jest.mock(
 );
 // The package's CommonJS build throws under Jest.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// The test renderer has no native views, and the sheet warns about a scroll view without a handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 // A slow render can outlast a toast, so one with an action stays until the test presses it.
 jest.mock('react-native-toast-message', () => {
   const actualModule = jest.requireActual('react-native-toast-message');

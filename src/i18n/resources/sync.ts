@@ -57,7 +57,7 @@ const en = {
     signature_outdated: 'Answers changed after signing. Sign again, then submit.',
     media_missing: 'A photo or signature did not reach the server. Add it again, then submit.',
     gps_required: 'This form needs your location. Turn on location access and submit again.',
-    assignee_inactive: 'That person’s account is deactivated. Choose someone else.',
+    assignee_inactive: 'The assignee’s account is deactivated.',
     photo_limit: 'A form holds up to 30 photos. Remove one to add another.',
     file_too_large: 'The file is larger than 20 MB.',
     deletion_expired: 'A message can only be deleted within 15 minutes.',
@@ -140,7 +140,7 @@ const de: typeof en = {
       'Ein Foto oder eine Unterschrift fehlt auf dem Server. Bitte erneut hinzufügen und einreichen.',
     gps_required:
       'Dieses Formular braucht Ihren Standort. Erlauben Sie den Zugriff und reichen Sie es erneut ein.',
-    assignee_inactive: 'Das Konto dieser Person ist deaktiviert. Wählen Sie jemand anderen.',
+    assignee_inactive: 'Das Konto der zuständigen Person ist deaktiviert.',
     photo_limit: 'Ein Formular fasst bis zu 30 Fotos. Entfernen Sie eines, um ein weiteres hinzuzufügen.',
     file_too_large: 'Die Datei ist größer als 20 MB.',
     deletion_expired: 'Eine Nachricht lässt sich nur innerhalb von 15 Minuten löschen.',
