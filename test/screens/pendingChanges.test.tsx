@@ -103,9 +103,7 @@ describe('a new process that the server refused', () => {
   });
 
   test('shows the reason', () => {
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      'That person’s account is deactivated. Choose someone else.',
-    );
+    expect(screen.getByRole('alert')).toHaveTextContent('The assignee’s account is deactivated.');
   });
 
   test('is sent by Retry once the cause is gone', async () => {
