@@ -5,24 +5,16 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '@/components/OptionSheet';
 import { indexById } from '@/domain/collections';
 import { formatPropertySubtitle } from '@/domain/entities/property';
-import { listLatestVersions } from '@/domain/entities/template';
 import { joinLabels } from '@/domain/joinLabels';
 import { sortByText } from '@/domain/searchText';
 import { useAppSelector } from '@/hooks/useStore';
-import {
-  selectChildRows,
-  selectContacts,
-  selectProperties,
-  selectTemplateVersions,
-  selectUsers,
-} from '@/redux/selectors/rows';
+import { selectChildRows, selectContacts, selectProperties, selectUsers } from '@/redux/selectors/rows';
+import { selectLatestTemplates } from '@/redux/selectors/templates';
 import { KIND_APPEARANCES } from '@/theme/appearances';
 
 function sortOptions(options: Option[]): Option[] {
   return sortByText(options, ({ label }) => label);
 }
-
-export const selectLatestTemplates = createSelector([selectTemplateVersions], listLatestVersions);
 
 export const selectPropertyOptions = createSelector([selectProperties], (properties) =>
   sortOptions(

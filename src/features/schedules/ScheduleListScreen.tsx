@@ -16,9 +16,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { selectRow, selectSchedules } from '@/redux/selectors/rows';
+import { selectLatestTemplates } from '@/redux/selectors/templates';
 import { KIND_APPEARANCES } from '@/theme/appearances';
 
-import { selectLatestTemplates } from '../processes/processOptions';
 import { FirstSyncGate } from '../shell/FirstSyncGate';
 import { RoleGate } from '../shell/RoleGate';
 import { useLatestTemplate } from './useLatestTemplate';

@@ -1,7 +1,6 @@
 import type { FormTemplate } from '@/domain/entities/template';
 import { useAppSelector } from '@/hooks/useStore';
-
-import { selectLatestTemplates } from '../processes/processOptions';
+import { selectLatestTemplates } from '@/redux/selectors/templates';
 
 export function useLatestTemplate(templateId: string): FormTemplate | undefined {
   return useAppSelector((state) =>

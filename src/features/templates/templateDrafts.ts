@@ -7,9 +7,8 @@ import { isSameContent, pickContent, templateContentSchema } from '@/domain/temp
 import { rowsPulled } from '@/redux/database/actions';
 import { draftRemoved, draftSaved } from '@/redux/draftsSlice';
 import type { RootState } from '@/redux/rootReducer';
+import { selectLatestTemplates } from '@/redux/selectors/templates';
 import type { AppThunk } from '@/redux/store';
-
-import { selectLatestTemplates } from '../processes/processOptions';
 
 const draftSchema = z.object({
   templateId: z.string(),

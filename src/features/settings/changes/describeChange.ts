@@ -10,8 +10,8 @@ import type { LocalTable, SyncOp } from '@/redux/database/syncOp';
 import type { RootState } from '@/redux/rootReducer';
 import { selectProcessAggregate } from '@/redux/selectors/processes';
 import { selectRow } from '@/redux/selectors/rows';
+import { selectLatestTemplates } from '@/redux/selectors/templates';
 
-import { selectLatestTemplates } from '../../processes/processOptions';
 import { selectProcessLabel } from '../../time/processLabels';
 import type { PendingChange } from './pendingChanges';
 
