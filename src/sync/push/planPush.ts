@@ -6,6 +6,9 @@ import { selectOps } from '@/redux/selectors/syncStatus';
 
 import { getRetryDelayMs } from '../retryPolicy';
 
+/** The rules read two documents per write, and Firestore allows a batch 20 such reads. */
+export const MAX_BATCH_SIZE = 10;
+
 function getQueueKey({ parentId, queueId }: SyncOp): string {
   return `${parentId}/${queueId}`;
 }
@@ -35,8 +38,8 @@ export function isOpReady(syncOp: SyncOp, localOnlyIds: Set<string>, deviceTime:
 }
 
 /**
- * Returns the ops of `queue` to send next: its document writes, one attachment or one command.
- * The writes before a command concern different rows, so their order is free. The command waits for all of them.
+ * Returns the ops of `queue` to send next: its answers, one batch of other writes, one attachment or one
+ * command. A command waits for all writes before it.
  */
 export function getNextOps(queue: readonly SyncOp[], canSend: (syncOp: SyncOp) => boolean): SyncOp[] {
   const activeOps = queue.filter(({ state }) => state !== 'rejected');
@@ -44,6 +47,9 @@ export function getNextOps(queue: readonly SyncOp[], canSend: (syncOp: SyncOp) =
   const leadingOps = commandIndex === -1 ? activeOps : activeOps.slice(0, Math.max(commandIndex, 1));
   const readyOps = leadingOps.filter(canSend);
   // Answers go before files, because a weak connection may carry only the former.
+  const answerOps = readyOps.filter(({ table }) => table === 'fieldValues');
+  if (answerOps.length > 0) return answerOps;
+  // Unlike answers, messages cannot go in concurrent batches: a thread lists them in the order of receipt.
   const documentOps = readyOps.filter(({ table }) => table !== 'attachments');
-  return documentOps.length > 0 ? documentOps : readyOps.slice(0, 1);
+  return documentOps.length > 0 ? documentOps.slice(0, MAX_BATCH_SIZE) : readyOps.slice(0, 1);
 }

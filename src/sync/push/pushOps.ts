@@ -5,12 +5,16 @@ import { selectRowOps } from '@/redux/selectors/syncStatus';
 import { runConcurrently } from '../runConcurrently';
 import type { SyncContext } from '../syncContext';
 import { announceWrites } from './announceWrites';
-import { getNextOps, isOpReady, selectLocalOnlyIds, selectQueue, selectQueues } from './planPush';
+import {
+  getNextOps,
+  isOpReady,
+  MAX_BATCH_SIZE,
+  selectLocalOnlyIds,
+  selectQueue,
+  selectQueues,
+} from './planPush';
 import { pushCommand } from './pushCommand';
 import { pushWrites } from './pushWrites';
-
-/** The rules read two documents per write, and Firestore allows a batch 20 such reads. */
-const MAX_BATCH_SIZE = 10;
 
 /** Pushes one command, or one batch of writes. */
 async function pushBatch(context: SyncContext, batch: SyncOp[]): Promise<void> {
