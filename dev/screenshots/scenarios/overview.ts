@@ -85,6 +85,7 @@ async function captureLog(context: ScenarioContext): Promise<void> {
   await press(t('overview.log.create'));
   await capture('log-empty', t('overview.log.emptyTitle'));
   await press(t('overview.log.change'));
+  await capture('log-retained-selection', 'Florastraße 12');
   await selectOption(t('tasks.filters.kind'), t('terms.kind.winter_service'));
   await setOffline(true);
   await press(t('overview.log.create'));
